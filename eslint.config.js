@@ -1,0 +1,49 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
+
+/** From top to bottom. A folder of `src/` imports only from those after it. */
+const LAYERS = ['app', 'features', 'components', 'hooks', 'state', 'services', 'data', 'domain'];
+
+const TESTS = ['test/**', '**/__tests__/**'];
+
+const upwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+  message: 'A layer imports only from the layers below it.',
+}));
+
+const toolingImports = {
+  target: ['./src', './modules', './relay', './index.ts'],
+  from: ['./dev', './test', './bench', './scripts'],
+  message: 'What ships knows nothing of the preview or the tests.',
+};
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'ios', 'android'] },
+  expo,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Stores and services are closures, so their methods have no `this` to lose.
+      '@typescript-eslint/unbound-method': 'off',
+      'no-nested-ternary': 'error',
+      'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|@?expo|zustand)', message: 'The domain is pure rules.' }] },
+      ],
+    },
+  },
+]);
