@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { cueLevelSchema } from './cue';
+import { MAX_LENGTH_MIN } from './length';
+
+export const RING_AGAIN_CHOICES_MIN = [1, 3, 5, 10, 15] as const;
+
+export const settingsSchema = z.object({
+  cueCeiling: cueLevelSchema.default(2),
+  ringAgainMin: z.literal(RING_AGAIN_CHOICES_MIN).default(5),
+  runway: z.boolean().default(false),
+  showSeconds: z.boolean().default(true),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  lastLengthMin: z.int().min(1).max(MAX_LENGTH_MIN).nullable().default(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
+
+/** Wall-clock milliseconds since the Unix epoch. No other clock counts through a phone's sleep. */
+export type Instant = z.infer<typeof instantSchema>;
+
+export type HourCycle = 12 | 24;
+
+/** The first instant after `now` that is a whole number of steps away from `origin`. */
+export function nextStepAfter(now: Instant, origin: Instant, stepMs: number): Instant {
+  return origin + (Math.floor((now - origin) / stepMs) + 1) * stepMs;
+}

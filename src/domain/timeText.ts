@@ -1,0 +1,71 @@
+import {
+  differenceInCalendarDays,
+  format,
+  isSameYear,
+  secondsToHours,
+  secondsToMinutes,
+} from 'date-fns';
+import type { Settings } from './settings';
+import type { HourCycle, Instant } from './time';
+
+type SecondsChoice = Pick<Settings, 'showSeconds'>;
+
+/** "7:05", or "1:07:05" from an hour on. */
+export function digitsText(totalSec: number): string {
+  const hours = secondsToHours(totalSec);
+  const minutes = secondsToMinutes(totalSec) % 60;
+  const seconds = twoDigits(totalSec % 60);
+  return hours > 0 ? `${hours}:${twoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Whole minutes: "6 min", "2 h" or "25 h 5 min". */
+export function minutesText(totalSec: number): string {
+  const hours = secondsToHours(totalSec);
+  const minutes = secondsToMinutes(totalSec) % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** As `minutesText`, for sentences, in which "0 min" would read as nothing done. */
+export function spanText(totalSec: number): string {
+  return totalSec < 60 ? 'under a minute' : minutesText(totalSec);
+}
+
+export function elapsedText(elapsedSec: number, { showSeconds }: SecondsChoice): string {
+  return showSeconds ? digitsText(elapsedSec) : minutesText(elapsedSec);
+}
+
+export function overText(overSec: number, { showSeconds }: SecondsChoice): string {
+  return `Over by ${showSeconds && overSec < 60 ? digitsText(overSec) : spanText(overSec)}`;
+}
+
+/** Writes "1 h 5 min" out as "1 hour 5 minutes", since screen readers spell abbreviations. */
+export function spellOutUnits(text: string): string {
+  return text.replace(/(\d+) (h|min)\b/g, (_, count: string, unit: string) => {
+    const word = unit === 'h' ? 'hour' : 'minute';
+    return count === '1' ? `1 ${word}` : `${count} ${word}s`;
+  });
+}
+
+export function timeOfDayText(at: Instant, hourCycle: HourCycle): string {
+  return format(at, hourCycle === 24 ? 'HH:mm' : 'h:mm a');
+}
+
+export function dayText(at: Instant, now: Instant): string {
+  const daysAgo = differenceInCalendarDays(now, at);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  return format(at, isSameYear(at, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+/** A time of day, with its day unless that is today: "10:00" or "yesterday 10:00". */
+export function momentText(at: Instant, now: Instant, hourCycle: HourCycle): string {
+  const time = timeOfDayText(at, hourCycle);
+  const daysAgo = differenceInCalendarDays(now, at);
+  if (daysAgo === 0) return time;
+  return daysAgo === 1 ? `yesterday ${time}` : `${dayText(at, now)} ${time}`;
+}
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

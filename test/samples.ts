@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { EndedBlock } from '@/domain/block';
+import { settleBlock, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/blockLife';
+import type { Task } from '@/domain/task';
+import { at } from './time';
+
+export function aTask(fields: Partial<Task> = {}): Task {
+  const createdAt = at('09:00:00');
+  return {
+    id: randomUUID(),
+    title: 'Write the report',
+    firstMove: null,
+    status: 'open',
+    createdAt,
+    updatedAt: createdAt,
+    ...fields,
+  };
+}
+
+/** Unless told otherwise: 25 minutes, started at 10:00:00. */
+export function aRunningBlock({
+  plannedSec = 1500,
+  startedAt = at('10:00:00'),
+  task = aTask(),
+} = {}) {
+  return startBlock({ id: randomUUID(), task, plannedSec }, startedAt);
+}
+
+export function anEndedBlock({
+  workedSec = 1500,
+  ...plan
+}: { workedSec?: number } & Parameters<typeof aRunningBlock>[0] = {}) {
+  const running = aRunningBlock(plan);
+  const stoppedAt = running.startedAt + workedSec * 1000;
+  return settleBlock(stopBlock(running, stoppedAt), stoppedAt + UNDO_WINDOW_MS) as EndedBlock;
+}
