@@ -1,0 +1,43 @@
+import { endedBlockSchema, type Block, type EndedBlock, type LiveBlock } from '@/domain/block';
+import type { Sql } from './sql';
+import { defineTable } from './table';
+
+const ENDED_COLUMNS = Object.keys(endedBlockSchema.shape);
+const LIVE_COLUMNS = ['firstMove', 'cueAt', 'answeredAt', 'undoDeadline'];
+
+export const blocksTable = defineTable<Block>({
+  name: 'blocks',
+  columns: [...ENDED_COLUMNS, ...LIVE_COLUMNS],
+  jsonColumns: ['undoGaps'],
+});
+
+/** The same rows without the columns that only a live block uses. Select with `state = 'ended'`. */
+export const endedBlocksTable = defineTable<EndedBlock>({
+  name: 'blocks',
+  columns: ENDED_COLUMNS,
+  jsonColumns: ['undoGaps'],
+});
+
+export async function findLiveBlock(sql: Sql): Promise<LiveBlock | null> {
+  const blocks = await blocksTable.select(sql, "WHERE state <> 'ended'");
+  return blocks.find((block) => block.state !== 'ended') ?? null;
+}
+
+export async function deleteRunwayBlock(sql: Sql): Promise<void> {
+  // The first condition is the index's own, which spares SQLite a walk through all of History.
+  await sql.runAsync("DELETE FROM blocks WHERE state <> 'ended' AND state = 'runway'", []);
+}
+
+/** A page of History, newest first, that carries on from `last`. */
+export function listHistory(
+  sql: Sql,
+  last: EndedBlock | undefined,
+  limit: number,
+): Promise<EndedBlock[]> {
+  return endedBlocksTable.select(
+    sql,
+    `WHERE state = 'ended' AND deletedAt IS NULL AND (startedAt, id) < (?, ?)
+     ORDER BY startedAt DESC, id DESC LIMIT ?`,
+    [last?.startedAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? '', limit],
+  );
+}

@@ -1,0 +1,51 @@
+import pLimit from 'p-limit';
+import { MIGRATIONS } from './migrations';
+import type { Sql } from './sql';
+
+export type Work<T> = (sql: Sql) => Promise<T>;
+
+export interface Database {
+  read<T>(work: Work<T>): Promise<T>;
+  /** Runs `work` as one transaction. */
+  write<T>(work: Work<T>): Promise<T>;
+}
+
+export class NewerDatabaseError extends Error {}
+
+/** Brings the schema up to date. A database from a newer app is refused, and left untouched. */
+export async function openDatabase(sql: Sql): Promise<Database> {
+  // There is one connection, so a query run during a transaction would become part of it.
+  const inTurn = pLimit(1);
+  const database: Database = {
+    read: (work) => inTurn(() => work(sql)),
+    write: (work) => inTurn(() => transact(sql, work)),
+  };
+  await migrate(sql);
+  return database;
+}
+
+async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const applied = row?.user_version ?? 0;
+  if (applied > MIGRATIONS.length) throw new NewerDatabaseError();
+
+  await sql.execAsync('PRAGMA journal_mode = WAL');
+  if (applied === MIGRATIONS.length) return;
+  await transact(sql, async () => {
+    for (const migration of MIGRATIONS.slice(applied)) await sql.execAsync(migration);
+    await sql.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}
+
+async function transact<T>(sql: Sql, work: Work<T>): Promise<T> {
+  await sql.execAsync('BEGIN');
+  try {
+    const result = await work(sql);
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite has already rolled back after some errors, such as a full disk.
+    if (await sql.isInTransactionAsync()) await sql.execAsync('ROLLBACK');
+    throw error;
+  }
+}

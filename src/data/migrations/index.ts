@@ -1,0 +1,4 @@
+import { tasksAndBlocks } from './001-tasks-and-blocks';
+
+/** A database's `user_version` counts how many of these it has had. Never edit a released one. */
+export const MIGRATIONS: readonly string[] = [tasksAndBlocks];

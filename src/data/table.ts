@@ -1,0 +1,59 @@
+import type { Sql, SqlValue } from './sql';
+
+export interface Table<T> {
+  /** `clause` is whatever follows FROM. Users' text goes in `params`, never in the clause. */
+  select(sql: Sql, clause: string, params?: SqlValue[]): Promise<T[]>;
+  findByIds(sql: Sql, ids: string[]): Promise<T[]>;
+  /** Inserts or updates any number of records with one call into native code. */
+  save(sql: Sql, records: T[]): Promise<void>;
+}
+
+interface TableDefinition {
+  name: string;
+  /** Named as the record's fields are. */
+  columns: string[];
+  /** Those of the columns that hold an array or an object. */
+  jsonColumns?: string[];
+}
+
+export function defineTable<T extends { id: string }>(definition: TableDefinition): Table<T> {
+  const { name, columns, jsonColumns = [] } = definition;
+  // Without a WHERE, SQLite would read ON CONFLICT as the start of a join.
+  const upsert = `
+    INSERT INTO ${name} (${columns.join(', ')})
+    SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')}
+    FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE
+    SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
+
+  function toRecord(row: Record<string, unknown>): T {
+    for (const column of jsonColumns) row[column] = JSON.parse(String(row[column]));
+    return row as T;
+  }
+
+  async function select(sql: Sql, clause: string, params: SqlValue[] = []): Promise<T[]> {
+    const query = `SELECT ${columns.join(', ')} FROM ${name} ${clause}`;
+    const rows = await sql.getAllAsync<Record<string, unknown>>(query, params);
+    return rows.map(toRecord);
+  }
+
+  return {
+    select,
+    findByIds: (sql, ids) =>
+      select(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]),
+    async save(sql, records) {
+      if (records.length > 0) await sql.runAsync(upsert, [JSON.stringify(records)]);
+    },
+  };
+}
+
+/** Replaces a stored record with what `change` makes of it. An unknown id changes nothing. */
+export async function updateById<T>(
+  sql: Sql,
+  table: Table<T>,
+  id: string,
+  change: (record: T) => T,
+): Promise<void> {
+  const found = await table.findByIds(sql, [id]);
+  await table.save(sql, found.map(change));
+}

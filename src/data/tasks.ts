@@ -1,0 +1,29 @@
+import { nextUpdatedAt } from '@/domain/record';
+import { sortTasks, taskOrderSchema, taskSchema, type Task, type TaskOrder } from '@/domain/task';
+import type { Instant } from '@/domain/time';
+import type { Sql } from './sql';
+import { defineTable } from './table';
+
+export const tasksTable = defineTable<Task>({
+  name: 'tasks',
+  columns: Object.keys(taskSchema.shape),
+});
+
+/** Holds one row, and none until the user first changes the order. */
+export const taskOrderTable = defineTable<TaskOrder>({
+  name: 'taskOrder',
+  columns: Object.keys(taskOrderSchema.shape),
+  jsonColumns: ['taskIds'],
+});
+
+export async function listOpenTasks(sql: Sql): Promise<Task[]> {
+  const open = await tasksTable.select(sql, "WHERE status = 'open'");
+  const [order] = await taskOrderTable.select(sql, '');
+  return sortTasks(open, order?.taskIds ?? []);
+}
+
+export async function saveTaskOrder(sql: Sql, taskIds: string[], now: Instant): Promise<void> {
+  const [previous] = await taskOrderTable.select(sql, '');
+  const updatedAt = nextUpdatedAt(previous?.updatedAt ?? 0, now);
+  await taskOrderTable.save(sql, [{ id: 'open', taskIds, updatedAt }]);
+}

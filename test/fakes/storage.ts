@@ -1,0 +1,43 @@
+import { Database } from 'node-sqlite3-wasm';
+import type { Sql } from '@/data/sql';
+
+/** A real SQLite that outlives the app, as a phone's storage does. */
+export class Storage {
+  readonly sqlite = new Database();
+  /** How often the app has called in. On a phone, each call crosses into native code. */
+  calls = 0;
+  private connection = 0;
+
+  connect(): Sql {
+    const mine = ++this.connection;
+    const call = async <T>(work: () => T): Promise<T> => {
+      // A killed app's unfinished work never goes on.
+      if (mine !== this.connection) return new Promise(() => {});
+      this.calls += 1;
+      return work();
+    };
+    return {
+      execAsync: (source) => call(() => this.sqlite.exec(source)),
+      runAsync: (source, params) => call(() => this.sqlite.run(source, params)),
+      getAllAsync: (source, params) => call(() => this.sqlite.all(source, params) as never),
+      isInTransactionAsync: () => call(() => this.sqlite.inTransaction),
+    };
+  }
+
+  disconnect() {
+    this.connection += 1;
+    if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
+  }
+
+  refuseWrites() {
+    this.sqlite.exec('PRAGMA query_only = ON');
+  }
+
+  acceptWrites() {
+    this.sqlite.exec('PRAGMA query_only = OFF');
+  }
+
+  rows(table: string) {
+    return this.sqlite.all(`SELECT * FROM ${table}`);
+  }
+}
