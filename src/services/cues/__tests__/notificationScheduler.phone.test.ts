@@ -1,0 +1,177 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { FakeForeground } from '@test/fakes/screen';
+import { aRunningBlock } from '@test/samples';
+import { at } from '@test/time';
+import { blockCues } from '@/domain/blockCues';
+import { createClock } from '../../clock';
+import { createNotificationScheduler } from '../notificationScheduler';
+
+const mockMakeExact = jest.fn();
+jest.mock('../../../../modules/exact-cues', () => ({
+  exactCues: () => ({ makeExact: mockMakeExact }),
+}));
+jest.mock('expo-notifications', () => jest.requireActual('@test/fakes/expoNotifications'));
+
+let foreground;
+let player;
+let scheduler;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: at('10:00:00') });
+  jest.clearAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  foreground = new FakeForeground();
+  player = { play: jest.fn() };
+  scheduler = createNotificationScheduler(
+    createClock(() => Date.now(), foreground),
+    player,
+  );
+});
+
+const deny = () =>
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+
+/** Schedules a block's cue, and returns what the system was asked for. */
+async function schedule({ level = 2, cueAt = at('10:25:00') } = {}) {
+  const [{ sound, message }] = blockCues(
+    aRunningBlock(),
+    { cueCeiling: level, ringAgainMin: 5 },
+    Date.now(),
+  );
+  await scheduler.schedule('cue', cueAt, level, sound, message);
+  return Notifications.scheduleNotificationAsync.mock.lastCall?.[0];
+}
+
+test('a cue is a dated notification that names its task', async () => {
+  expect(await schedule()).toMatchObject({
+    identifier: 'cue',
+    content: { title: 'Write the report' },
+    trigger: { type: 'date', date: at('10:25:00') },
+  });
+});
+
+test('a cue that is less than a second away is moved to where the system accepts it', async () => {
+  expect((await schedule({ cueAt: at('10:00:00.200') })).trigger.date).toBe(at('10:00:01'));
+});
+
+test.each([
+  [2, ['Cue me in 5 min']],
+  [4, ['Keep going', 'Cue me in 5 min']],
+])('level %i offers %j, and each opens the app', async (level, titles) => {
+  const { content } = await schedule({ level });
+
+  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith(
+    content.categoryIdentifier,
+    titles.map((buttonTitle) =>
+      expect.objectContaining({ buttonTitle, options: { opensAppToForeground: true } }),
+    ),
+  );
+});
+
+test('cancelling removes a notification whether it is waiting or showing', async () => {
+  await scheduler.cancel('cue');
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('cue');
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('cue');
+});
+
+test('in the open app a cue is heard once: the app plays it and the system does not', async () => {
+  const request = await schedule();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  jest.advanceTimersByTime(25 * 60_000);
+  const behaviour = await handleNotification({ request });
+
+  expect(player.play.mock.calls).toEqual([['softTone']]);
+  expect(behaviour).toMatchObject({ shouldPlaySound: false, shouldShowBanner: false });
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('the system status %j is "%s"', async (status, permission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(status);
+
+  expect(await scheduler.permission()).toBe(permission);
+});
+
+describe('with notifications denied', () => {
+  beforeEach(() => void deny());
+
+  test('the cue still plays while the app is open', async () => {
+    await schedule();
+
+    jest.advanceTimersByTime(25 * 60_000);
+
+    expect(player.play.mock.calls).toEqual([['softTone']]);
+  });
+
+  test('a cue that came due while the app was away does not play on return', async () => {
+    await schedule();
+
+    foreground.setVisible(false);
+    jest.advanceTimersByTime(40 * 60_000);
+    foreground.setVisible(true);
+
+    expect(player.play).not.toHaveBeenCalled();
+  });
+
+  test('a cancelled cue does not play', async () => {
+    await schedule();
+
+    await scheduler.cancel('cue');
+    jest.advanceTimersByTime(25 * 60_000);
+
+    expect(player.play).not.toHaveBeenCalled();
+  });
+});
+
+if (Platform.OS === 'ios') {
+  test.each([
+    [1, 'silence.wav'],
+    [2, 'soft_tone.wav'],
+    [3, 'clear_chime.wav'],
+    [4, 'clear_chime.wav'],
+  ])('level %i is a time-sensitive notification with the sound %s', async (level, sound) => {
+    expect((await schedule({ level })).content).toMatchObject({
+      sound,
+      interruptionLevel: 'timeSensitive',
+    });
+  });
+
+  test('a cue is rounded up to a whole second, so that it never comes early', async () => {
+    expect((await schedule({ cueAt: at('10:25:00.400') })).trigger.date).toBe(at('10:25:01'));
+  });
+} else {
+  test.each([
+    [1, null, [0, 180]],
+    [2, 'soft_tone.wav', [0, 180]],
+    [3, 'clear_chime.wav', [0, 220, 140, 220]],
+    [4, 'clear_chime.wav', [0, 220, 140, 220]],
+  ])(
+    'level %i goes to a vibrating channel with the sound %s',
+    async (level, sound, vibrationPattern) => {
+      const { trigger } = await schedule({ level });
+
+      expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+        trigger.channelId,
+        expect.objectContaining({ sound, enableVibrate: true, vibrationPattern }),
+      );
+    },
+  );
+
+  test('level 1 carries a vibration of its own, without which Android would mute it', async () => {
+    expect((await schedule({ level: 1 })).content).toMatchObject({
+      sound: false,
+      vibrate: [0, 180],
+    });
+  });
+
+  test("a cue is moved onto the alarm clock's trigger, so that Doze does not hold it back", async () => {
+    await schedule();
+
+    expect(mockMakeExact).toHaveBeenCalledWith('cue', at('10:25:00'));
+  });
+}

@@ -1,0 +1,33 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import type { CueSound } from '@/domain/cue';
+import { SOUNDS } from './sounds';
+
+/** Sounds a cue from inside the open app. */
+export interface CuePlayer {
+  play(sound: CueSound): Promise<void>;
+}
+
+export function createCuePlayer(): CuePlayer {
+  let player: AudioPlayer | undefined;
+  let starting: Promise<void> | undefined;
+
+  async function playAudio(asset: number): Promise<void> {
+    // As a notification would: music keeps playing, and silent mode is respected.
+    await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
+    player ??= createAudioPlayer();
+    player.replace(asset);
+    player.play();
+  }
+
+  return {
+    async play(sound) {
+      const { audio } = SOUNDS[sound];
+      await notificationAsync(NotificationFeedbackType.Success);
+      if (!audio) return;
+      // Cues that come at the same moment are heard as one.
+      starting ??= playAudio(audio.asset).finally(() => (starting = undefined));
+      await starting;
+    },
+  };
+}

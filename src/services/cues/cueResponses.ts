@@ -1,0 +1,35 @@
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  type NotificationResponse,
+} from 'expo-notifications';
+import { cueAnswerSchema, type CueAnswer } from '@/domain/cue';
+import type { Unsubscribe } from '../subscription';
+
+export interface CueResponse {
+  cueId: string;
+  answer: CueAnswer;
+}
+
+export interface CueResponses {
+  /** Reports each tap on a cue's notification, beginning with one that launched the app. */
+  subscribe(listener: (response: CueResponse) => void): Unsubscribe;
+}
+
+export const notificationResponses: CueResponses = {
+  subscribe(listener) {
+    function report({ notification, actionIdentifier }: NotificationResponse): void {
+      clearLastNotificationResponse();
+      listener({
+        cueId: notification.request.identifier,
+        answer: cueAnswerSchema.catch('open').parse(actionIdentifier),
+      });
+    }
+
+    const launchedBy = getLastNotificationResponse();
+    if (launchedBy) report(launchedBy);
+    const subscription = addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};

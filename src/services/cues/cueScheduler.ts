@@ -1,0 +1,19 @@
+import type { CueLevel, CueMessage, CueSound } from '@/domain/cue';
+import type { Instant } from '@/domain/time';
+
+export type CuePermission = 'granted' | 'denied' | 'undetermined';
+
+export interface CueScheduler {
+  /** Replaces any cue with the same id. */
+  schedule(
+    id: string,
+    at: Instant,
+    level: CueLevel,
+    sound: CueSound,
+    message: CueMessage,
+  ): Promise<void>;
+  /** Also takes the notification of a cue that has sounded off the screen. */
+  cancel(id: string): Promise<void>;
+  /** Never prompts. */
+  permission(): Promise<CuePermission>;
+}

@@ -1,0 +1,70 @@
+import {
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+import { cueSoundSchema } from '@/domain/cue';
+import { SECOND_MS } from '@/domain/time';
+import { exactCues } from '../../../modules/exact-cues';
+import type { Clock } from '../clock';
+import type { CuePlayer } from './cuePlayer';
+import type { CuePermission, CueScheduler } from './cueScheduler';
+import { createInAppCues } from './inAppCues';
+import { prepareNotification } from './notificationRequest';
+
+/** iOS rejects, and Android drops, a notification whose time has passed when it gets there. */
+const LEAD_MS = SECOND_MS;
+
+/** Cues as local notifications. Without permission, they still sound while the app is open. */
+export function createNotificationScheduler(clock: Clock, player: CuePlayer): CueScheduler {
+  const inApp = createInAppCues(clock, player);
+  playInOpenApp(player);
+
+  return {
+    async schedule(id, at, _level, sound, message) {
+      if ((await permission()) !== 'granted') {
+        // Android hands the open app a notification from before the refusal: a second sounding.
+        await cancelScheduledNotificationAsync(id);
+        inApp.schedule(id, at, sound);
+        return;
+      }
+      inApp.cancel(id);
+      const soundsAt = Math.max(at, clock.now() + LEAD_MS);
+      await scheduleNotificationAsync(
+        await prepareNotification({ id, at: soundsAt, sound, message }),
+      );
+      if (Platform.OS === 'android') await exactCues().makeExact(id, soundsAt);
+    },
+    async cancel(id) {
+      inApp.cancel(id);
+      await cancelScheduledNotificationAsync(id);
+      await dismissNotificationAsync(id);
+    },
+    permission,
+  };
+}
+
+/** In the open app the system shows and plays nothing, so the cue is heard once and opens nothing. */
+function playInOpenApp(player: CuePlayer): void {
+  setNotificationHandler({
+    handleNotification({ request }) {
+      void player.play(cueSoundSchema.parse(request.content.data?.sound));
+      return Promise.resolve({
+        shouldShowBanner: false,
+        shouldShowList: false,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      });
+    },
+  });
+}
+
+/** Android 13 reports "denied" before it has ever asked, so this goes by whether it can ask. */
+async function permission(): Promise<CuePermission> {
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}

@@ -1,0 +1,23 @@
+import type { Sql } from '@/data/sql';
+import type { HourCycle } from '@/domain/time';
+import type { Clock } from './clock';
+import type { CueConsent } from './cues/cueConsent';
+import type { CueResponses } from './cues/cueResponses';
+import type { CueScheduler } from './cues/cueScheduler';
+import type { Display } from './display';
+import type { Foreground } from './foreground';
+import type { LockScreen } from './lockScreen/lockScreen';
+
+/** All that the app needs from the device. An entry point builds these and hands them in. */
+export interface Services {
+  clock: Clock;
+  foreground: Foreground;
+  display: Display;
+  hourCycle: () => HourCycle;
+  newId: () => string;
+  connectToDatabase: () => Promise<Sql>;
+  cueScheduler: CueScheduler;
+  cueConsent: CueConsent;
+  cueResponses: CueResponses;
+  lockScreen: LockScreen;
+}

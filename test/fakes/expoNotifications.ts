@@ -1,0 +1,15 @@
+// For tests of the real services: records what they ask expo-notifications for.
+
+export { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
+export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
+
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove() {} }));
+export const cancelScheduledNotificationAsync = jest.fn();
+export const clearLastNotificationResponse = jest.fn();
+export const dismissNotificationAsync = jest.fn();
+export const getLastNotificationResponse = jest.fn();
+export const getPermissionsAsync = jest.fn();
+export const scheduleNotificationAsync = jest.fn();
+export const setNotificationCategoryAsync = jest.fn();
+export const setNotificationChannelAsync = jest.fn();
+export const setNotificationHandler = jest.fn();
