@@ -1,0 +1,45 @@
+// What has to happen to the live block as time passes, whichever screen is showing.
+
+import type { LiveBlock, StoppingBlock } from '@/domain/block';
+import { canUndo, UNDO_WINDOW_MS } from '@/domain/blockLife';
+import { nextElapsedStep, plannedEnd } from '@/domain/blockTime';
+import { REPEATING_LEVEL, type CueLevel } from '@/domain/cue';
+import { stillGoingAt } from '@/domain/runningOver';
+import type { Instant } from '@/domain/time';
+import type { Step } from '@/services/clock';
+import type { Display } from '@/services/display';
+import type { BlockStore } from './blockStore';
+
+export function settleWhenDue(stopping: StoppingBlock, block: BlockStore): Step {
+  return (now) => {
+    if (canUndo(stopping, now)) return stopping.undoDeadline;
+    void block.settle();
+    // Settling ends this step, so it comes round again only if storage refused.
+    return now + UNDO_WINDOW_MS;
+  };
+}
+
+export function announcePlannedEnd(running: LiveBlock, display: Display): Step {
+  let isAhead = false;
+  return (now) => {
+    const wasAhead = isAhead;
+    isAhead = now < plannedEnd(running);
+    if (wasAhead && !isAhead)
+      display.announce('You have reached the planned end. Stop or carry on, as you like.');
+    return isAhead ? plannedEnd(running) : null;
+  };
+}
+
+/** When time alone next changes what the system should hold: more repeats, or leave to sleep. */
+export function nextMirrorAt(
+  live: LiveBlock | null,
+  ceiling: CueLevel,
+  now: Instant,
+): Instant | null {
+  if (live?.state !== 'running') return null;
+  // On a whole minute of the block, so that it shares the wake-up that redraws the digits.
+  if (ceiling === REPEATING_LEVEL && live.cueAt !== null) {
+    return nextElapsedStep(live, Math.max(now, live.cueAt), 60);
+  }
+  return now < stillGoingAt(live) ? stillGoingAt(live) : null;
+}

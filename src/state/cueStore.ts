@@ -1,0 +1,65 @@
+import { createStore } from 'zustand';
+import { selfTestCue, type Cue, type CueLevel } from '@/domain/cue';
+import { SECOND_MS } from '@/domain/time';
+import type { CuePermission } from '@/services/cues/cueScheduler';
+import type { BlockStore } from './blockStore';
+import type { SettingsStore } from './settingsStore';
+import type { Readable, StoreContext } from './store';
+
+interface CueState {
+  permission: CuePermission;
+  /** The cue of a self-test that has not been answered yet. */
+  selfTest: Cue | null;
+}
+
+export interface CueStore extends Readable<CueState> {
+  refreshPermission(): Promise<void>;
+  /** Shows the system's prompt, unless the user has answered it before. */
+  askPermission(): Promise<void>;
+  setCeiling(level: CueLevel): Promise<void>;
+  startSelfTest(delaySec: number): Promise<void>;
+  endSelfTest(): void;
+}
+
+export function createCueStore(
+  { services }: StoreContext,
+  settings: SettingsStore,
+  block: BlockStore,
+): CueStore {
+  const { clock, cueScheduler, cueConsent } = services;
+  const store = createStore<CueState>(() => ({ permission: 'undetermined', selfTest: null }));
+  let hasAsked = false;
+
+  async function refreshPermission(): Promise<void> {
+    const permission = await cueScheduler.permission();
+    // Android would let us ask a second time, but a no is a no.
+    store.setState({
+      permission: hasAsked && permission === 'undetermined' ? 'denied' : permission,
+    });
+  }
+
+  async function askPermission(): Promise<void> {
+    if (store.getState().permission !== 'undetermined') return;
+    await cueConsent.ask();
+    hasAsked = true;
+    await refreshPermission();
+  }
+
+  return {
+    ...store,
+    refreshPermission,
+    askPermission,
+    async setCeiling(cueCeiling) {
+      if (cueCeiling === settings.getState().cueCeiling) return;
+      // Otherwise a move up to level 4 would start to repeat a cue that sounded long ago.
+      await block.dropSoundedCue();
+      await settings.change({ cueCeiling });
+    },
+    async startSelfTest(delaySec) {
+      await askPermission();
+      const at = clock.now() + delaySec * SECOND_MS;
+      store.setState({ selfTest: selfTestCue(settings.getState().cueCeiling, at) });
+    },
+    endSelfTest: () => store.setState({ selfTest: null }),
+  };
+}

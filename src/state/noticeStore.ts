@@ -1,0 +1,46 @@
+import { createStore } from 'zustand';
+import { UNDO_WINDOW_MS } from '@/domain/blockLife';
+import { runAt, type Clock } from '@/services/clock';
+import type { Unsubscribe } from '@/services/subscription';
+import type { Readable } from './store';
+
+interface Notice {
+  text: string;
+  undo?: () => unknown;
+}
+
+/** The one line at the foot of the screen. */
+export interface NoticeStore extends Readable<{ notice: Notice | null }> {
+  /** Says calmly that something did not happen. It stays until the user has seen it. */
+  explain(text: string, cause: unknown): void;
+  offerUndo(text: string, undo: () => unknown): void;
+  /** Takes `text` back if it is showing, as when what it explained has since gone through. */
+  withdraw(text: string): void;
+  dismiss(): void;
+}
+
+export function createNoticeStore(clock: Clock): NoticeStore {
+  const store = createStore<{ notice: Notice | null }>(() => ({ notice: null }));
+  let cancelExpiry: Unsubscribe | undefined;
+
+  function replace(notice: Notice | null): void {
+    cancelExpiry?.();
+    store.setState({ notice });
+  }
+
+  return {
+    ...store,
+    explain(text, cause) {
+      console.warn(text, cause);
+      replace({ text });
+    },
+    offerUndo(text, undo) {
+      replace({ text, undo });
+      cancelExpiry = runAt(clock, clock.now() + UNDO_WINDOW_MS, () => replace(null));
+    },
+    withdraw(text) {
+      if (store.getState().notice?.text === text) replace(null);
+    },
+    dismiss: () => replace(null),
+  };
+}

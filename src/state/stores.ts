@@ -1,0 +1,15 @@
+import type { BlockStore } from './blockStore';
+import type { CueStore } from './cueStore';
+import type { HistoryStore } from './historyStore';
+import type { NoticeStore } from './noticeStore';
+import type { SettingsStore } from './settingsStore';
+import type { TaskStore } from './taskStore';
+
+export interface Stores {
+  notices: NoticeStore;
+  settings: SettingsStore;
+  tasks: TaskStore;
+  history: HistoryStore;
+  block: BlockStore;
+  cues: CueStore;
+}

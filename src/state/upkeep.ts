@@ -1,0 +1,43 @@
+import type { Step } from '@/services/clock';
+import type { Unsubscribe } from '@/services/subscription';
+import { announcePlannedEnd, nextMirrorAt, settleWhenDue } from './blockUpkeep';
+import type { StoreContext } from './store';
+import type { Stores } from './stores';
+import { createSystemMirror } from './systemMirror';
+
+/** Runs the rules that need no screen: at launch, after each change, and as time passes. */
+export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe {
+  const { clock, display, foreground } = context.services;
+  const { block, cues, settings } = stores;
+  const mirrorToSystem = createSystemMirror(context, stores);
+  let following: Unsubscribe[] = [];
+
+  function currentSteps(): Step[] {
+    const { live } = block.getState();
+    const mirror: Step = (now) => {
+      void mirrorToSystem();
+      return nextMirrorAt(live, settings.getState().cueCeiling, now);
+    };
+    if (live?.state === 'running') return [mirror, announcePlannedEnd(live, display)];
+    if (live?.state === 'stopping') return [mirror, settleWhenDue(live, block)];
+    return [mirror];
+  }
+
+  function followCurrentSteps(): void {
+    following.forEach((stop) => stop());
+    following = currentSteps().map(clock.follow);
+  }
+
+  followCurrentSteps();
+  const subscriptions = [
+    ...[block, cues, settings].map((store) => store.subscribe(followCurrentSteps)),
+    // The block is stored and counting by now, so the system's prompt holds nothing up.
+    block.subscribe(({ live }) => {
+      if (live?.state === 'running' && foreground.isVisible()) void cues.askPermission();
+    }),
+    foreground.subscribe((isVisible) => {
+      if (isVisible) void cues.refreshPermission();
+    }),
+  ];
+  return () => [...subscriptions, ...following].forEach((stop) => stop());
+}

@@ -1,0 +1,235 @@
+import { idle, launch, launchWithBlock, passTo } from '../headless';
+import { muteWarnings } from '../quiet';
+import { aTask } from '../samples';
+import { at } from '../time';
+
+async function stopAndUndo(app, stopTime, undoTime) {
+  await passTo(at(stopTime));
+  await app.block.stop();
+  await passTo(at(undoTime));
+  await app.block.undoStop();
+}
+
+test.each([
+  [1, 'buzz'],
+  [2, 'softTone'],
+  [3, 'clearChime'],
+])('ceiling %i is one %s at the planned end', async (level, sound) => {
+  const { cues } = await launchWithBlock({ cueCeiling: level });
+
+  await passTo(at('12:00:00'));
+
+  expect(cues.fireDue()).toMatchObject([{ at: at('10:25:00'), level, sound }]);
+});
+
+describe('ceiling 4', () => {
+  test('repeats every 30 s while there is no answer', async () => {
+    const { cues } = await launchWithBlock({ cueCeiling: 4 });
+
+    await passTo(at('10:26:10'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00', '10:25:30', '10:26:00']);
+  });
+
+  test('repeats for 20 minutes with the app gone', async () => {
+    const phone = await launchWithBlock({ cueCeiling: 4 });
+
+    phone.kill();
+
+    expect(phone.cues.fireDue(at('12:00:00')).at(-1).at).toBe(at('10:45:00'));
+  });
+
+  test('repeats without a break or an end while the app is open', async () => {
+    const { cues } = await launchWithBlock({ cueCeiling: 4 });
+
+    await passTo(at('11:15:00'));
+
+    expect(cues.firedTimes()).toHaveLength(101);
+  });
+
+  test('"Keep going" ends the repeats, also after a restart', async () => {
+    const phone = await launchWithBlock({ cueCeiling: 4 });
+    await passTo(at('10:25:40'));
+
+    await phone.app.block.keepGoing();
+    await phone.reopenAt(at('10:25:50'));
+    await passTo(at('11:00:00'));
+
+    expect(phone.cues.firedTimes()).toEqual(['10:25:00', '10:25:30']);
+    expect(phone.app.block.getState().live.state).toBe('running');
+  });
+
+  test('Undo does not bring back repeats that Stop ended', async () => {
+    const { app, cues } = await launchWithBlock({ cueCeiling: 4 });
+
+    await stopAndUndo(app, '10:25:03', '10:25:09');
+    await passTo(at('11:00:00'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00']);
+  });
+
+  test('"Cue me" pauses the repeats until the new cue, which repeats in its turn', async () => {
+    const { app, cues } = await launchWithBlock({ cueCeiling: 4 });
+    await passTo(at('10:25:10'));
+
+    await app.block.cueAgain();
+    await passTo(at('10:30:45'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00', '10:30:10', '10:30:40']);
+  });
+});
+
+describe('changing the ceiling', () => {
+  test('from 4 to 1 at 10:10 leaves one quiet buzz at 10:25', async () => {
+    const { app, cues } = await launchWithBlock({ cueCeiling: 4 });
+    await passTo(at('10:10:00'));
+
+    await app.cues.setCeiling(1);
+    await passTo(at('11:00:00'));
+
+    expect(cues.fireDue()).toMatchObject([{ at: at('10:25:00'), level: 1, sound: 'buzz' }]);
+  });
+
+  test('to 4 does not start to repeat a cue that has already sounded', async () => {
+    const { app, cues } = await launchWithBlock();
+    await passTo(at('10:30:00'));
+
+    await app.cues.setCeiling(4);
+    await passTo(at('11:00:00'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00']);
+  });
+});
+
+describe('Stop', () => {
+  test('at 10:24:55 leaves no cue at 10:25', async () => {
+    const { app, cues } = await launchWithBlock();
+    await passTo(at('10:24:55'));
+
+    await app.block.stop();
+    await passTo(at('11:00:00'));
+
+    expect(cues.firedTimes()).toEqual([]);
+  });
+
+  test('undone after 8 s moves the cue to 10:25:08', async () => {
+    const { app, cues } = await launchWithBlock();
+
+    await stopAndUndo(app, '10:10:00', '10:10:08');
+    await passTo(at('11:00:00'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:08']);
+  });
+});
+
+describe('"Cue me in 5 min" at 10:31', () => {
+  async function askAt1031() {
+    const phone = await launchWithBlock();
+    await passTo(at('10:31:00'));
+    await phone.app.block.cueAgain();
+    return phone;
+  }
+
+  test('can be used again and again', async () => {
+    const { app, cues } = await askAt1031();
+
+    await passTo(at('10:37:00'));
+    await app.block.cueAgain();
+    await passTo(at('11:00:00'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00', '10:36:00', '10:42:00']);
+  });
+
+  test('is called off by Stop at 10:33', async () => {
+    const { app, cues } = await askAt1031();
+
+    await passTo(at('10:33:00'));
+    await app.block.stop();
+    await passTo(at('11:00:00'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00']);
+  });
+
+  test('does not change the plan', async () => {
+    const { app, storage } = await askAt1031();
+
+    await passTo(at('10:33:00'));
+    await app.block.stop();
+    await passTo(at('10:34:00'));
+
+    expect(storage.rows('blocks')).toMatchObject([
+      { plannedSec: 25 * 60, actualSec: 33 * 60, ending: 'overran' },
+    ]);
+  });
+
+  test('is not put off by a late tap on the notification that it answered', async () => {
+    const { app, cues } = await askAt1031();
+
+    await passTo(at('10:34:00'));
+    await app.block.answerCue({ cueId: cues.fireDue()[0].id, answer: 'again' });
+    await idle();
+
+    expect(cues.pendingTimes()).toEqual(['10:36:00']);
+  });
+});
+
+describe('after a kill', () => {
+  test('a cue that has sounded does not sound again', async () => {
+    const phone = await launchWithBlock();
+    await passTo(at('10:05:00'));
+
+    await phone.reopenAt(at('10:40:00'));
+    await passTo(at('11:00:00'));
+
+    expect(phone.cues.firedTimes()).toEqual(['10:25:00']);
+  });
+
+  test('between storing the block and scheduling its cue, exactly one cue is scheduled', async () => {
+    const phone = await launch();
+    jest.spyOn(phone.cues, 'schedule').mockReturnValueOnce(new Promise(() => {}));
+    await phone.app.block.start(aTask(), 25);
+    await idle();
+
+    await phone.reopenAt(at('10:07:00'));
+
+    expect(phone.cues.pendingTimes()).toEqual(['10:25:00']);
+  });
+
+  test('between Stop and cancelling its cue, the cue is cancelled at the next launch', async () => {
+    const phone = await launchWithBlock();
+    jest.spyOn(phone.cues, 'cancel').mockReturnValueOnce(new Promise(() => {}));
+    await phone.app.block.stop();
+    await idle();
+
+    await phone.reopenAt(at('10:07:00'));
+
+    expect(phone.cues.pendingTimes()).toEqual([]);
+  });
+});
+
+describe('when the system refuses a cue', () => {
+  async function startRefused() {
+    muteWarnings();
+    const phone = await launch();
+    const refusal = jest.spyOn(phone.cues, 'schedule').mockRejectedValue(new Error('refused'));
+    await phone.app.block.start(aTask(), 25);
+    await idle();
+    refusal.mockRestore();
+    return phone;
+  }
+
+  test('the user is told', async () => {
+    const { app } = await startRefused();
+
+    expect(app.notices.getState().notice.text).toMatch(/Timers still run on screen/);
+  });
+
+  test('it is asked again on the next return to the app', async () => {
+    const { cues, foreground } = await startRefused();
+
+    foreground.setVisible(true);
+    await idle();
+
+    expect(cues.pendingTimes()).toEqual(['10:25:00']);
+  });
+});

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { openDatabase, type Work } from '@/data/database';
+import { createClock } from '@/services/clock';
+import type { CueResponse } from '@/services/cues/cueResponses';
+import type { Services } from '@/services/services';
+import { FakeCueScheduler } from './fakes/cueScheduler';
+import { Emitter } from './fakes/emitter';
+import { FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
+import { Storage } from './fakes/storage';
+
+/** A phone: everything that is still there after the app has been killed. */
+export function createDevice({ now = () => Date.now() } = {}) {
+  const storage = new Storage();
+  const cues = new FakeCueScheduler(now);
+  const fakes = {
+    foreground: new FakeForeground(),
+    display: new FakeDisplay(),
+    cueResponses: new Emitter<CueResponse>(),
+    lockScreen: new FakeLockScreen(),
+  };
+  const services: Services = {
+    ...fakes,
+    clock: createClock(now, fakes.foreground),
+    hourCycle: () => 24,
+    newId: randomUUID,
+    connectToDatabase: async () => storage.connect(),
+    cueScheduler: cues,
+    cueConsent: cues,
+  };
+
+  /** Writes to the database before the app is opened. */
+  async function seed(work: Work<unknown>) {
+    await (await openDatabase(storage.connect())).write(work);
+  }
+
+  return { ...fakes, storage, cues, services, seed };
+}
+
+export type Device = ReturnType<typeof createDevice>;
