@@ -1,0 +1,69 @@
+// Lets the config import the theme and our own plugins, which are TypeScript.
+import 'tsx/cjs';
+import { readdirSync } from 'node:fs';
+import type { ExpoConfig } from 'expo/config';
+import { COLORS } from './src/components/theme';
+
+const APP_ID = 'app.leeway.timer';
+
+const config: ExpoConfig = {
+  name: 'Leeway',
+  slug: 'leeway',
+  version: '1.0.0',
+  scheme: 'leeway',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: COLORS.light.accent,
+    },
+    blockedPermissions: [
+      'android.permission.CAMERA',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    // First, because the mods of a plugin run after those of the plugins below it.
+    './plugins/withoutPush.ts',
+    './plugins/withExactAlarms.ts',
+    ['expo-router', { sitemap: false }],
+    'expo-sqlite',
+    'expo-widgets',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: COLORS.light.accent,
+        sounds: readdirSync('assets/sounds').map((file) => `./assets/sounds/${file}`),
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 120,
+        backgroundColor: COLORS.light.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: COLORS.dark.background },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,29 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import { registerApp } from '@/registerApp';
+import { createClock } from '@/services/clock';
+import { notificationConsent } from '@/services/cues/cueConsent';
+import { createCuePlayer } from '@/services/cues/cuePlayer';
+import { notificationResponses } from '@/services/cues/cueResponses';
+import { createNotificationScheduler } from '@/services/cues/notificationScheduler';
+import { phoneDisplay } from '@/services/display';
+import { appForeground } from '@/services/foreground';
+import { deviceHourCycle } from '@/services/hourCycle';
+import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity';
+import { blockNotification } from './modules/block-notification';
+
+const clock = createClock(Date.now, appForeground);
+
+registerApp({
+  clock,
+  foreground: appForeground,
+  display: phoneDisplay,
+  hourCycle: deviceHourCycle,
+  newId: randomUUID,
+  connectToDatabase: () => openDatabaseAsync('leeway.db'),
+  cueScheduler: createNotificationScheduler(clock, createCuePlayer()),
+  cueConsent: notificationConsent,
+  cueResponses: notificationResponses,
+  lockScreen: Platform.OS === 'ios' ? createLiveActivityLockScreen() : blockNotification(),
+});

@@ -1,0 +1,1 @@
+export { LaunchpadScreen as default } from '@/features/launchpad/LaunchpadScreen';

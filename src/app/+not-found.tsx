@@ -1,0 +1,1 @@
+export { BackToLaunchpad as default } from '@/features/frame/BackToLaunchpad';

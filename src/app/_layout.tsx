@@ -1,0 +1,52 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useColors } from '@/components/themed';
+import { Themed } from '@/features/shell/Themed';
+import { useBlockNavigation } from '@/features/shell/useBlockNavigation';
+import { useCueResponses } from '@/features/shell/useCueResponses';
+
+export { CannotOpen as ErrorBoundary } from '@/features/shell/CannotOpen';
+
+// A screen opened by a link has the tabs beneath it to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <Themed>
+          <Screens />
+        </Themed>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Every screen but the tabs and the block opens as a sheet. */
+function Screens(): ReactElement {
+  const colors = useColors();
+  const reduceMotion = useReducedMotion();
+  useBlockNavigation();
+  useCueResponses();
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        presentation: 'modal',
+        animation: reduceMotion ? 'none' : 'slide_from_bottom',
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    >
+      <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
+      <Stack.Screen
+        name="block"
+        dangerouslySingular
+        options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+      />
+    </Stack>
+  );
+}

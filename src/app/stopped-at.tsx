@@ -1,0 +1,1 @@
+export { StoppedAtSheet as default } from '@/features/running/StoppedAtSheet';

@@ -1,0 +1,1 @@
+export { TasksSheet as default } from '@/features/tasks/TasksSheet';

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { corner, space } from './theme';
+import { themedStyles } from './themed';
+
+interface ChipProps {
+  label: string;
+  onPress: () => unknown;
+  /** For a label that makes sense only beside what is on screen. */
+  spokenLabel?: string;
+  icon?: IconName;
+  selected?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  spokenLabel = label,
+  icon,
+  selected,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = selected ? 'onAccent' : 'text';
+  return (
+    <Tappable
+      aria-label={spokenLabel}
+      aria-selected={selected}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} color={color} size={18} />}
+      <Text variant="label" color={color} centered style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: corner.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  label: { flexShrink: 1, fontSize: 15 },
+}));

@@ -1,0 +1,32 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { space } from './theme';
+
+const SMALLEST_SIZE = 128;
+
+interface RingRoomProps {
+  fullSize: number;
+  ring: (size: number) => ReactNode;
+  inside: (size: number) => ReactNode;
+}
+
+/** Holds a ring and what is inside it, as large as the screen has room for. */
+export function RingRoom({ fullSize, ring, inside }: RingRoomProps): ReactElement {
+  const [size, setSize] = useState(fullSize);
+
+  function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setSize(Math.max(SMALLEST_SIZE, Math.min(fullSize, layout.width, layout.height)));
+  }
+
+  return (
+    <View onLayout={fit} style={[styles.room, { maxHeight: fullSize + 2 * space.xl }]}>
+      <View style={styles.layer}>{ring(size)}</View>
+      <View style={styles.layer}>{inside(size)}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: SMALLEST_SIZE },
+  layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text } from './Text';
+import { space } from './theme';
+
+/** The layout of a row that holds a `RowText` beside an icon or a control. */
+export const rowStyle: ViewStyle = { flexDirection: 'row', alignItems: 'center', gap: space.md };
+
+interface RowTextProps {
+  label: string;
+  detail?: string;
+}
+
+export function RowText({ label, detail }: RowTextProps): ReactElement {
+  return (
+    <View style={styles.text}>
+      <Text variant="label">{label}</Text>
+      {detail ? (
+        <Text variant="caption" color="mutedText">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });

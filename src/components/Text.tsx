@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { TEXT_STYLES } from './theme';
+import { useColors } from './themed';
+
+export type TextColor = 'text' | 'mutedText' | 'accentText' | 'onAccent' | 'onBar';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: TextColor;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

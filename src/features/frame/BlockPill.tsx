@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { corner, space } from '@/components/theme';
+import { themedStyles } from '@/components/themed';
+import type { LiveBlock } from '@/domain/block';
+import { elapsedText } from '@/domain/timeText';
+import { useElapsedSec } from '@/hooks/useElapsedSec';
+import { useSetting } from '@/hooks/useSetting';
+
+/** Leads back to a minimised block. */
+export function BlockPill({ block }: { block: LiveBlock }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      aria-label={`Back to ${block.taskTitle}`}
+      onPress={() => router.navigate('/block')}
+      style={styles.pill}
+    >
+      {block.state === 'running' && <PillTime block={block} />}
+      <Text color="onBar" numberOfLines={1} style={styles.title}>
+        {block.taskTitle}
+      </Text>
+      <Icon name="chevron-up" color="onBar" size={18} />
+    </Tappable>
+  );
+}
+
+function PillTime({ block }: { block: LiveBlock }): ReactElement {
+  const showSeconds = useSetting('showSeconds');
+  const styles = useStyles();
+  return (
+    <Text variant="label" color="onBar" style={styles.time}>
+      {elapsedText(useElapsedSec(block), { showSeconds })}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pill: {
+    maxWidth: '85%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.xl,
+    backgroundColor: colors.bar,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+  title: { flexShrink: 1 },
+}));

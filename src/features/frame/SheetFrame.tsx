@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { corner, space } from '@/components/theme';
+import { themedStyles } from '@/components/themed';
+import { Frame } from './Frame';
+import { TitleRow } from './TitleRow';
+
+interface SheetFrameProps {
+  title: string;
+  children: ReactNode;
+}
+
+export function SheetFrame({ title, children }: SheetFrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Frame>
+      <View style={styles.grabBar} />
+      <TitleRow
+        title={title}
+        action={<IconButton label="Close" icon="close" onPress={router.back} />}
+      />
+      {children}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grabBar: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: space.sm,
+    borderRadius: corner.sm,
+    backgroundColor: colors.line,
+  },
+}));

@@ -1,0 +1,24 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useLiveBlock } from '@/hooks/useLiveBlock';
+import { BlockPill } from './BlockPill';
+import { Frame } from './Frame';
+import { TitleRow } from './TitleRow';
+
+interface TabFrameProps {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function TabFrame({ title, action, children }: TabFrameProps): ReactElement {
+  const isFocused = useIsFocused();
+  const live = useLiveBlock();
+  return (
+    <Frame edges={['top', 'left', 'right']}>
+      <TitleRow title={title} action={action} />
+      {children}
+      {isFocused && live && live.state !== 'stopping' && <BlockPill block={live} />}
+    </Frame>
+  );
+}

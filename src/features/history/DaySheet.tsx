@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Card } from '@/components/Card';
+import { space } from '@/components/theme';
+import { ENDING_LABELS } from '@/domain/ending';
+import { countEndings, dayOf } from '@/domain/history';
+import { dayText } from '@/domain/timeText';
+import { bodyPadding } from '@/features/frame/Body';
+import { CloseSheet } from '@/features/frame/CloseSheet';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { useApp } from '@/hooks/useApp';
+import { useToday } from '@/hooks/useToday';
+import { Fact } from './Fact';
+import { OutcomeCard } from './OutcomeCard';
+
+/** The only place where endings are counted. */
+export function DaySheet(): ReactElement {
+  const { history } = useApp();
+  const day = Number(useLocalSearchParams<{ day: string }>().day);
+  const blocks = useStore(history, (state) => state.items).filter((block) => dayOf(block) === day);
+  const today = useToday();
+
+  useEffect(() => void history.loadBackTo(day), [history, day]);
+
+  if (blocks.length === 0) return <CloseSheet />;
+  return (
+    <SheetFrame title={dayText(day, today)}>
+      <FlatList
+        data={blocks}
+        renderItem={({ item }) => <OutcomeCard block={item} />}
+        contentContainerStyle={bodyPadding}
+        ListHeaderComponent={
+          <Card style={styles.counts}>
+            {countEndings(blocks).map(({ ending, count }) => (
+              <Fact key={ending} name={ENDING_LABELS[ending]} value={String(count)} />
+            ))}
+          </Card>
+        }
+      />
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({ counts: { marginBottom: space.xl } });

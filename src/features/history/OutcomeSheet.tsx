@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { ENDING_LABELS } from '@/domain/ending';
+import type { Instant } from '@/domain/time';
+import { minutesText, momentText, spanText } from '@/domain/timeText';
+import { Body } from '@/features/frame/Body';
+import { CloseSheet } from '@/features/frame/CloseSheet';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { useApp } from '@/hooks/useApp';
+import { useToday } from '@/hooks/useToday';
+import { EndTimeForm } from './EndTimeForm';
+import { Fact } from './Fact';
+
+export function OutcomeSheet(): ReactElement {
+  const { history, services } = useApp();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const block = useStore(history, (state) => state.items.find((item) => item.id === id));
+  const [isChangingEnd, setIsChangingEnd] = useState(false);
+  const today = useToday();
+  if (!block) return <CloseSheet />;
+
+  async function changeEnd(endedAt: Instant): Promise<void> {
+    if (await history.changeEnd(id, endedAt)) setIsChangingEnd(false);
+  }
+
+  return (
+    <SheetFrame title="Block">
+      <Body>
+        <Card>
+          <Text variant="heading">{block.taskTitle}</Text>
+          <Fact name="Started" value={momentText(block.startedAt, today, services.hourCycle())} />
+          <Fact name="Ended" value={momentText(block.endedAt, today, services.hourCycle())} />
+          <Fact name="Planned" value={minutesText(block.plannedSec)} />
+          <Fact name="Worked" value={spanText(block.actualSec)} />
+          <Fact name="Ending" value={ENDING_LABELS[block.ending]} />
+        </Card>
+        {isChangingEnd ? (
+          <EndTimeForm block={block} onSubmit={changeEnd} />
+        ) : (
+          <>
+            <Button label="Change end time" kind="soft" onPress={() => setIsChangingEnd(true)} />
+            <Button
+              label="Remove"
+              kind="plain"
+              icon="trash-outline"
+              onPress={() => history.remove(id)}
+            />
+          </>
+        )}
+      </Body>
+    </SheetFrame>
+  );
+}

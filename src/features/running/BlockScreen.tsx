@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { space } from '@/components/theme';
+import { BackToLaunchpad } from '@/features/frame/BackToLaunchpad';
+import { Frame } from '@/features/frame/Frame';
+import { useLiveBlock } from '@/hooks/useLiveBlock';
+import { Running } from './Running';
+import { Runway } from './Runway';
+import { useLockScreenStop } from './useLockScreenStop';
+
+export function BlockScreen(): ReactElement {
+  const live = useLiveBlock();
+  useLockScreenStop();
+  if (!live) return <BackToLaunchpad />;
+  return (
+    <Frame>
+      <View style={styles.header}>
+        <IconButton label="Minimise" icon="chevron-down" onPress={router.dismissAll} />
+      </View>
+      {live.state === 'runway' ? <Runway block={live} /> : <Running block={live} />}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,26 @@
+import { useCallback, type ReactElement } from 'react';
+import { Text } from '@/components/Text';
+import type { LiveBlock } from '@/domain/block';
+import { nextElapsedStep, overSec } from '@/domain/blockTime';
+import type { Instant } from '@/domain/time';
+import { overText, spellOutUnits } from '@/domain/timeText';
+import { useSetting } from '@/hooks/useSetting';
+import { useTime } from '@/hooks/useTime';
+
+export function OverLine({ block }: { block: LiveBlock }): ReactElement {
+  const showSeconds = useSetting('showSeconds');
+  const nextChange = useCallback(
+    (now: Instant) => nextElapsedStep(block, now, showSeconds && overSec(block, now) < 60 ? 1 : 60),
+    [block, showSeconds],
+  );
+  const over = overSec(block, useTime(nextChange));
+  return (
+    <Text
+      variant="heading"
+      centered
+      aria-label={spellOutUnits(overText(over, { showSeconds: false }))}
+    >
+      {overText(over, { showSeconds })}
+    </Text>
+  );
+}

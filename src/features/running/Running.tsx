@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { RingRoom } from '@/components/RingRoom';
+import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
+import type { LiveBlock } from '@/domain/block';
+import { Body } from '@/features/frame/Body';
+import { useApp } from '@/hooks/useApp';
+import { ElapsedTime } from './ElapsedTime';
+import { EmptyingRing } from './EmptyingRing';
+import { PromptSpace } from './PromptSpace';
+import { TimeOfDay } from './TimeOfDay';
+
+const RING_SIZE = 270;
+
+export function Running({ block }: { block: LiveBlock }): ReactElement {
+  const { stop } = useApp().block;
+  return (
+    <>
+      <Body style={styles.body}>
+        <View>
+          <Text role="heading" variant="heading" centered numberOfLines={2}>
+            {block.taskTitle}
+          </Text>
+          {block.firstMove !== null && (
+            <Text variant="caption" color="mutedText" centered numberOfLines={2}>
+              {block.firstMove}
+            </Text>
+          )}
+        </View>
+        <RingRoom
+          fullSize={RING_SIZE}
+          ring={(size) => <EmptyingRing block={block} size={size} />}
+          inside={(size) => <ElapsedTime block={block} ringSize={size} />}
+        />
+        <TimeOfDay block={block} />
+        <PromptSpace block={block} />
+      </Body>
+      <Button
+        label="Stop"
+        kind="soft"
+        icon="stop"
+        disabled={block.state === 'stopping'}
+        onPress={stop}
+        style={styles.stop}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingBottom: 0 },
+  // Narrow, so that a second tap on Stop does not land on the Undo that appears beside it.
+  stop: { minWidth: 148, alignSelf: 'center', marginTop: space.sm, marginBottom: space.lg },
+});

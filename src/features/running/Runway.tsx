@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
+import type { LiveBlock } from '@/domain/block';
+import { Body } from '@/features/frame/Body';
+import { useApp } from '@/hooks/useApp';
+
+export function Runway({ block }: { block: LiveBlock }): ReactElement {
+  const { ready, leaveRunway } = useApp().block;
+  return (
+    <>
+      <Body style={styles.body}>
+        <Text variant="overline" color="mutedText" centered>
+          {block.firstMove ? 'First move' : 'One thing'}
+        </Text>
+        <Text role="heading" variant="title" centered maxFontSizeMultiplier={1.5}>
+          {block.firstMove ?? block.taskTitle}
+        </Text>
+        <Text color="mutedText" centered>
+          Take as long as you like. Nothing is being timed.
+        </Text>
+      </Body>
+      <View style={styles.buttons}>
+        <Button label="Ready" onPress={ready} />
+        <Button label="Not now" kind="plain" onPress={leaveRunway} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl },
+  buttons: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

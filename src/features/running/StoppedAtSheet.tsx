@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Body } from '@/features/frame/Body';
+import { CloseSheet } from '@/features/frame/CloseSheet';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { EndTimeForm } from '@/features/history/EndTimeForm';
+import { useApp } from '@/hooks/useApp';
+import { useLiveBlock } from '@/hooks/useLiveBlock';
+
+export function StoppedAtSheet(): ReactElement {
+  const { stopAt } = useApp().block;
+  const live = useLiveBlock();
+  return (
+    <SheetFrame title="I stopped at…">
+      <Body>
+        {live?.state === 'running' ? (
+          <EndTimeForm block={live} onSubmit={stopAt} />
+        ) : (
+          <CloseSheet />
+        )}
+      </Body>
+    </SheetFrame>
+  );
+}

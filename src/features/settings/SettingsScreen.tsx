@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { CueSettings } from '@/features/cues/CueSettings';
+import { Body } from '@/features/frame/Body';
+import { TabFrame } from '@/features/frame/TabFrame';
+import { BlockSettings } from './BlockSettings';
+import { LookSettings } from './LookSettings';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <TabFrame title="Settings">
+      <Body>
+        <CueSettings />
+        <BlockSettings />
+        <LookSettings />
+      </Body>
+    </TabFrame>
+  );
+}

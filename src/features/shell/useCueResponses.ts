@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { awaitsAnswer } from '@/domain/blockCues';
+import { useApp } from '@/hooks/useApp';
+
+/** Hands a tap on a notification to what the cue was for, and brings that on screen. */
+export function useCueResponses(): void {
+  const { services, block } = useApp();
+
+  useEffect(
+    () =>
+      services.cueResponses.subscribe((response) => {
+        const { live } = block.getState();
+        if (live && awaitsAnswer(live, response.cueId)) {
+          void block.answerCue(response);
+          router.navigate('/block');
+        }
+      }),
+    [services, block],
+  );
+}

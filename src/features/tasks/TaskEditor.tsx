@@ -1,0 +1,55 @@
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { parseFirstMove, parseTitle, type Task } from '@/domain/task';
+import { Body } from '@/features/frame/Body';
+import { useApp } from '@/hooks/useApp';
+import { useTypedValue } from '@/hooks/useTypedValue';
+
+/** Long text wraps, while Return still means "done". */
+const wrapping: TextInputProps = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  style: { minHeight: 96, verticalAlign: 'top' },
+};
+
+export function TaskEditor({ task }: { task: Task }): ReactElement {
+  const { tasks } = useApp();
+  const navigation = useNavigation();
+  const title = useTypedValue(parseTitle, task.title);
+  const firstMove = useTypedValue(parseFirstMove, task.firstMove ?? '');
+
+  async function save(): Promise<boolean> {
+    const [newTitle, newFirstMove] = [title.read(), firstMove.read()];
+    if (!newTitle.ok || !newFirstMove.ok) return false;
+    return tasks.edit(task.id, { title: newTitle.value, firstMove: newFirstMove.value });
+  }
+
+  // Every way out saves, so a stray swipe or Back loses nothing.
+  usePreventRemove(title.isEdited || firstMove.isEdited, ({ data }) => {
+    void save().then((saved) => saved && navigation.dispatch(data.action));
+  });
+
+  return (
+    <Body>
+      <Field label="Task" {...wrapping} {...title.field} />
+      <Field
+        label="First move"
+        placeholder="The smallest way in, such as opening the file"
+        {...wrapping}
+        {...firstMove.field}
+      />
+      <Button label="Save" onPress={router.back} />
+      <Button
+        label="Delete task"
+        kind="plain"
+        icon="trash-outline"
+        onPress={() => tasks.remove(task.id)}
+      />
+    </Body>
+  );
+}

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { CloseSheet } from '@/features/frame/CloseSheet';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { useApp } from '@/hooks/useApp';
+import { TaskEditor } from './TaskEditor';
+
+export function TaskSheet(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const task = useStore(useApp().tasks, (state) => state.open.find((open) => open.id === id));
+  return (
+    <SheetFrame title="Edit task">{task ? <TaskEditor task={task} /> : <CloseSheet />}</SheetFrame>
+  );
+}

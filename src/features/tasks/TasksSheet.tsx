@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { OpenTasks } from './OpenTasks';
+
+export function TasksSheet(): ReactElement {
+  return (
+    <SheetFrame title="Tasks">
+      <OpenTasks />
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { App } from '@/state/app';
+
+export const AppContext = createContext<App | null>(null);
+
+export function useApp(): App {
+  const app = use(AppContext);
+  if (!app) throw new Error('useApp needs an AppProvider above it.');
+  return app;
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { LiveBlock } from '@/domain/block';
+import { useApp } from './useApp';
+
+export function useLiveBlock(): LiveBlock | null {
+  return useStore(useApp().block, (state) => state.live);
+}

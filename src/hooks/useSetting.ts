@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { Settings } from '@/domain/settings';
+import { useApp } from './useApp';
+
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useStore(useApp().settings, (settings) => settings[name]);
+}

@@ -1,0 +1,12 @@
+import { addDays, startOfDay } from 'date-fns';
+import type { Instant } from '@/domain/time';
+import { useTime } from './useTime';
+
+function nextMidnight(now: Instant): Instant {
+  return startOfDay(addDays(now, 1)).getTime();
+}
+
+/** Some instant of the current local day. */
+export function useToday(): Instant {
+  return useTime(nextMidnight);
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import type { Parsed } from '@/domain/input';
+
+export interface TypedValue<T> {
+  /** To spread onto a `Field`. */
+  field: { value: string; message: string | null; onChangeText: (text: string) => void };
+  isEdited: boolean;
+  /** Reads what was typed. If it will not do, the field says why until the next keystroke. */
+  read: () => Parsed<T>;
+}
+
+/** The state of one field. It follows `initial` until the user types. */
+export function useTypedValue<T>(parse: (typed: string) => Parsed<T>, initial = ''): TypedValue<T> {
+  const [typed, setTyped] = useState<string | null>(null);
+  const [message, setMessage] = useState<string | null>(null);
+  const value = typed ?? initial;
+
+  function onChangeText(text: string): void {
+    setTyped(text);
+    setMessage(null);
+  }
+
+  function read(): Parsed<T> {
+    const parsed = parse(value);
+    setMessage(parsed.ok ? null : parsed.message);
+    return parsed;
+  }
+
+  return { field: { value, message, onChangeText }, isEdited: typed !== null, read };
+}

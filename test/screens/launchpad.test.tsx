@@ -1,0 +1,147 @@
+import { createDevice } from '../device';
+import { muteWarnings } from '../quiet';
+import { at } from '../time';
+import {
+  changeSetting,
+  enter,
+  killAndReopenAt,
+  openLeeway,
+  screen,
+  startFirstBlock,
+  tap,
+  type,
+  watchUntil,
+} from '../user';
+
+test('a fresh install asks for one thing, and has no demo tasks', async () => {
+  const { storage } = await openLeeway();
+
+  expect(screen.getByLabelText("What's one thing?")).toBeOnTheScreen();
+  expect(storage.rows('tasks')).toEqual([]);
+});
+
+test('there is no default length', async () => {
+  await openLeeway();
+
+  await enter("What's one thing?", 'Write the report');
+
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('');
+});
+
+test('a returning user finds the length that they last started', async () => {
+  const device = await openLeeway();
+  await startFirstBlock(40);
+  await tap('Stop');
+
+  await killAndReopenAt(device, at('11:00:00'));
+
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('40');
+});
+
+test('a length that is not allowed starts nothing, and a line says what is', async () => {
+  const { storage } = await openLeeway();
+
+  await startFirstBlock(241);
+
+  expect(screen.getByText('Choose whole minutes, from 1 to 240.')).toBeOnTheScreen();
+  expect(storage.rows('blocks')).toEqual([]);
+});
+
+test('"Two minutes" stopped at 2:05 is a two-minute door in History', async () => {
+  await openLeeway();
+  await enter("What's one thing?", 'Write the report');
+  await tap('Two minutes');
+  await tap('Start');
+
+  await watchUntil(at('10:02:05'));
+  await tap('Stop');
+  await watchUntil(at('10:02:15'));
+  await tap('History');
+
+  expect(screen.getByText('Two-minute door')).toBeOnTheScreen();
+});
+
+describe('with the runway on', () => {
+  async function enterRunway() {
+    const device = await openLeeway();
+    await changeSetting('Runway');
+    await enter("What's one thing?", 'Write the report');
+    await tap(/Add a first move/);
+    await type('First move', 'Open the file');
+    await tap('Save');
+    await enter('Minutes', '25');
+    return device;
+  }
+
+  test('Start shows the first move and waits', async () => {
+    const { cues } = await enterRunway();
+
+    await watchUntil(at('13:00:00'));
+
+    expect(screen.getByRole('heading', { name: 'Open the file' })).toBeOnTheScreen();
+    expect(cues.firedTimes()).toEqual([]);
+  });
+
+  test('the block counts from "Ready"', async () => {
+    await enterRunway();
+    await watchUntil(at('10:30:00'));
+
+    await tap('Ready');
+
+    expect(screen.getByText('Started 10:30 · planned until 10:55')).toBeOnTheScreen();
+  });
+
+  test('"Not now" goes back and leaves no record', async () => {
+    const { storage } = await enterRunway();
+
+    await tap('Not now');
+
+    expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+    expect(storage.rows('blocks')).toEqual([]);
+  });
+});
+
+describe('when storage refuses a write', () => {
+  beforeEach(muteWarnings);
+
+  test('a calm message shows, and the typed task is kept', async () => {
+    const { storage } = await openLeeway();
+    storage.refuseWrites();
+
+    await enter("What's one thing?", 'Write the report');
+
+    expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("What's one thing?")).toHaveDisplayValue('Write the report');
+  });
+
+  test('a block that could not be stopped is shown still running', async () => {
+    const { storage } = await openLeeway();
+    await startFirstBlock();
+    storage.refuseWrites();
+
+    await tap('Stop');
+    await watchUntil(at('10:00:20'));
+
+    expect(screen.getByText('0:20')).toBeOnTheScreen();
+  });
+
+  test('the message goes once a second try is saved', async () => {
+    const { storage } = await openLeeway();
+    storage.refuseWrites();
+    await enter("What's one thing?", 'Write the report');
+
+    storage.acceptWrites();
+    await tap('Add task');
+
+    expect(screen.queryByText(/That could not be saved/)).toBeNull();
+  });
+});
+
+test('a database from a newer app gets a message that asks for an update', async () => {
+  const device = createDevice();
+  device.storage.sqlite.exec('PRAGMA user_version = 999');
+
+  await openLeeway(device);
+
+  expect(screen.getByText('Update Leeway to carry on')).toBeOnTheScreen();
+});

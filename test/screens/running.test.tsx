@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { at } from '../time';
+import {
+  happen,
+  killAndReopenAt,
+  openLeeway,
+  screen,
+  startFirstBlock,
+  tap,
+  watchUntil,
+} from '../user';
+
+let device;
+
+beforeEach(async () => {
+  device = await openLeeway();
+  await startFirstBlock(25);
+});
+
+const stopLink = () => device.lockScreen.shown.stopUrl.replace('leeway:/', '');
+
+test('Undo within ten seconds resumes the block, and no outcome is written', async () => {
+  await tap('Stop');
+  await watchUntil(at('10:00:09'));
+
+  await tap('Undo');
+  await watchUntil(at('10:00:39'));
+
+  expect(screen.getByText('0:30')).toBeOnTheScreen();
+  expect(device.storage.rows('blocks')).toMatchObject([{ state: 'running', ending: null }]);
+});
+
+test('ten seconds after Stop, the app is back on the Launchpad', async () => {
+  await tap('Minimise');
+  await tap('History');
+  await tap('Back to Write the report');
+
+  await tap('Stop');
+  await watchUntil(at('10:00:10'));
+
+  expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+});
+
+test('killed just after Start and opened at 10:07, Running shows 7:00', async () => {
+  await killAndReopenAt(device, at('10:07:00'));
+
+  expect(screen.getByRole('timer')).toHaveTextContent(/^7:00/);
+});
+
+test('Back minimises the block to a pill that counts on', async () => {
+  await happen(router.back);
+  await watchUntil(at('10:00:42'));
+
+  expect(screen.getByLabelText('Back to Write the report')).toHaveTextContent(/0:42/);
+});
+
+test("times of day follow the device's 12-hour clock", async () => {
+  device.services.hourCycle = () => 12;
+
+  await killAndReopenAt(device, at('10:07:00'));
+
+  expect(screen.getByText('Started 10:00 AM · planned until 10:25 AM')).toBeOnTheScreen();
+});
+
+test("the lock screen's Stop launches a dead app into the undo bar", async () => {
+  await killAndReopenAt(device, at('10:12:00'), stopLink());
+
+  expect(screen.getByText('Stopped after 12 min')).toBeOnTheScreen();
+});
+
+test("the lock screen's Stop does not open Running a second time", async () => {
+  await happen(() => router.navigate(stopLink()));
+  await tap('Undo');
+
+  await happen(router.back);
+
+  expect(screen.getByLabelText('Back to your block')).toBeOnTheScreen();
+});

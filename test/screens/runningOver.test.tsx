@@ -1,0 +1,197 @@
+import { Path } from 'react-native-svg';
+import { COLORS } from '@/components/theme';
+import { at, nextDay } from '../time';
+import {
+  changeSetting,
+  enter,
+  happen,
+  killAndReopenAt,
+  leaveUntil,
+  openLeeway,
+  screen,
+  startFirstBlock,
+  tap,
+  watchUntil,
+} from '../user';
+
+/** A 25-minute block that was started at 10:00 and left alone until `instant`. */
+async function returnAt(instant) {
+  const device = await openLeeway();
+  await startFirstBlock(25);
+  await leaveUntil(device, instant);
+  return device;
+}
+
+const drawnArcs = () =>
+  screen
+    .UNSAFE_getAllByType(Path)
+    .map(({ props: { d, stroke, strokeWidth } }) => ({ d, stroke, strokeWidth }));
+
+describe('the ring of a 1-minute block', () => {
+  beforeEach(async () => {
+    await openLeeway();
+    await startFirstBlock(1);
+  });
+
+  test('gets shorter and keeps its colour up to the last second', async () => {
+    const [, full] = drawnArcs();
+
+    await watchUntil(at('10:00:59'));
+
+    const [, nearlyEmpty] = drawnArcs();
+    expect(nearlyEmpty.d).not.toBe(full.d);
+    expect([full.stroke, nearlyEmpty.stroke]).toEqual([COLORS.light.ring, COLORS.light.ring]);
+  });
+
+  test('is, after 90 s, the same track that it always had, beside "Over by 0:30"', async () => {
+    const [track] = drawnArcs();
+
+    await watchUntil(at('10:01:30'));
+
+    expect(drawnArcs()).toEqual([track]);
+    expect(screen.getByText('Over by 0:30')).toHaveStyle({ color: COLORS.light.text });
+  });
+});
+
+test.each([
+  ['Over by 0:30', at('10:25:30')],
+  ['Over by 6 min', at('10:31:00')],
+  ['Over by 25 h 5 min', nextDay('11:30:00')],
+])('the line reads "%s"', async (line, instant) => {
+  await returnAt(instant);
+
+  expect(screen.getByText(line)).toBeOnTheScreen();
+});
+
+test('killed at 10:05 and opened at 10:40, the line reads "Over by 15 min"', async () => {
+  await killAndReopenAt(await returnAt(at('10:05:00')), at('10:40:00'));
+
+  expect(screen.getByText('Over by 15 min')).toBeOnTheScreen();
+});
+
+test('with seconds off, no digit counts seconds', async () => {
+  await openLeeway();
+  await changeSetting('Show seconds');
+  await startFirstBlock(1);
+
+  await watchUntil(at('10:01:30'));
+
+  expect(screen.getByText('1 min')).toBeOnTheScreen();
+  expect(screen.getByText('Over by under a minute')).toBeOnTheScreen();
+});
+
+test('a screen reader can ask the ring for the time', async () => {
+  await returnAt(at('10:31:00'));
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('31 minutes so far, 25 minutes planned');
+});
+
+describe('"Cue me in 5 min"', () => {
+  test('appears as the plan passes, and not before', async () => {
+    await returnAt(at('10:24:59'));
+    expect(screen.queryByLabelText('Cue me in 5 min')).toBeNull();
+
+    await watchUntil(at('10:25:00'));
+
+    expect(screen.getByLabelText('Cue me in 5 min')).toBeOnTheScreen();
+  });
+
+  test('says when the next cue comes', async () => {
+    await returnAt(at('10:31:00'));
+
+    await tap('Cue me in 5 min');
+
+    expect(screen.getByText('Next cue 10:36')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled', async () => {
+    const { cues } = await returnAt(at('10:31:00'));
+    await tap('Cue me in 5 min');
+
+    await tap('Cancel the next cue');
+
+    expect(cues.pendingTimes()).toEqual([]);
+  });
+
+  test("works from the cue's notification too", async () => {
+    const { cues, cueResponses } = await returnAt(at('10:31:00'));
+    await tap('Minimise');
+
+    await happen(() => cueResponses.emit({ cueId: cues.fireDue()[0].id, answer: 'again' }));
+
+    expect(screen.getByText('Next cue 10:36')).toBeOnTheScreen();
+  });
+});
+
+test('at ceiling 4, "Keep going" on screen ends the repeats', async () => {
+  const device = await openLeeway();
+  await changeSetting(/Repeating chime/);
+  await startFirstBlock(25);
+  await leaveUntil(device, at('10:25:40'));
+
+  await tap('Keep going');
+
+  expect(device.cues.pendingTimes()).toEqual([]);
+});
+
+describe('a forgotten block', () => {
+  test('asks "Still going?" an hour after the planned end', async () => {
+    await returnAt(at('11:24:59'));
+    expect(screen.queryByText('Still going?')).toBeNull();
+
+    await watchUntil(at('11:25:00'));
+
+    expect(screen.getByText('Still going?')).toBeOnTheScreen();
+  });
+
+  test('asks again an hour after the last answer', async () => {
+    const device = await returnAt(at('12:00:00'));
+    await tap('Still going');
+
+    await leaveUntil(device, at('12:59:59'));
+    expect(screen.queryByText('Still going?')).toBeNull();
+    await watchUntil(at('13:00:00'));
+    expect(screen.getByText('Still going?')).toBeOnTheScreen();
+  });
+
+  test('is finished at 1500 s by "I stopped at the planned end"', async () => {
+    const { storage } = await returnAt(nextDay('08:00:00'));
+
+    await tap('I stopped at the planned end');
+    await watchUntil(nextDay('08:00:10'));
+
+    expect(storage.rows('blocks')).toMatchObject([{ ending: 'finished', actualSec: 1500 }]);
+  });
+
+  test('is recorded whole by a plain Stop', async () => {
+    const { storage } = await returnAt(nextDay('08:00:00'));
+
+    await tap('Stop');
+    await watchUntil(nextDay('08:00:10'));
+
+    expect(storage.rows('blocks')).toMatchObject([{ ending: 'overran', actualSec: 79200 }]);
+  });
+
+  test('takes a typed end through the undo bar', async () => {
+    await returnAt(at('12:00:00'));
+    await tap('I stopped at…');
+
+    await enter('End time', '10:40');
+
+    expect(screen.getByText('Stopped after 40 min')).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['09:30', /before this block started/],
+    ['12:30', /still to come/],
+  ])('at 12:00 does not accept %s, and says why', async (time, why) => {
+    const { storage } = await returnAt(at('12:00:00'));
+    await tap('I stopped at…');
+
+    await enter('End time', time);
+
+    expect(screen.getByText(why)).toBeOnTheScreen();
+    expect(storage.rows('blocks')).toMatchObject([{ state: 'running' }]);
+  });
+});

@@ -1,0 +1,140 @@
+import { fireEvent } from '@testing-library/react-native';
+import { tasksTable } from '@/data/tasks';
+import { createDevice } from '../device';
+import { aTask } from '../samples';
+import { at } from '../time';
+import { enter, happen, killAndReopenAt, openLeeway, screen, tap, type, watchUntil } from '../user';
+
+async function openWithTasks(titles = ['Laundry', 'Email', 'Dishes']) {
+  const device = createDevice();
+  await device.seed((sql) =>
+    tasksTable.save(
+      sql,
+      titles.map((title, createdAt) => aTask({ title, createdAt })),
+    ),
+  );
+  return openLeeway(device);
+}
+
+async function openTasks(titles?) {
+  const device = await openWithTasks(titles);
+  await tap('Tasks');
+  return device;
+}
+
+const listed = () =>
+  screen
+    .getAllByLabelText(/^Edit /)
+    .map((row) => row.props.accessibilityLabel.replace('Edit ', ''));
+
+test('the Launchpad shows only the first open task', async () => {
+  await openWithTasks();
+
+  expect(screen.getByText('Laundry')).toBeOnTheScreen();
+  expect(screen.queryByText('Email')).toBeNull();
+});
+
+test('"Done with this" brings the next task forward', async () => {
+  await openWithTasks();
+
+  await tap('Done with this');
+
+  expect(screen.getByText('Email')).toBeOnTheScreen();
+});
+
+test('the offer to undo goes away by itself', async () => {
+  await openWithTasks();
+  await tap('Done with this');
+
+  await watchUntil(at('10:00:09'));
+  expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
+  await watchUntil(at('10:00:10'));
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+});
+
+test('a new task goes at the end', async () => {
+  await openTasks();
+
+  await enter('New task', 'Shopping');
+
+  expect(listed()).toEqual(['Laundry', 'Email', 'Dishes', 'Shopping']);
+});
+
+test('a half-typed task is still there after closing the sheet', async () => {
+  await openTasks();
+  await type('New task', 'Shopp');
+
+  await tap('Close');
+  await tap('Tasks');
+
+  expect(screen.getByLabelText('New task')).toHaveDisplayValue('Shopp');
+});
+
+test('"Put in front" makes a task the current one, also after a restart', async () => {
+  const device = await openTasks();
+
+  await tap('Put in front: Dishes');
+  await killAndReopenAt(device, at('11:00:00'));
+
+  expect(screen.getByText('Dishes')).toBeOnTheScreen();
+});
+
+test('a screen reader can move a task without dragging', async () => {
+  await openTasks();
+
+  await happen(() =>
+    fireEvent(screen.getByLabelText('Edit Laundry'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    }),
+  );
+
+  expect(listed()).toEqual(['Email', 'Laundry', 'Dishes']);
+});
+
+test('a long list is shown thirty at a time', async () => {
+  await openTasks(Array.from({ length: 35 }, (_, index) => `Task ${index}`));
+  expect(listed()).toHaveLength(30);
+
+  await tap('Show more tasks');
+
+  expect(listed()).toHaveLength(35);
+});
+
+describe('the editor', () => {
+  beforeEach(async () => {
+    await openTasks();
+    await tap('Edit Email');
+  });
+
+  test('saves when it is closed without "Save"', async () => {
+    await type('Task', 'Email the bank');
+
+    await tap('Close');
+
+    expect(listed()).toEqual(['Laundry', 'Email the bank', 'Dishes']);
+  });
+
+  test('stays open on an empty title, and says why', async () => {
+    await type('Task', ' ');
+
+    await tap('Save');
+
+    expect(screen.getByText('Give the task a few words.')).toBeOnTheScreen();
+  });
+
+  test('deletes a task, even one with unsaved edits', async () => {
+    await type('Task', '');
+
+    await tap('Delete task');
+
+    expect(listed()).toEqual(['Laundry', 'Dishes']);
+  });
+
+  test('offers to undo a deletion, which puts the task back in its place', async () => {
+    await tap('Delete task');
+
+    await tap('Undo');
+
+    expect(listed()).toEqual(['Laundry', 'Email', 'Dishes']);
+  });
+});

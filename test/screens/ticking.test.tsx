@@ -1,0 +1,70 @@
+// What a running block costs, counted in wake-ups and redraws.
+
+import { Text } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
+import { at } from '../time';
+import {
+  changeSetting,
+  happen,
+  leaveUntil,
+  openLeeway,
+  startFirstBlock,
+  watchUntil,
+} from '../user';
+
+const ringDraws = jest.spyOn(CircularProgress.prototype, 'render');
+const textDraws = jest.spyOn(Text.prototype, 'render');
+
+async function costOf(seconds, device) {
+  // Lets the screen's own opening animation finish.
+  await watchUntil(Date.now() + 2000);
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const callsBefore = device.storage.calls;
+  ringDraws.mockClear();
+  textDraws.mockClear();
+
+  for (let second = 0; second < seconds; second++) await watchUntil(Date.now() + 1000);
+
+  const wakeUps = timers.mock.calls.length;
+  timers.mockRestore();
+  return {
+    wakeUps,
+    rings: ringDraws.mock.calls.length,
+    texts: textDraws.mock.calls.length,
+    queries: device.storage.calls - callsBefore,
+  };
+}
+
+test('a tick is one wake-up, which redraws the ring and the two lines inside it', async () => {
+  const device = await openLeeway();
+  await startFirstBlock(25);
+
+  expect(await costOf(10, device)).toEqual({ wakeUps: 10, rings: 10, texts: 20, queries: 0 });
+});
+
+test('ten hours over, a tick costs no more, and the empty ring is not redrawn', async () => {
+  const device = await openLeeway();
+  await startFirstBlock(25);
+  await leaveUntil(device, at('20:25:00'));
+
+  expect(await costOf(10, device)).toEqual({ wakeUps: 10, rings: 0, texts: 20, queries: 0 });
+});
+
+test('past the plan with seconds hidden, the app wakes twice a minute', async () => {
+  const device = await openLeeway();
+  await changeSetting('Show seconds');
+  await watchUntil(at('10:00:20'));
+  await startFirstBlock(25);
+  await leaveUntil(device, at('10:40:00'));
+
+  expect((await costOf(60, device)).wakeUps).toBe(2);
+});
+
+test('nothing ticks in the background', async () => {
+  const device = await openLeeway();
+  await startFirstBlock(25);
+
+  await happen(() => device.foreground.setVisible(false));
+
+  expect(await costOf(10, device)).toEqual({ wakeUps: 0, rings: 0, texts: 0, queries: 0 });
+});
