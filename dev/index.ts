@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+import './browserGaps';
+import { randomUUID } from 'expo-crypto';
+import { registerApp } from '@/registerApp';
+import { createCuePlayer } from '@/services/cues/cuePlayer';
+import { deviceHourCycle } from '@/services/hourCycle';
+import { createPreviewCues } from './cues';
+import { connectToPreviewDatabase } from './database';
+import { previewDisplay, tabTitleLockScreen } from './display';
+import { createTimeTravel } from './timeTravel';
+
+const timeTravel = createTimeTravel();
+const { clock, foreground } = timeTravel;
+
+registerApp({
+  clock,
+  foreground,
+  display: previewDisplay,
+  hourCycle: deviceHourCycle,
+  newId: randomUUID,
+  connectToDatabase: connectToPreviewDatabase,
+  ...createPreviewCues(timeTravel, createCuePlayer()),
+  lockScreen: tabTitleLockScreen,
+});
