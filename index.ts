@@ -3,7 +3,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 import { createClock } from '@/services/clock';
-import { notificationConsent } from '@/services/cues/cueConsent';
+import { withSystemAlarms } from '@/services/cues/alarmScheduler';
+import { phoneCueConsent } from '@/services/cues/cueConsent';
 import { createCuePlayer } from '@/services/cues/cuePlayer';
 import { notificationResponses } from '@/services/cues/cueResponses';
 import { createNotificationScheduler } from '@/services/cues/notificationScheduler';
@@ -14,6 +15,7 @@ import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity
 import { blockNotification } from './modules/block-notification';
 
 const clock = createClock(Date.now, appForeground);
+const cuePlayer = createCuePlayer();
 
 registerApp({
   clock,
@@ -22,8 +24,9 @@ registerApp({
   hourCycle: deviceHourCycle,
   newId: randomUUID,
   connectToDatabase: () => openDatabaseAsync('leeway.db'),
-  cueScheduler: createNotificationScheduler(clock, createCuePlayer()),
-  cueConsent: notificationConsent,
+  cueScheduler: withSystemAlarms(createNotificationScheduler(clock, cuePlayer)),
+  cuePlayer,
+  cueConsent: phoneCueConsent,
   cueResponses: notificationResponses,
   lockScreen: Platform.OS === 'ios' ? createLiveActivityLockScreen() : blockNotification(),
 });

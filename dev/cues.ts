@@ -60,6 +60,7 @@ export function createPreviewCues(
     },
     cueConsent: {
       ask: () => setPermission('granted'),
+      askForAlarms: () => Promise.resolve(false),
       openSystemSettings: () => setPermission('granted'),
     },
     // There are no notifications to tap.

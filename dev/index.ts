@@ -11,6 +11,7 @@ import { createTimeTravel } from './timeTravel';
 
 const timeTravel = createTimeTravel();
 const { clock, foreground } = timeTravel;
+const cuePlayer = createCuePlayer();
 
 registerApp({
   clock,
@@ -19,6 +20,7 @@ registerApp({
   hourCycle: deviceHourCycle,
   newId: randomUUID,
   connectToDatabase: connectToPreviewDatabase,
-  ...createPreviewCues(timeTravel, createCuePlayer()),
+  cuePlayer,
+  ...createPreviewCues(timeTravel, cuePlayer),
   lockScreen: tabTitleLockScreen,
 });

@@ -5,7 +5,7 @@ import type { CueResponse } from '@/services/cues/cueResponses';
 import type { Services } from '@/services/services';
 import { FakeCueScheduler } from './fakes/cueScheduler';
 import { Emitter } from './fakes/emitter';
-import { FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
+import { FakeCuePlayer, FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
 import { Storage } from './fakes/storage';
 
 /** A phone: everything that is still there after the app has been killed. */
@@ -15,6 +15,7 @@ export function createDevice({ now = () => Date.now() } = {}) {
   const fakes = {
     foreground: new FakeForeground(),
     display: new FakeDisplay(),
+    cuePlayer: new FakeCuePlayer(),
     cueResponses: new Emitter<CueResponse>(),
     lockScreen: new FakeLockScreen(),
   };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { EndedBlock } from '@/domain/block';
 import { settleBlock, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/blockLife';
 import type { Task } from '@/domain/task';
+import type { SavedTimer } from '@/domain/timer';
 import { at } from './time';
 
 export function aTask(fields: Partial<Task> = {}): Task {
@@ -33,4 +34,18 @@ export function anEndedBlock({
   const running = aRunningBlock(plan);
   const stoppedAt = running.startedAt + workedSec * 1000;
   return settleBlock(stopBlock(running, stoppedAt), stoppedAt + UNDO_WINDOW_MS) as EndedBlock;
+}
+
+export function aSavedTimer(fields: Partial<SavedTimer> = {}): SavedTimer {
+  const updatedAt = at('09:00:00');
+  return {
+    id: randomUUID(),
+    name: 'Pasta',
+    lengthSec: 540,
+    sound: 'softTone',
+    lastUsedAt: updatedAt,
+    deletedAt: null,
+    updatedAt,
+    ...fields,
+  };
 }

@@ -2,7 +2,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
-// Jest's scroll view has no native tag, of which Reanimated would warn on every task list.
-const { configureReanimatedLogger, ReanimatedLogLevel } =
-  jest.requireActual('react-native-reanimated');
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+// Jest's scroll view has no native handle, of which the sheet and the task list would warn.
+const NO_NATIVE_HANDLE = /scrollable node handle id|animatedRef is not initialized/;
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!NO_NATIVE_HANDLE.test(String(parts[0]))) warn(...parts);
+};

@@ -25,7 +25,7 @@ export default function AppLayout(): ReactElement {
   );
 }
 
-/** Every screen but the tabs and the block opens as a sheet. */
+/** A screen that is not named here opens as a sheet. */
 function Screens(): ReactElement {
   const colors = useColors();
   const reduceMotion = useReducedMotion();
@@ -46,6 +46,14 @@ function Screens(): ReactElement {
         name="block"
         dangerouslySingular
         options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+      />
+      <Stack.Screen
+        name="countdowns"
+        options={{
+          presentation: 'transparentModal',
+          animation: 'fade',
+          contentStyle: { backgroundColor: 'transparent' },
+        }}
       />
     </Stack>
   );

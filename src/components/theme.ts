@@ -18,6 +18,7 @@ const light = {
   ring: '#7679A8',
   bar: '#23244A',
   onBar: '#FFFFFF',
+  scrim: 'rgba(15, 16, 32, 0.35)',
   shadow: 'rgba(27, 29, 77, 0.07)',
 };
 
@@ -38,6 +39,7 @@ const dark: Colors = {
   ring: '#A3A6D0',
   bar: '#383A66',
   onBar: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.35)',
 };
 

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COLORS, type Colors, type Scheme } from './theme';
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -12,7 +12,10 @@ export function useColors(): Colors {
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (colors: Colors) => T,
 ): () => T {
-  const styles = { light: build(COLORS.light), dark: build(COLORS.dark) };
+  const styles = {
+    light: StyleSheet.create(build(COLORS.light)),
+    dark: StyleSheet.create(build(COLORS.dark)),
+  };
   return function useThemedStyles() {
     return styles[use(SchemeContext)];
   };

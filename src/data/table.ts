@@ -1,3 +1,5 @@
+import { editRecord, type StoredRecord } from '@/domain/record';
+import type { Instant } from '@/domain/time';
 import type { Sql, SqlValue } from './sql';
 
 export interface Table<T> {
@@ -56,4 +58,14 @@ export async function updateById<T>(
 ): Promise<void> {
   const found = await table.findByIds(sql, [id]);
   await table.save(sql, found.map(change));
+}
+
+export function editById<T extends StoredRecord>(
+  sql: Sql,
+  table: Table<T>,
+  id: string,
+  changes: Partial<T>,
+  now: Instant,
+): Promise<void> {
+  return updateById(sql, table, id, (record) => editRecord(record, changes, now));
 }

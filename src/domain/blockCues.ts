@@ -58,5 +58,10 @@ function messageAt(block: LiveBlock, settings: CueSettings, at: Instant): CueMes
   if (settings.cueCeiling === REPEATING_LEVEL) {
     buttons.unshift({ answer: 'acknowledge', label: 'Keep going' });
   }
-  return { title: block.taskTitle, body: `${where}. Stop or carry on, as you like.`, buttons };
+  return {
+    form: 'notification',
+    title: block.taskTitle,
+    body: `${where}. Stop or carry on, as you like.`,
+    buttons,
+  };
 }

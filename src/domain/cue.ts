@@ -23,8 +23,10 @@ export const cueAnswerSchema = z.enum(['open', 'again', 'acknowledge']);
 
 export type CueAnswer = z.infer<typeof cueAnswerSchema>;
 
-/** What a cue's notification says and offers. */
+/** How a cue appears, and what it says and offers. */
 export interface CueMessage {
+  /** An alarm rings through silent mode. Where the system has none, it becomes a notification. */
+  form: 'notification' | 'alarm';
   title: string;
   body: string;
   buttons: { answer: CueAnswer; label: string }[];
@@ -52,6 +54,11 @@ export function cuesThatFit(cues: Cue[], now: Instant): Cue[] {
 }
 
 export function selfTestCue(level: CueLevel, at: Instant): Cue {
-  const message = { title: 'This is your cue', body: 'Did it reach you?', buttons: [] };
+  const message: CueMessage = {
+    form: 'notification',
+    title: 'This is your cue',
+    body: 'Did it reach you?',
+    buttons: [],
+  };
   return { id: 'self-test', at, level, sound: LEVEL_SOUNDS[level], message, isRepeat: false };
 }

@@ -27,3 +27,9 @@ export function textUpTo(limit: number): z.ZodString {
 export function toOneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** Digits alone, with any spaces around them. `Number` would also take "1e2" and "0x10". */
+export function toWholeNumber(typed: string): number | null {
+  const digits = typed.normalize('NFKC').trim();
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}

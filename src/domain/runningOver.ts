@@ -1,7 +1,7 @@
 import type { LiveBlock } from './block';
 import { plannedEnd } from './blockTime';
 import { REPEATING_LEVEL, type CueLevel } from './cue';
-import { HOUR_MS, MINUTE_MS, type Instant } from './time';
+import { HOUR_MS, MINUTE_MS, soonestAfter, type Instant } from './time';
 
 /** What the space above Stop offers once the plan has passed. */
 export type Prompt =
@@ -26,10 +26,7 @@ export function promptFor(block: LiveBlock, ceiling: CueLevel, now: Instant): Pr
 /** When the prompt next changes without the user doing anything, if it ever does. */
 export function nextPromptChange(block: LiveBlock, now: Instant): Instant | null {
   if (block.state !== 'running') return null;
-  const coming = [plannedEnd(block), block.cueAt ?? now, stillGoingAt(block)].filter(
-    (at) => at > now,
-  );
-  return coming.length > 0 ? Math.min(...coming) : null;
+  return soonestAfter(now, [plannedEnd(block), block.cueAt ?? now, stillGoingAt(block)]);
 }
 
 export function keepsScreenAwake(block: LiveBlock | null, now: Instant): boolean {

@@ -15,3 +15,9 @@ export type HourCycle = 12 | 24;
 export function nextStepAfter(now: Instant, origin: Instant, stepMs: number): Instant {
   return origin + (Math.floor((now - origin) / stepMs) + 1) * stepMs;
 }
+
+/** The soonest of `instants` that is still to come, if any is. */
+export function soonestAfter(now: Instant, instants: Instant[]): Instant | null {
+  const coming = instants.filter((at) => at > now);
+  return coming.length > 0 ? Math.min(...coming) : null;
+}

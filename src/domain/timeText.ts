@@ -1,10 +1,12 @@
 import {
   differenceInCalendarDays,
+  differenceInSeconds,
   format,
   isSameYear,
   secondsToHours,
   secondsToMinutes,
 } from 'date-fns';
+import { countText } from './countText';
 import type { Settings } from './settings';
 import type { HourCycle, Instant } from './time';
 
@@ -35,16 +37,32 @@ export function elapsedText(elapsedSec: number, { showSeconds }: SecondsChoice):
   return showSeconds ? digitsText(elapsedSec) : minutesText(elapsedSec);
 }
 
+/** Minutes are rounded up, so that a countdown never reads "0 min" while it still runs. */
+export function remainingText(remainingSec: number, { showSeconds }: SecondsChoice): string {
+  return showSeconds ? digitsText(remainingSec) : minutesText(remainingSec + 59);
+}
+
+/** An exact length: "45 s", "9 min" or "1 h 5 min 30 s". */
+export function lengthText(totalSec: number): string {
+  const seconds = totalSec % 60;
+  if (totalSec < 60) return `${seconds} s`;
+  return seconds === 0 ? minutesText(totalSec) : `${minutesText(totalSec)} ${seconds} s`;
+}
+
+export function agoText(at: Instant, now: Instant): string {
+  const agoSec = differenceInSeconds(now, at);
+  return agoSec < 60 ? 'just now' : `${minutesText(agoSec)} ago`;
+}
+
 export function overText(overSec: number, { showSeconds }: SecondsChoice): string {
   return `Over by ${showSeconds && overSec < 60 ? digitsText(overSec) : spanText(overSec)}`;
 }
 
 /** Writes "1 h 5 min" out as "1 hour 5 minutes", since screen readers spell abbreviations. */
 export function spellOutUnits(text: string): string {
-  return text.replace(/(\d+) (h|min)\b/g, (_, count: string, unit: string) => {
-    const word = unit === 'h' ? 'hour' : 'minute';
-    return count === '1' ? `1 ${word}` : `${count} ${word}s`;
-  });
+  return text.replace(/(\d+) (h|min|s)\b/g, (_, count: string, unit: 'h' | 'min' | 's') =>
+    countText(Number(count), { h: 'hour', min: 'minute', s: 'second' }[unit]),
+  );
 }
 
 export function timeOfDayText(at: Instant, hourCycle: HourCycle): string {

@@ -2,6 +2,7 @@ import type { Sql } from '@/data/sql';
 import type { HourCycle } from '@/domain/time';
 import type { Clock } from './clock';
 import type { CueConsent } from './cues/cueConsent';
+import type { CuePlayer } from './cues/cuePlayer';
 import type { CueResponses } from './cues/cueResponses';
 import type { CueScheduler } from './cues/cueScheduler';
 import type { Display } from './display';
@@ -18,6 +19,7 @@ export interface Services {
   connectToDatabase: () => Promise<Sql>;
   cueScheduler: CueScheduler;
   cueConsent: CueConsent;
+  cuePlayer: CuePlayer;
   cueResponses: CueResponses;
   lockScreen: LockScreen;
 }

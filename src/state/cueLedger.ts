@@ -2,11 +2,12 @@ import type { Database } from '@/data/database';
 import { forgetHeldCues, listHeldCues, noteHeldCues } from '@/data/heldCues';
 import { cuesThatFit, type Cue } from '@/domain/cue';
 import type { Instant } from '@/domain/time';
-import type { CuePermission, CueScheduler } from '@/services/cues/cueScheduler';
+import type { CueScheduler } from '@/services/cues/cueScheduler';
+import type { Consent } from './cueStore';
 
 export interface CueLedger {
   /** Makes the system hold `wanted` and nothing else, with as few calls as that takes. */
-  match(wanted: Cue[], permission: CuePermission, now: Instant): Promise<void>;
+  match(wanted: Cue[], consent: Consent, now: Instant): Promise<void>;
 }
 
 export function createCueLedger(db: Database, scheduler: CueScheduler): CueLedger {
@@ -20,9 +21,9 @@ export function createCueLedger(db: Database, scheduler: CueScheduler): CueLedge
     await db.write((sql) => forgetHeldCues(sql, ids));
   }
 
-  async function schedule(cues: Cue[], permission: CuePermission): Promise<void> {
-    // How a cue is delivered depends on the permission, so a change of that is a change of the cue.
-    const describe = (cue: Cue): string => JSON.stringify([cue, permission]);
+  async function schedule(cues: Cue[], consent: Consent): Promise<void> {
+    // How a cue is delivered depends on consent, so a change of that is a change of the cue.
+    const describe = (cue: Cue): string => JSON.stringify([cue, consent]);
     const changed = cues.filter((cue) => askedFor.get(cue.id) !== describe(cue));
     if (changed.length === 0) return;
     await db.write((sql) =>
@@ -38,14 +39,14 @@ export function createCueLedger(db: Database, scheduler: CueScheduler): CueLedge
   }
 
   return {
-    async match(wanted, permission, now) {
+    async match(wanted, consent, now) {
       const coming = cuesThatFit(wanted, now);
       // A cue that is due is left alone: it may be sounding, or just about to.
       const due = wanted.filter((cue) => cue.at <= now);
       const kept = new Set([...coming, ...due].map((cue) => cue.id));
       const held = await db.read(listHeldCues);
       await cancel(held.filter((id) => !kept.has(id)));
-      await schedule(coming, permission);
+      await schedule(coming, consent);
     },
   };
 }

@@ -6,8 +6,14 @@ import type { BlockStore } from './blockStore';
 import type { SettingsStore } from './settingsStore';
 import type { Readable, StoreContext } from './store';
 
-interface CueState {
+/** What the user has allowed, which decides how a cue is delivered. */
+export interface Consent {
   permission: CuePermission;
+  /** Null until a countdown has needed to know. */
+  alarmsAllowed: boolean | null;
+}
+
+interface CueState extends Consent {
   /** The cue of a self-test that has not been answered yet. */
   selfTest: Cue | null;
 }
@@ -16,6 +22,7 @@ export interface CueStore extends Readable<CueState> {
   refreshPermission(): Promise<void>;
   /** Shows the system's prompt, unless the user has answered it before. */
   askPermission(): Promise<void>;
+  askForAlarms(): Promise<void>;
   setCeiling(level: CueLevel): Promise<void>;
   startSelfTest(delaySec: number): Promise<void>;
   endSelfTest(): void;
@@ -27,7 +34,11 @@ export function createCueStore(
   block: BlockStore,
 ): CueStore {
   const { clock, cueScheduler, cueConsent } = services;
-  const store = createStore<CueState>(() => ({ permission: 'undetermined', selfTest: null }));
+  const store = createStore<CueState>(() => ({
+    permission: 'undetermined',
+    alarmsAllowed: null,
+    selfTest: null,
+  }));
   let hasAsked = false;
 
   async function refreshPermission(): Promise<void> {
@@ -49,6 +60,7 @@ export function createCueStore(
     ...store,
     refreshPermission,
     askPermission,
+    askForAlarms: async () => store.setState({ alarmsAllowed: await cueConsent.askForAlarms() }),
     async setCeiling(cueCeiling) {
       if (cueCeiling === settings.getState().cueCeiling) return;
       // Otherwise a move up to level 4 would start to repeat a cue that sounded long ago.

@@ -1,7 +1,9 @@
 import type { BlockStore } from './blockStore';
+import type { CountdownStore } from './countdownStore';
 import type { CueStore } from './cueStore';
 import type { HistoryStore } from './historyStore';
 import type { NoticeStore } from './noticeStore';
+import type { SavedTimerStore } from './savedTimerStore';
 import type { SettingsStore } from './settingsStore';
 import type { TaskStore } from './taskStore';
 
@@ -12,4 +14,6 @@ export interface Stores {
   history: HistoryStore;
   block: BlockStore;
   cues: CueStore;
+  countdowns: CountdownStore;
+  savedTimers: SavedTimerStore;
 }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { blockCues } from '@/domain/blockCues';
+import { countdownCue } from '@/domain/countdown';
 import { toLockScreenBlock } from '@/domain/lockScreenBlock';
 import { keepsScreenAwake } from '@/domain/runningOver';
 import { createCueLedger } from './cueLedger';
@@ -21,12 +22,18 @@ export function createSystemMirror(
   async function mirror(): Promise<void> {
     const now = clock.now();
     const { live } = stores.block.getState();
-    const { permission, selfTest } = stores.cues.getState();
-    const cues = blockCues(live, stores.settings.getState(), now);
-    if (selfTest) cues.push(selfTest);
+    const { selfTest, ...consent } = stores.cues.getState();
+    const settings = stores.settings.getState();
+    const cues = [
+      ...blockCues(live, settings, now),
+      ...stores.countdowns
+        .getState()
+        .active.map((active) => countdownCue(active, settings.ringAgainMin)),
+      ...(selfTest ? [selfTest] : []),
+    ];
 
     const results = await Promise.allSettled([
-      ledger.match(cues, permission, now),
+      ledger.match(cues, consent, now),
       live?.state === 'running'
         ? lockScreen.show(toLockScreenBlock(live, now))
         : lockScreen.clear(),

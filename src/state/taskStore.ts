@@ -1,11 +1,10 @@
 import { createStore } from 'zustand';
-import type { Work } from '@/data/database';
-import { updateById } from '@/data/table';
+import { editById } from '@/data/table';
 import { listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
-import { editRecord } from '@/domain/record';
 import { createTask, moveTask, type Task } from '@/domain/task';
 import type { NoticeStore } from './noticeStore';
 import type { Readable, StoreContext } from './store';
+import { storedView } from './storedView';
 
 interface TaskState {
   /** In the user's order. The first is the current task. */
@@ -24,27 +23,13 @@ export interface TaskStore extends Readable<TaskState> {
   remove(id: string): Promise<boolean>;
 }
 
-export function createTaskStore(
-  { services, db, save }: StoreContext,
-  notices: NoticeStore,
-): TaskStore {
-  const { clock, newId } = services;
+export function createTaskStore(context: StoreContext, notices: NoticeStore): TaskStore {
+  const { clock, newId } = context.services;
   const store = createStore<TaskState>(() => ({ open: [], draft: '' }));
-
-  function change(work: Work<void>): Promise<boolean> {
-    return save(
-      async (sql) => {
-        await work(sql);
-        return listOpenTasks(sql);
-      },
-      (open) => store.setState({ open }),
-    );
-  }
+  const { reload, change } = storedView(context, listOpenTasks, (open) => store.setState({ open }));
 
   function edit(id: string, changes: Partial<Task>): Promise<boolean> {
-    return change((sql) =>
-      updateById(sql, tasksTable, id, (task) => editRecord(task, changes, clock.now())),
-    );
+    return change((sql) => editById(sql, tasksTable, id, changes, clock.now()));
   }
 
   async function close(id: string, status: Task['status'], text: string): Promise<boolean> {
@@ -55,7 +40,7 @@ export function createTaskStore(
 
   return {
     ...store,
-    reload: async () => store.setState({ open: await db.read(listOpenTasks) }),
+    reload,
     keepDraft: (draft) => store.setState({ draft }),
     add: (title) =>
       change(async (sql) => {

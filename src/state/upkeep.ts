@@ -8,7 +8,7 @@ import { createSystemMirror } from './systemMirror';
 /** Runs the rules that need no screen: at launch, after each change, and as time passes. */
 export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe {
   const { clock, display, foreground } = context.services;
-  const { block, cues, settings } = stores;
+  const { block, countdowns, cues, settings } = stores;
   const mirrorToSystem = createSystemMirror(context, stores);
   let following: Unsubscribe[] = [];
 
@@ -30,7 +30,7 @@ export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe 
 
   followCurrentSteps();
   const subscriptions = [
-    ...[block, cues, settings].map((store) => store.subscribe(followCurrentSteps)),
+    ...[block, countdowns, cues, settings].map((store) => store.subscribe(followCurrentSteps)),
     // The block is stored and counting by now, so the system's prompt holds nothing up.
     block.subscribe(({ live }) => {
       if (live?.state === 'running' && foreground.isVisible()) void cues.askPermission();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { elapsedSec, plannedEnd } from '@/domain/blockTime';
 import { idle, launch, passTo } from '../headless';
 import { aTask } from '../samples';

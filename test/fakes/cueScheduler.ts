@@ -46,6 +46,8 @@ export class FakeCueScheduler implements CueScheduler, CueConsent {
     this.status = await this.promptAnswer;
   };
 
+  askForAlarms = async () => true;
+
   openSystemSettings = async () => {
     this.settingsOpened += 1;
   };

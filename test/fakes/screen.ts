@@ -1,4 +1,5 @@
 import type { LockScreenBlock } from '@/domain/lockScreenBlock';
+import type { CuePlayer } from '@/services/cues/cuePlayer';
 import type { Display } from '@/services/display';
 import type { Foreground } from '@/services/foreground';
 import type { LockScreen } from '@/services/lockScreen/lockScreen';
@@ -31,4 +32,10 @@ export class FakeLockScreen implements LockScreen {
 
   show = async (block: LockScreenBlock) => void (this.shown = block);
   clear = async () => void (this.shown = null);
+}
+
+export class FakeCuePlayer implements CuePlayer {
+  played: string[] = [];
+
+  play = async (sound: string) => void this.played.push(sound);
 }

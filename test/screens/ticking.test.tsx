@@ -2,6 +2,10 @@
 
 import { Text } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
+import { countdownsTable } from '@/data/countdowns';
+import { startCountdown } from '@/domain/countdown';
+import { createDevice } from '../device';
+import { aSavedTimer } from '../samples';
 import { at } from '../time';
 import {
   changeSetting,
@@ -9,6 +13,7 @@ import {
   leaveUntil,
   openLeeway,
   startFirstBlock,
+  tap,
   watchUntil,
 } from '../user';
 
@@ -67,4 +72,31 @@ test('nothing ticks in the background', async () => {
   await happen(() => device.foreground.setVisible(false));
 
   expect(await costOf(10, device)).toEqual({ wakeUps: 0, rings: 0, texts: 0, queries: 0 });
+});
+
+describe('fifty countdowns beside a running block', () => {
+  async function openWithFifty() {
+    const device = createDevice();
+    const fifty = Array.from({ length: 50 }, (_, index) =>
+      startCountdown(`countdown-${index}`, aSavedTimer(), at('09:59:00') + index * 17),
+    );
+    await device.seed((sql) => countdownsTable.save(sql, fifty));
+    await openLeeway(device);
+    await startFirstBlock(25);
+    return device;
+  }
+
+  test('share its tick', async () => {
+    const device = await openWithFifty();
+
+    await tap('Keep an eye on');
+
+    expect((await costOf(10, device)).wakeUps).toBe(10);
+  });
+
+  test('draw nothing while their sheet is closed', async () => {
+    const device = await openWithFifty();
+
+    expect(await costOf(10, device)).toEqual({ wakeUps: 10, rings: 10, texts: 20, queries: 0 });
+  });
 });

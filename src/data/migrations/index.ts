@@ -1,4 +1,5 @@
 import { tasksAndBlocks } from './001-tasks-and-blocks';
+import { countdowns } from './002-countdowns';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [tasksAndBlocks];
+export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns];

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { corner, space } from '@/components/theme';
 import { themedStyles } from '@/components/themed';
+import { FinishedRow } from '@/features/countdowns/FinishedRow';
 import { Frame } from './Frame';
-import { TitleRow } from './TitleRow';
+import { TitleRow, underTitle } from './TitleRow';
 
 interface SheetFrameProps {
   title: string;
@@ -21,6 +22,7 @@ export function SheetFrame({ title, children }: SheetFrameProps): ReactElement {
         title={title}
         action={<IconButton label="Close" icon="close" onPress={router.back} />}
       />
+      <FinishedRow style={underTitle} />
       {children}
     </Frame>
   );

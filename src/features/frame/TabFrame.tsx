@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { FinishedRow } from '@/features/countdowns/FinishedRow';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
 import { BlockPill } from './BlockPill';
 import { Frame } from './Frame';
-import { TitleRow } from './TitleRow';
+import { TitleRow, underTitle } from './TitleRow';
 
 interface TabFrameProps {
   title: string;
@@ -17,6 +18,7 @@ export function TabFrame({ title, action, children }: TabFrameProps): ReactEleme
   return (
     <Frame edges={['top', 'left', 'right']}>
       <TitleRow title={title} action={action} />
+      <FinishedRow style={underTitle} />
       {children}
       {isFocused && live && live.state !== 'stopping' && <BlockPill block={live} />}
     </Frame>

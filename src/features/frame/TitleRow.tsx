@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { MIN_TARGET, space } from '@/components/theme';
 
+/** The margins of a row between the title and the screen's content. */
+export const underTitle = { marginHorizontal: space.lg, marginBottom: space.sm };
+
 interface TitleRowProps {
   title: string;
   action?: ReactNode;

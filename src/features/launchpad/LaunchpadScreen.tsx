@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { space } from '@/components/theme';
+import { CountdownsButton } from '@/features/countdowns/CountdownsButton';
 import { Body } from '@/features/frame/Body';
 import { TabFrame } from '@/features/frame/TabFrame';
 import { useApp } from '@/hooks/useApp';
@@ -22,7 +23,7 @@ export function LaunchpadScreen(): ReactElement {
   const { height } = useWindowDimensions();
 
   return (
-    <TabFrame title="Now">
+    <TabFrame title="Now" action={<CountdownsButton />}>
       <Body
         keyboardClearance={task ? height * FIELD_TO_START_SHARE : undefined}
         style={styles.body}

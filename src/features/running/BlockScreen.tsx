@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { space } from '@/components/theme';
+import { CountdownsButton } from '@/features/countdowns/CountdownsButton';
+import { FinishedRow } from '@/features/countdowns/FinishedRow';
 import { BackToLaunchpad } from '@/features/frame/BackToLaunchpad';
 import { Frame } from '@/features/frame/Frame';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
@@ -18,6 +20,8 @@ export function BlockScreen(): ReactElement {
     <Frame>
       <View style={styles.header}>
         <IconButton label="Minimise" icon="chevron-down" onPress={router.dismissAll} />
+        {/* In place of the button, so that a countdown's finish moves nothing else. */}
+        <FinishedRow otherwise={<CountdownsButton />} style={styles.finished} />
       </View>
       {live.state === 'runway' ? <Runway block={live} /> : <Running block={live} />}
     </Frame>
@@ -34,4 +38,5 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
+  finished: { flexShrink: 1 },
 });

@@ -1,13 +1,17 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useApp } from '@/hooks/useApp';
 
 /** Opens a block's screen when it starts, and when the app is launched with it live. */
 export function useBlockNavigation(): void {
-  const liveId = useStore(useApp().block, (state) => state.live?.id);
+  const { block } = useApp();
+  const [launchPath] = useState(usePathname());
 
   useEffect(() => {
-    if (liveId) router.navigate('/block');
-  }, [liveId]);
+    // A launch by a link, such as a ringing alarm's, goes where the link leads.
+    if (block.getState().live && launchPath === '/') router.navigate('/block');
+    return block.subscribe(({ live }, before) => {
+      if (live && !before.live) router.navigate('/block');
+    });
+  }, [block, launchPath]);
 }

@@ -5,7 +5,7 @@ import { useApp } from '@/hooks/useApp';
 
 /** Hands a tap on a notification to what the cue was for, and brings that on screen. */
 export function useCueResponses(): void {
-  const { services, block } = useApp();
+  const { services, block, countdowns } = useApp();
 
   useEffect(
     () =>
@@ -14,8 +14,11 @@ export function useCueResponses(): void {
         if (live && awaitsAnswer(live, response.cueId)) {
           void block.answerCue(response);
           router.navigate('/block');
+        } else if (countdowns.getState().active.some(({ id }) => id === response.cueId)) {
+          void countdowns.answerCue(response);
+          router.navigate('/countdowns');
         }
       }),
-    [services, block],
+    [services, block, countdowns],
   );
 }

@@ -1,8 +1,9 @@
-import { useRef, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { parseTitle } from '@/domain/task';
 import { useApp } from '@/hooks/useApp';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useTypedValue } from '@/hooks/useTypedValue';
 
 type NewTaskFieldProps = Pick<ComponentProps<typeof Field>, 'label' | 'labelVariant' | 'autoFocus'>;
@@ -10,20 +11,16 @@ type NewTaskFieldProps = Pick<ComponentProps<typeof Field>, 'label' | 'labelVari
 export function NewTaskField(props: NewTaskFieldProps): ReactElement {
   const { tasks } = useApp();
   const title = useTypedValue(parseTitle, tasks.getState().draft);
-  const isAdding = useRef(false);
 
   function onChangeText(text: string): void {
     title.field.onChangeText(text);
     tasks.keepDraft(text);
   }
 
-  async function add(): Promise<void> {
+  const add = useOneAtATime(async () => {
     const parsed = title.read();
-    if (!parsed.ok || isAdding.current) return;
-    isAdding.current = true;
-    if (await tasks.add(parsed.value)) onChangeText('');
-    isAdding.current = false;
-  }
+    if (parsed.ok && (await tasks.add(parsed.value))) onChangeText('');
+  });
 
   return (
     <Field

@@ -2,15 +2,18 @@ import { requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { LEVEL_SOUNDS } from '@/domain/cue';
+import { systemAlarms } from '../../../modules/system-alarms';
 import { ensureChannel } from './channels';
 
-/** The two ways in which a user can allow cues. */
+/** The ways in which a user can allow cues. */
 export interface CueConsent {
   ask(): Promise<void>;
+  /** Prompts only the first time, and only where the system has a prompt for alarms. */
+  askForAlarms(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
 }
 
-export const notificationConsent: CueConsent = {
+export const phoneCueConsent: CueConsent = {
   async ask() {
     // Android 13 shows its prompt only to an app that has a channel.
     await ensureChannel(LEVEL_SOUNDS[DEFAULT_SETTINGS.cueCeiling]);
@@ -18,5 +21,6 @@ export const notificationConsent: CueConsent = {
       ios: { allowAlert: true, allowSound: true, allowBadge: false },
     });
   },
+  askForAlarms: () => systemAlarms().authorize(),
   openSystemSettings: () => Linking.openSettings(),
 };

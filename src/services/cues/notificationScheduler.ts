@@ -8,7 +8,7 @@ import {
 import { Platform } from 'react-native';
 import { cueSoundSchema } from '@/domain/cue';
 import { SECOND_MS } from '@/domain/time';
-import { exactCues } from '../../../modules/exact-cues';
+import { systemAlarms } from '../../../modules/system-alarms';
 import type { Clock } from '../clock';
 import type { CuePlayer } from './cuePlayer';
 import type { CuePermission, CueScheduler } from './cueScheduler';
@@ -36,7 +36,7 @@ export function createNotificationScheduler(clock: Clock, player: CuePlayer): Cu
       await scheduleNotificationAsync(
         await prepareNotification({ id, at: soundsAt, sound, message }),
       );
-      if (Platform.OS === 'android') await exactCues().makeExact(id, soundsAt);
+      if (Platform.OS === 'android') await systemAlarms().makeExact(id, soundsAt);
     },
     async cancel(id) {
       inApp.cancel(id);

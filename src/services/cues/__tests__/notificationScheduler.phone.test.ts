@@ -8,8 +8,8 @@ import { createClock } from '../../clock';
 import { createNotificationScheduler } from '../notificationScheduler';
 
 const mockMakeExact = jest.fn();
-jest.mock('../../../../modules/exact-cues', () => ({
-  exactCues: () => ({ makeExact: mockMakeExact }),
+jest.mock('../../../../modules/system-alarms', () => ({
+  systemAlarms: () => ({ makeExact: mockMakeExact }),
 }));
 jest.mock('expo-notifications', () => jest.requireActual('@test/fakes/expoNotifications'));
 

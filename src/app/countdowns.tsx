@@ -1,0 +1,1 @@
+export { CountdownsSheet as default } from '@/features/countdowns/CountdownsSheet';

@@ -1,0 +1,12 @@
+import type { Countdown } from '@/domain/countdown';
+import type { Sql } from './sql';
+import { defineTable } from './table';
+
+export const countdownsTable = defineTable<Countdown>({
+  name: 'countdowns',
+  columns: ['id', 'name', 'lengthSec', 'sound', 'startsAt', 'endsAt', 'nextRingAt', 'dismissedAt'],
+});
+
+export function listActiveCountdowns(sql: Sql): Promise<Countdown[]> {
+  return countdownsTable.select(sql, 'WHERE dismissedAt IS NULL ORDER BY endsAt');
+}

@@ -1,0 +1,12 @@
+import { savedTimerSchema, type SavedTimer } from '@/domain/timer';
+import type { Sql } from './sql';
+import { defineTable } from './table';
+
+export const savedTimersTable = defineTable<SavedTimer>({
+  name: 'savedTimers',
+  columns: Object.keys(savedTimerSchema.shape),
+});
+
+export function listSavedTimers(sql: Sql): Promise<SavedTimer[]> {
+  return savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY lastUsedAt DESC, id');
+}

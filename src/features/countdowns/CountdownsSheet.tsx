@@ -1,0 +1,76 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/IconButton';
+import { column, corner, space } from '@/components/theme';
+import { themedStyles } from '@/components/themed';
+import { bodyPadding } from '@/features/frame/Body';
+import { NoticeBar } from '@/features/frame/NoticeBar';
+import { TitleRow } from '@/features/frame/TitleRow';
+import { CountdownList } from './CountdownList';
+import { NewCountdownForm } from './NewCountdownForm';
+
+const SNAP_POINTS = ['92%'];
+
+/** A route of its own, so that while it is closed it is not mounted at all. */
+export function CountdownsSheet(): ReactElement {
+  const [isCreating, setIsCreating] = useState(false);
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+
+  // While the form is open, a stray tap or swipe does not close the sheet on what was typed.
+  return (
+    <View style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        disabled={isCreating}
+        onPress={router.back}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.column}>
+        <BottomSheet
+          snapPoints={SNAP_POINTS}
+          enableDynamicSizing={false}
+          enablePanDownToClose={!isCreating}
+          topInset={insets.top}
+          accessible={false}
+          onClose={router.back}
+          backgroundStyle={styles.sheet}
+          handleStyle={styles.handle}
+          handleIndicatorStyle={styles.grabBar}
+        >
+          <TitleRow
+            title={isCreating ? 'New countdown' : 'Keep an eye on'}
+            action={<IconButton label="Close" icon="close" onPress={router.back} />}
+          />
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { marginBottom: insets.bottom }]}>
+              {isCreating ? (
+                <NewCountdownForm onDone={() => setIsCreating(false)} />
+              ) : (
+                <CountdownList onNew={() => setIsCreating(true)} />
+              )}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <NoticeBar bottomInset={insets.bottom} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: { ...column, flex: 1, pointerEvents: 'box-none' },
+  sheet: {
+    borderRadius: 0,
+    borderTopLeftRadius: corner.xl,
+    borderTopRightRadius: corner.xl,
+    backgroundColor: colors.background,
+  },
+  handle: { paddingTop: space.sm, paddingBottom: 0 },
+  grabBar: { width: 40, height: 5, backgroundColor: colors.line },
+  content: { ...bodyPadding, gap: space.lg },
+}));
