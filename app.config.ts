@@ -17,6 +17,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSAlarmKitUsageDescription:
+        'Countdowns ring as alarms, so that you hear them in silent mode too.',
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -39,6 +43,17 @@ const config: ExpoConfig = {
     './plugins/withoutPush.ts',
     './plugins/withExactAlarms.ts',
     ['expo-router', { sitemap: false }],
+    './plugins/withArchiveBackup.ts',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: false,
+        microphonePermission: false,
+        // Never shown, since the system's picker needs no permission. The App Store asks for it even so.
+        photosPermission: 'Leeway uses the one photo that you pick as its background.',
+      },
+    ],
     'expo-sqlite',
     'expo-widgets',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
+import { phoneArchiveFiles } from '@/services/archive/archiveFiles';
 import { createClock } from '@/services/clock';
 import { withSystemAlarms } from '@/services/cues/alarmScheduler';
 import { phoneCueConsent } from '@/services/cues/cueConsent';
@@ -12,6 +14,8 @@ import { phoneDisplay } from '@/services/display';
 import { appForeground } from '@/services/foreground';
 import { deviceHourCycle } from '@/services/hourCycle';
 import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity';
+import { phonePhotos } from '@/services/photos';
+import { yieldToScreen } from '@/services/yieldToScreen';
 import { blockNotification } from './modules/block-notification';
 
 const clock = createClock(Date.now, appForeground);
@@ -22,6 +26,7 @@ registerApp({
   foreground: appForeground,
   display: phoneDisplay,
   hourCycle: deviceHourCycle,
+  yieldToScreen,
   newId: randomUUID,
   connectToDatabase: () => openDatabaseAsync('leeway.db'),
   cueScheduler: withSystemAlarms(createNotificationScheduler(clock, cuePlayer)),
@@ -29,4 +34,7 @@ registerApp({
   cueConsent: phoneCueConsent,
   cueResponses: notificationResponses,
   lockScreen: Platform.OS === 'ios' ? createLiveActivityLockScreen() : blockNotification(),
+  photos: phonePhotos,
+  archiveFiles: phoneArchiveFiles,
+  openInBrowser: openBrowserAsync,
 });

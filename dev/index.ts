@@ -1,12 +1,15 @@
 import '@expo/metro-runtime';
 import './browserGaps';
 import { randomUUID } from 'expo-crypto';
+import { openBrowserAsync } from 'expo-web-browser';
 import { registerApp } from '@/registerApp';
 import { createCuePlayer } from '@/services/cues/cuePlayer';
 import { deviceHourCycle } from '@/services/hourCycle';
+import { yieldToScreen } from '@/services/yieldToScreen';
 import { createPreviewCues } from './cues';
 import { connectToPreviewDatabase } from './database';
 import { previewDisplay, tabTitleLockScreen } from './display';
+import { previewArchiveFiles, previewPhotos } from './files';
 import { createTimeTravel } from './timeTravel';
 
 const timeTravel = createTimeTravel();
@@ -18,9 +21,13 @@ registerApp({
   foreground,
   display: previewDisplay,
   hourCycle: deviceHourCycle,
+  yieldToScreen,
   newId: randomUUID,
   connectToDatabase: connectToPreviewDatabase,
   cuePlayer,
   ...createPreviewCues(timeTravel, cuePlayer),
   lockScreen: tabTitleLockScreen,
+  photos: previewPhotos,
+  archiveFiles: previewArchiveFiles,
+  openInBrowser: openBrowserAsync,
 });

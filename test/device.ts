@@ -5,6 +5,7 @@ import type { CueResponse } from '@/services/cues/cueResponses';
 import type { Services } from '@/services/services';
 import { FakeCueScheduler } from './fakes/cueScheduler';
 import { Emitter } from './fakes/emitter';
+import { FakeArchiveFiles, FakePhotos } from './fakes/files';
 import { FakeCuePlayer, FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
 import { Storage } from './fakes/storage';
 
@@ -18,11 +19,16 @@ export function createDevice({ now = () => Date.now() } = {}) {
     cuePlayer: new FakeCuePlayer(),
     cueResponses: new Emitter<CueResponse>(),
     lockScreen: new FakeLockScreen(),
+    photos: new FakePhotos(),
+    archiveFiles: new FakeArchiveFiles(),
   };
+  const openedLinks: string[] = [];
   const services: Services = {
     ...fakes,
     clock: createClock(now, fakes.foreground),
     hourCycle: () => 24,
+    yieldToScreen: async () => {},
+    openInBrowser: async (url) => openedLinks.push(url),
     newId: randomUUID,
     connectToDatabase: async () => storage.connect(),
     cueScheduler: cues,
@@ -34,7 +40,7 @@ export function createDevice({ now = () => Date.now() } = {}) {
     await (await openDatabase(storage.connect())).write(work);
   }
 
-  return { ...fakes, storage, cues, services, seed };
+  return { ...fakes, storage, cues, openedLinks, services, seed };
 }
 
 export type Device = ReturnType<typeof createDevice>;

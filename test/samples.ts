@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EndedBlock } from '@/domain/block';
 import { settleBlock, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/blockLife';
+import type { Note } from '@/domain/note';
 import type { Task } from '@/domain/task';
 import type { SavedTimer } from '@/domain/timer';
 import { at } from './time';
@@ -48,4 +49,8 @@ export function aSavedTimer(fields: Partial<SavedTimer> = {}): SavedTimer {
     updatedAt,
     ...fields,
   };
+}
+
+export function aNote(fields: Partial<Note> = {}): Note {
+  return { id: randomUUID(), body: 'A thought', updatedAt: at('09:00:00'), ...fields };
 }

@@ -1,13 +1,17 @@
 // Drives the app's real screens as a user would, on jest's fake timers.
 
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { AppProvider } from '@/features/shell/AppProvider';
 import { createDevice, type Device } from './device';
 import { at } from './time';
 
 export { screen };
 
-beforeEach(() => void jest.useFakeTimers({ now: at('10:00:00') }));
+beforeEach(async () => {
+  jest.useFakeTimers({ now: at('10:00:00') });
+  await resizeWindow({ width: 390, height: 844 });
+});
 
 /** Does something to the app, and lets it finish what that sets off. */
 export async function happen(event: () => unknown = () => {}) {
@@ -42,6 +46,10 @@ export async function leaveUntil(device: Device, instant: number) {
   await happen(() => device.foreground.setVisible(false));
   jest.setSystemTime(instant);
   await happen(() => device.foreground.setVisible(true));
+}
+
+export function resizeWindow(size: { width: number; height: number; fontScale?: number }) {
+  return happen(() => Dimensions.set({ window: { scale: 3, fontScale: 1, ...size } }));
 }
 
 export function tap(name: string | RegExp) {

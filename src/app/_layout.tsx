@@ -4,7 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '@/components/themed';
+import { HardwareKeys } from '@/features/shell/HardwareKeys';
 import { Themed } from '@/features/shell/Themed';
+import { useAppShortcuts } from '@/features/shell/useAppShortcuts';
 import { useBlockNavigation } from '@/features/shell/useBlockNavigation';
 import { useCueResponses } from '@/features/shell/useCueResponses';
 
@@ -19,6 +21,7 @@ export default function AppLayout(): ReactElement {
       <KeyboardProvider>
         <Themed>
           <Screens />
+          <HardwareKeys />
         </Themed>
       </KeyboardProvider>
     </GestureHandlerRootView>
@@ -31,6 +34,7 @@ function Screens(): ReactElement {
   const reduceMotion = useReducedMotion();
   useBlockNavigation();
   useCueResponses();
+  useAppShortcuts();
 
   return (
     <Stack
@@ -42,10 +46,11 @@ function Screens(): ReactElement {
       }}
     >
       <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
+      {/* It draws its own background. A full-screen modal on iOS would cut off the keyboard. */}
       <Stack.Screen
         name="block"
         dangerouslySingular
-        options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+        options={{ presentation: 'transparentModal', animation: 'fade' }}
       />
       <Stack.Screen
         name="countdowns"

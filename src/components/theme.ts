@@ -1,7 +1,5 @@
 import type { TextStyle } from 'react-native';
 
-export type Scheme = 'light' | 'dark';
-
 // There is no danger, warning or success colour, so no screen can show one.
 const light = {
   background: '#F5F5FA',
@@ -43,7 +41,18 @@ const dark: Colors = {
   shadow: 'rgba(0, 0, 0, 0.35)',
 };
 
-export const COLORS: Record<Scheme, Colors> = { light, dark };
+/** How much of the background colour lies over a photo. */
+export const PHOTO_OVERLAY_OPACITY = 0.7;
+
+// On a photo, quiet text is made stronger. The usual colours would need an overlay that hides it.
+export const COLORS = {
+  light,
+  dark,
+  lightOnPhoto: { ...light, mutedText: '#393B54', accentText: '#302E8F', ring: '#4B4E7E' },
+  darkOnPhoto: { ...dark, mutedText: '#D6D7E8', accentText: '#D5D4FF', ring: '#C9CBEA' },
+};
+
+export type Scheme = keyof typeof COLORS;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

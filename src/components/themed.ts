@@ -12,11 +12,9 @@ export function useColors(): Colors {
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (colors: Colors) => T,
 ): () => T {
-  const styles = {
-    light: StyleSheet.create(build(COLORS.light)),
-    dark: StyleSheet.create(build(COLORS.dark)),
-  };
+  const built: Partial<Record<Scheme, T>> = {};
   return function useThemedStyles() {
-    return styles[use(SchemeContext)];
+    const scheme = use(SchemeContext);
+    return (built[scheme] ??= StyleSheet.create(build(COLORS[scheme])));
   };
 }

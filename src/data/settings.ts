@@ -1,24 +1,18 @@
-import { nextUpdatedAt, type StoredRecord } from '@/domain/record';
-import { settingsSchema, type Settings } from '@/domain/settings';
+import { nextUpdatedAt } from '@/domain/record';
+import { settingsSchema, type SettingRecord, type Settings } from '@/domain/settings';
 import type { Instant } from '@/domain/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 
-/** One setting, under its name. */
-export interface SettingRecord extends StoredRecord {
-  json: string;
-}
-
 export const settingsTable = defineTable<SettingRecord>({
   name: 'settings',
-  columns: ['id', 'json', 'updatedAt'],
+  columns: ['id', 'value', 'updatedAt'],
+  jsonColumns: ['value'],
 });
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const changed = await settingsTable.select(sql, '');
-  return settingsSchema.parse(
-    Object.fromEntries(changed.map(({ id, json }) => [id, JSON.parse(json)])),
-  );
+  return settingsSchema.parse(Object.fromEntries(changed.map(({ id, value }) => [id, value])));
 }
 
 export async function saveSettings(
@@ -28,10 +22,9 @@ export async function saveSettings(
 ): Promise<void> {
   const stored = await settingsTable.findByIds(sql, Object.keys(changes));
   const records = Object.entries(changes).flatMap(([id, value]) => {
-    const json = JSON.stringify(value);
     const previous = stored.find((record) => record.id === id);
-    if (previous?.json === json) return [];
-    return [{ id, json, updatedAt: nextUpdatedAt(previous?.updatedAt ?? 0, now) }];
+    if (previous?.value === value) return [];
+    return [{ id, value, updatedAt: nextUpdatedAt(previous?.updatedAt ?? 0, now) }];
   });
   await settingsTable.save(sql, records);
 }

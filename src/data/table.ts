@@ -14,16 +14,19 @@ interface TableDefinition {
   name: string;
   /** Named as the record's fields are. */
   columns: string[];
-  /** Those of the columns that hold an array or an object. */
+  /** Those of the columns that are stored as JSON text. */
   jsonColumns?: string[];
 }
 
 export function defineTable<T extends { id: string }>(definition: TableDefinition): Table<T> {
   const { name, columns, jsonColumns = [] } = definition;
+  const fields = columns.map(
+    (column) => `value ${jsonColumns.includes(column) ? '->' : '->>'} '${column}'`,
+  );
   // Without a WHERE, SQLite would read ON CONFLICT as the start of a join.
   const upsert = `
     INSERT INTO ${name} (${columns.join(', ')})
-    SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')}
+    SELECT ${fields.join(', ')}
     FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE
     SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
@@ -68,4 +71,18 @@ export function editById<T extends StoredRecord>(
   now: Instant,
 ): Promise<void> {
   return updateById(sql, table, id, (record) => editRecord(record, changes, now));
+}
+
+/** Each of `records` beside the stored record with its id, if there is one. */
+export async function pairWithStored<T extends StoredRecord>(
+  sql: Sql,
+  table: Table<T>,
+  records: T[],
+): Promise<{ incoming: T; stored: T | undefined }[]> {
+  const found = await table.findByIds(
+    sql,
+    records.map((record) => record.id),
+  );
+  const byId = new Map(found.map((record) => [record.id, record]));
+  return records.map((incoming) => ({ incoming, stored: byId.get(incoming.id) }));
 }

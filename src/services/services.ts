@@ -1,5 +1,6 @@
 import type { Sql } from '@/data/sql';
 import type { HourCycle } from '@/domain/time';
+import type { ArchiveFiles } from './archive/archiveFiles';
 import type { Clock } from './clock';
 import type { CueConsent } from './cues/cueConsent';
 import type { CuePlayer } from './cues/cuePlayer';
@@ -8,6 +9,7 @@ import type { CueScheduler } from './cues/cueScheduler';
 import type { Display } from './display';
 import type { Foreground } from './foreground';
 import type { LockScreen } from './lockScreen/lockScreen';
+import type { Photos } from './photos';
 
 /** All that the app needs from the device. An entry point builds these and hands them in. */
 export interface Services {
@@ -15,6 +17,7 @@ export interface Services {
   foreground: Foreground;
   display: Display;
   hourCycle: () => HourCycle;
+  yieldToScreen: () => Promise<void>;
   newId: () => string;
   connectToDatabase: () => Promise<Sql>;
   cueScheduler: CueScheduler;
@@ -22,4 +25,7 @@ export interface Services {
   cuePlayer: CuePlayer;
   cueResponses: CueResponses;
   lockScreen: LockScreen;
+  photos: Photos;
+  archiveFiles: ArchiveFiles;
+  openInBrowser: (url: string) => Promise<unknown>;
 }

@@ -4,7 +4,6 @@ import type { EndedBlock } from '@/domain/block';
 import { changeEnd } from '@/domain/blockLife';
 import { editRecord } from '@/domain/record';
 import type { Instant } from '@/domain/time';
-import type { NoticeStore } from './noticeStore';
 import { createPagedList, type PagedList } from './pagedList';
 import type { StoreContext } from './store';
 
@@ -15,10 +14,7 @@ export interface HistoryStore extends PagedList<EndedBlock> {
   remove(id: string): Promise<boolean>;
 }
 
-export function createHistoryStore(
-  { services, db, save }: StoreContext,
-  notices: NoticeStore,
-): HistoryStore {
+export function createHistoryStore({ services, db, save, notices }: StoreContext): HistoryStore {
   const { clock } = services;
   const list = createPagedList(db, listHistory);
 

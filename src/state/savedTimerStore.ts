@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { listSavedTimers, savedTimersTable } from '@/data/savedTimers';
 import { editById } from '@/data/table';
 import { isSameTimer, MAX_SAVED_TIMERS, type SavedTimer, type Timer } from '@/domain/timer';
-import type { NoticeStore } from './noticeStore';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';
 
@@ -19,10 +18,7 @@ export interface SavedTimerStore extends Readable<SavedTimerState> {
   remove(id: string): Promise<boolean>;
 }
 
-export function createSavedTimerStore(
-  context: StoreContext,
-  notices: NoticeStore,
-): SavedTimerStore {
+export function createSavedTimerStore(context: StoreContext): SavedTimerStore {
   const { clock, newId } = context.services;
   const store = createStore<SavedTimerState>(() => ({ saved: [] }));
   const { reload, change } = storedView(context, listSavedTimers, (saved) =>
@@ -56,7 +52,7 @@ export function createSavedTimerStore(
     markUsed,
     async remove(id) {
       const isStored = await edit(id, { deletedAt: clock.now() });
-      if (isStored) notices.offerUndo('Timer removed', () => edit(id, { deletedAt: null }));
+      if (isStored) context.notices.offerUndo('Timer removed', () => edit(id, { deletedAt: null }));
       return isStored;
     },
   };

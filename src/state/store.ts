@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { Database, Work } from '@/data/database';
 import type { Services } from '@/services/services';
+import type { NoticeStore } from './noticeStore';
 
 /** What `useStore` needs. A store is changed only through its own actions. */
 export type Readable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -17,5 +18,6 @@ export type Save = <T>(
 export interface StoreContext {
   services: Services;
   db: Database;
+  notices: NoticeStore;
   save: Save;
 }

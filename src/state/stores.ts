@@ -1,11 +1,16 @@
-import type { BlockStore } from './blockStore';
-import type { CountdownStore } from './countdownStore';
-import type { CueStore } from './cueStore';
-import type { HistoryStore } from './historyStore';
+import { createArchiveStore, type ArchiveStore } from './archiveStore';
+import { createBlockStore, type BlockStore } from './blockStore';
+import { createCountdownStore, type CountdownStore } from './countdownStore';
+import { createCueStore, type CueStore } from './cueStore';
+import { createHistoryStore, type HistoryStore } from './historyStore';
+import { createKeyboardStore, type KeyboardStore } from './keyboardStore';
+import { createNoteStore, type NoteStore } from './noteStore';
 import type { NoticeStore } from './noticeStore';
-import type { SavedTimerStore } from './savedTimerStore';
-import type { SettingsStore } from './settingsStore';
-import type { TaskStore } from './taskStore';
+import { createPhotoActions, type PhotoActions } from './photoActions';
+import { createSavedTimerStore, type SavedTimerStore } from './savedTimerStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import type { StoreContext } from './store';
+import { createTaskStore, type TaskStore } from './taskStore';
 
 export interface Stores {
   notices: NoticeStore;
@@ -16,4 +21,38 @@ export interface Stores {
   cues: CueStore;
   countdowns: CountdownStore;
   savedTimers: SavedTimerStore;
+  notes: NoteStore;
+  photo: PhotoActions;
+  archive: ArchiveStore;
+  keyboard: KeyboardStore;
+}
+
+export async function loadStores(context: StoreContext): Promise<Stores> {
+  const settings = createSettingsStore(context);
+  const history = createHistoryStore(context);
+  const block = createBlockStore(context, settings, history);
+  const cues = createCueStore(context, settings, block);
+  const stored = {
+    settings,
+    history,
+    block,
+    tasks: createTaskStore(context),
+    countdowns: createCountdownStore(context, settings, cues),
+    savedTimers: createSavedTimerStore(context),
+    notes: createNoteStore(context),
+  };
+
+  async function reloadStores(): Promise<void> {
+    await Promise.all(Object.values(stored).map((store) => store.reload()));
+  }
+
+  await Promise.all([reloadStores(), cues.refreshPermission()]);
+  return {
+    ...stored,
+    cues,
+    notices: context.notices,
+    photo: createPhotoActions(context, settings),
+    archive: createArchiveStore(context, reloadStores),
+    keyboard: createKeyboardStore(),
+  };
 }

@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { editById } from '@/data/table';
 import { listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
 import { createTask, moveTask, type Task } from '@/domain/task';
-import type { NoticeStore } from './noticeStore';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';
 
@@ -23,7 +22,7 @@ export interface TaskStore extends Readable<TaskState> {
   remove(id: string): Promise<boolean>;
 }
 
-export function createTaskStore(context: StoreContext, notices: NoticeStore): TaskStore {
+export function createTaskStore(context: StoreContext): TaskStore {
   const { clock, newId } = context.services;
   const store = createStore<TaskState>(() => ({ open: [], draft: '' }));
   const { reload, change } = storedView(context, listOpenTasks, (open) => store.setState({ open }));
@@ -34,7 +33,7 @@ export function createTaskStore(context: StoreContext, notices: NoticeStore): Ta
 
   async function close(id: string, status: Task['status'], text: string): Promise<boolean> {
     const saved = await edit(id, { status });
-    if (saved) notices.offerUndo(text, () => edit(id, { status: 'open' }));
+    if (saved) context.notices.offerUndo(text, () => edit(id, { status: 'open' }));
     return saved;
   }
 

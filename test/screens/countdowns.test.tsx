@@ -1,5 +1,4 @@
-import { savedTimersTable } from '@/data/savedTimers';
-import { createDevice } from '../device';
+import { deviceWith } from '../archives';
 import { aSavedTimer } from '../samples';
 import { at } from '../time';
 import {
@@ -15,12 +14,10 @@ import {
 } from '../user';
 
 async function openSheet(savedNames = []) {
-  const device = createDevice();
   const saved = savedNames.map((name, index) =>
     aSavedTimer({ name, lengthSec: 60, lastUsedAt: at('09:00:00') - index }),
   );
-  await device.seed((sql) => savedTimersTable.save(sql, saved));
-  await openLeeway(device);
+  const device = await openLeeway(await deviceWith({ savedTimers: saved }));
   await tap('Keep an eye on');
   return device;
 }

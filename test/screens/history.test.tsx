@@ -1,7 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
-import { blocksTable } from '@/data/blocks';
-import { createDevice } from '../device';
+import { deviceWith } from '../archives';
 import { anEndedBlock } from '../samples';
 import { at, nextDay } from '../time';
 import { enter, happen, openLeeway, screen, startFirstBlock, tap, watchUntil } from '../user';
@@ -9,9 +8,7 @@ import { enter, happen, openLeeway, screen, startFirstBlock, tap, watchUntil } f
 /** Opens History at 09:00 on the day after the sample blocks. */
 async function openHistory(blocks) {
   jest.setSystemTime(nextDay('09:00:00'));
-  const device = createDevice();
-  await device.seed((sql) => blocksTable.save(sql, blocks));
-  await openLeeway(device);
+  await openLeeway(await deviceWith({ blocks }));
   await tap('History');
 }
 

@@ -1,19 +1,13 @@
 import { fireEvent } from '@testing-library/react-native';
-import { tasksTable } from '@/data/tasks';
-import { createDevice } from '../device';
+import { deviceWith } from '../archives';
 import { aTask } from '../samples';
 import { at } from '../time';
 import { enter, happen, killAndReopenAt, openLeeway, screen, tap, type, watchUntil } from '../user';
 
 async function openWithTasks(titles = ['Laundry', 'Email', 'Dishes']) {
-  const device = createDevice();
-  await device.seed((sql) =>
-    tasksTable.save(
-      sql,
-      titles.map((title, createdAt) => aTask({ title, createdAt })),
-    ),
+  return openLeeway(
+    await deviceWith({ tasks: titles.map((title, createdAt) => aTask({ title, createdAt })) }),
   );
-  return openLeeway(device);
 }
 
 async function openTasks(titles?) {

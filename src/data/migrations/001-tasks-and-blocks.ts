@@ -39,7 +39,7 @@ export const tasksAndBlocks = `
   -- A row for each setting that the user has changed.
   CREATE TABLE settings (
     id TEXT PRIMARY KEY,
-    json TEXT NOT NULL,
+    value TEXT NOT NULL,
     updatedAt INTEGER NOT NULL
   ) STRICT;
 

@@ -1,5 +1,6 @@
 import { tasksAndBlocks } from './001-tasks-and-blocks';
 import { countdowns } from './002-countdowns';
+import { notes } from './003-notes';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns];
+export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns, notes];

@@ -29,7 +29,7 @@ export function LengthFields({ value, message, onChange }: LengthFieldsProps): R
               label={label}
               placeholder="0"
               inputMode="numeric"
-              Input={BottomSheetTextInput}
+              as={BottomSheetTextInput}
               value={value[part]}
               onChangeText={(text) => onChange({ ...value, [part]: text })}
               style={styles.input}

@@ -40,7 +40,7 @@ export function NewCountdownForm({ onDone }: { onDone: () => void }): ReactEleme
       <Field
         label="Name"
         placeholder="Pasta, washing, parking…"
-        Input={BottomSheetTextInput}
+        as={BottomSheetTextInput}
         {...name.field}
       />
       <LengthFields

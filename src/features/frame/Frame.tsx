@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 import { column } from '@/components/theme';
 import { themedStyles } from '@/components/themed';
+import { Backdrop } from './Backdrop';
 import { NoticeBar } from './NoticeBar';
 
 interface FrameProps {
@@ -22,6 +23,7 @@ export function Frame({
   const styles = useStyles();
   return (
     <View style={styles.background}>
+      <Backdrop />
       <SafeAreaView edges={edges} style={styles.content}>
         {children}
       </SafeAreaView>

@@ -10,6 +10,7 @@ import { workedSec } from '@/domain/blockTime';
 import { spanText, spellOutUnits } from '@/domain/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
+import { useShortcut } from '@/hooks/useShortcut';
 
 /** The bar at the foot of the screen that offers Undo, or says that something did not happen. */
 export function NoticeBar({ bottomInset }: { bottomInset: number }): ReactElement | null {
@@ -64,6 +65,7 @@ function NoticeRow({ text, action, onPress }: NoticeRowProps): ReactElement {
   const styles = useStyles();
 
   useEffect(() => display.announce(spellOutUnits(text)), [display, text]);
+  useShortcut('undo', onPress);
 
   return (
     <View style={styles.row}>

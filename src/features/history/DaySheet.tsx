@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
 import { space } from '@/components/theme';
 import { ENDING_LABELS } from '@/domain/ending';
 import { countEndings, dayOf } from '@/domain/history';
@@ -12,7 +13,6 @@ import { CloseSheet } from '@/features/frame/CloseSheet';
 import { SheetFrame } from '@/features/frame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useToday';
-import { Fact } from './Fact';
 import { OutcomeCard } from './OutcomeCard';
 
 /** The only place where endings are counted. */

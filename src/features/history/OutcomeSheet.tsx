@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { ENDING_LABELS } from '@/domain/ending';
 import type { Instant } from '@/domain/time';
@@ -13,7 +14,6 @@ import { SheetFrame } from '@/features/frame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useToday';
 import { EndTimeForm } from './EndTimeForm';
-import { Fact } from './Fact';
 
 export function OutcomeSheet(): ReactElement {
   const { history, services } = useApp();

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
-import { corner, MIN_TARGET, space, TEXT_STYLES } from '@/components/theme';
-import { themedStyles, useColors } from '@/components/themed';
+import { MIN_TARGET, space, TEXT_STYLES } from '@/components/theme';
 
 /** The length, typed inside the ring that it is about to fill. */
 export function MinutesInput({
   ringSize,
   ...input
 }: TextInputProps & { ringSize: number }): ReactElement {
-  const styles = useStyles();
   return (
     <>
-      <TextInput
+      <Input
         aria-label="Minutes"
         inputMode="numeric"
         selectTextOnFocus
         allowFontScaling={false}
-        cursorColor={useColors().accent}
         style={[styles.input, { width: ringSize * 0.54, fontSize: ringSize * 0.23 }]}
         {...input}
       />
@@ -28,18 +26,13 @@ export function MinutesInput({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   input: {
     ...TEXT_STYLES.digits,
     minHeight: MIN_TARGET,
     marginTop: space.md,
     marginBottom: space.xs,
     padding: space.xs,
-    borderRadius: corner.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-    color: colors.text,
     textAlign: 'center',
   },
-}));
+});

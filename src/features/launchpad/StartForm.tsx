@@ -11,6 +11,7 @@ import { DOOR_LENGTH_MIN, parseLengthMin } from '@/domain/length';
 import type { Task } from '@/domain/task';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
+import { useShortcut } from '@/hooks/useShortcut';
 import { useTypedValue } from '@/hooks/useTypedValue';
 import { MinutesInput } from './MinutesInput';
 import { TasksButton } from './TasksButton';
@@ -29,6 +30,8 @@ export function StartForm({ task }: { task: Task }): ReactElement {
     Keyboard.dismiss();
     void block.start(task, lengthMin.value);
   }
+
+  useShortcut('start', start);
 
   return (
     <>

@@ -6,9 +6,11 @@ import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block';
 import { Body } from '@/features/frame/Body';
 import { useApp } from '@/hooks/useApp';
+import { useShortcut } from '@/hooks/useShortcut';
 
 export function Runway({ block }: { block: LiveBlock }): ReactElement {
   const { ready, leaveRunway } = useApp().block;
+  useShortcut('start', ready);
   return (
     <>
       <Body style={styles.body}>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { RowText } from '@/components/RowText';
 import { Section } from '@/components/Section';
+import { Wrap } from '@/components/Wrap';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -13,7 +15,8 @@ const THEME_CHOICES = [
 ] as const;
 
 export function LookSettings(): ReactElement {
-  const { settings } = useApp();
+  const { settings, photo } = useApp();
+  const hasPhoto = useSetting('bgPhotoName') !== null;
   return (
     <Section title="Appearance">
       <Card>
@@ -23,6 +26,17 @@ export function LookSettings(): ReactElement {
           value={useSetting('theme')}
           onChange={(theme) => settings.change({ theme })}
         />
+      </Card>
+      <Card>
+        <RowText label="Background photo" detail="It is dimmed, so that text stays easy to read." />
+        <Wrap>
+          <Chip
+            label={hasPhoto ? 'Choose another' : 'Choose a photo'}
+            icon="image-outline"
+            onPress={photo.choose}
+          />
+          {hasPhoto && <Chip label="Remove photo" onPress={photo.remove} />}
+        </Wrap>
       </Card>
     </Section>
   );

@@ -4,6 +4,7 @@ import { Body } from '@/features/frame/Body';
 import { TabFrame } from '@/features/frame/TabFrame';
 import { BlockSettings } from './BlockSettings';
 import { LookSettings } from './LookSettings';
+import { MoreSettings } from './MoreSettings';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
         <CueSettings />
         <BlockSettings />
         <LookSettings />
+        <MoreSettings />
       </Body>
     </TabFrame>
   );

@@ -1,29 +1,28 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { TEXT_STYLES } from '@/components/theme';
 import { useColors } from '@/components/themed';
+import { useIsWide } from '@/hooks/useIsWide';
+import { SECTIONS } from './sections';
+import { Sidebar } from './Sidebar';
 
 const TAB_BAR_HEIGHT = 56;
-
-const SECTIONS: { route: string; title: string; icon: IconName; openIcon: IconName }[] = [
-  { route: 'index', title: 'Now', icon: 'play-circle-outline', openIcon: 'play-circle' },
-  {
-    route: 'history',
-    title: 'History',
-    icon: 'calendar-clear-outline',
-    openIcon: 'calendar-clear',
-  },
-  { route: 'settings', title: 'Settings', icon: 'settings-outline', openIcon: 'settings' },
-];
 
 export function SectionTabs(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   return (
     <Tabs
+      tabBar={
+        isWide
+          ? ({ state }): ReactElement => <Sidebar openRoute={state.routeNames[state.index]} />
+          : undefined
+      }
       screenOptions={{
+        tabBarPosition: isWide ? 'left' : 'bottom',
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.mutedText,

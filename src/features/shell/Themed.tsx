@@ -11,6 +11,7 @@ import { useSetting } from '@/hooks/useSetting';
 export function Themed({ children }: { children: ReactNode }): ReactElement {
   const { display } = useApp().services;
   const theme = useSetting('theme');
+  const hasPhoto = useSetting('bgPhotoName') !== null;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
 
@@ -18,7 +19,7 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => void setBackgroundColorAsync(COLORS[scheme].background), [scheme]);
 
   return (
-    <SchemeContext value={scheme}>
+    <SchemeContext value={hasPhoto ? `${scheme}OnPhoto` : scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </SchemeContext>

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { parseTitle } from '@/domain/task';
@@ -10,7 +10,8 @@ type NewTaskFieldProps = Pick<ComponentProps<typeof Field>, 'label' | 'labelVari
 
 export function NewTaskField(props: NewTaskFieldProps): ReactElement {
   const { tasks } = useApp();
-  const title = useTypedValue(parseTitle, tasks.getState().draft);
+  const [draft] = useState(tasks.getState().draft);
+  const title = useTypedValue(parseTitle, draft);
 
   function onChangeText(text: string): void {
     title.field.onChangeText(text);

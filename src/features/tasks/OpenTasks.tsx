@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, {
@@ -22,7 +22,13 @@ const renderTask: SortableGridRenderItem<Task> = ({ item, index }) => (
   <TaskCard task={item} position={index} />
 );
 
-export function OpenTasks(): ReactElement {
+interface OpenTasksProps {
+  autoFocus?: boolean;
+  /** What stands above the tasks, and scrolls with them. */
+  children?: ReactNode;
+}
+
+export function OpenTasks({ autoFocus, children }: OpenTasksProps): ReactElement {
   const { tasks } = useApp();
   const open = useStore(tasks, (state) => state.open);
   const [shownCount, setShownCount] = useState(SHOWN_AT_A_TIME);
@@ -41,7 +47,8 @@ export function OpenTasks(): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <NewTaskField label="New task" />
+      {children}
+      <NewTaskField label="New task" autoFocus={autoFocus} />
       {open.length === 0 && (
         <EmptyState icon="list" title="No open tasks" detail="Add one when you are ready." />
       )}

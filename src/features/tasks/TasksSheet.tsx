@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { SheetFrame } from '@/features/frame/SheetFrame';
 import { OpenTasks } from './OpenTasks';
 
-export function TasksSheet(): ReactElement {
+export function TasksSheet({ autoFocus }: { autoFocus?: boolean }): ReactElement {
   return (
     <SheetFrame title="Tasks">
-      <OpenTasks />
+      <OpenTasks autoFocus={autoFocus} />
     </SheetFrame>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/Text';
-import { space } from '@/components/theme';
+import { Text } from './Text';
+import { space } from './theme';
 import { spellOutUnits } from '@/domain/timeText';
 
 export function Fact({ name, value }: { name: string; value: string }): ReactElement {

@@ -1,0 +1,1 @@
+export { HelpSheet as default } from '@/features/pages/HelpSheet';

@@ -1,0 +1,1 @@
+export { NoteSheet as default } from '@/features/notes/NoteSheet';

@@ -1,0 +1,1 @@
+export { PrivacySheet as default } from '@/features/pages/PrivacySheet';

@@ -1,0 +1,50 @@
+import { useEffect, useId, type ComponentType, type ReactElement } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp } from '@/hooks/useApp';
+import { corner } from './theme';
+import { themedStyles, useColors } from './themed';
+
+export interface InputProps extends TextInputProps {
+  /** A bottom sheet needs its own kind of input, to keep clear of the keyboard. */
+  as?: ComponentType<TextInputProps>;
+}
+
+/** The base of every text box. It tells the app when it is typed in, which holds shortcuts back. */
+export function Input({ as: Box = TextInput, style, ...props }: InputProps): ReactElement {
+  const { keyboard } = useApp();
+  const id = useId();
+  const isFocused = useStore(keyboard, (state) => state.focusedField === id);
+  const colors = useColors();
+  const styles = useStyles();
+
+  // A box that is removed while it has the focus reports no blur.
+  useEffect(() => () => keyboard.leaveField(id), [keyboard, id]);
+
+  return (
+    <Box
+      placeholderTextColor={colors.mutedText}
+      cursorColor={colors.accent}
+      onFocus={() => keyboard.enterField(id)}
+      onBlur={() => keyboard.leaveField(id)}
+      style={[styles.box, isFocused && styles.focused, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: {
+    borderRadius: corner.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.text,
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+}));

@@ -1,0 +1,17 @@
+import { noteSchema, type Note } from '@/domain/note';
+import type { Sql } from './sql';
+import { defineTable } from './table';
+
+export const notesTable = defineTable<Note>({
+  name: 'notes',
+  columns: Object.keys(noteSchema.shape),
+});
+
+/** A page of notes, last edited first, that carries on from `last`. */
+export function listNotes(sql: Sql, last: Note | undefined, limit: number): Promise<Note[]> {
+  return notesTable.select(
+    sql,
+    "WHERE body <> '' AND (updatedAt, id) < (?, ?) ORDER BY updatedAt DESC, id DESC LIMIT ?",
+    [last?.updatedAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? '', limit],
+  );
+}

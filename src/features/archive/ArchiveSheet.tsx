@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { RowText } from '@/components/RowText';
+import { MANIFEST_NAME } from '@/domain/archiveFormat';
+import { Body } from '@/features/frame/Body';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { useApp } from '@/hooks/useApp';
+import { ExportedFiles } from './ExportedFiles';
+import { ImportReport } from './ImportReport';
+import { Progress } from './Progress';
+
+export function ArchiveSheet(): ReactElement {
+  const { archive } = useApp();
+  const { transfer } = useStore(archive);
+  return (
+    <SheetFrame title="Your archive">
+      <Body>
+        {transfer.stage === 'exported' && <ExportedFiles {...transfer} />}
+        {transfer.stage === 'imported' && <ImportReport {...transfer.result} />}
+        {transfer.stage === 'working' ? (
+          <Progress {...transfer} />
+        ) : (
+          <>
+            <Card>
+              <RowText
+                label="Export"
+                detail="Tasks, History, saved timers, notes and settings, as ordinary files in a folder that you pick."
+              />
+              <Button label="Export to a folder" kind="soft" onPress={archive.exportToFolder} />
+            </Card>
+            <Card>
+              <RowText
+                label="Import"
+                detail={`Pick the files of an export, with its ${MANIFEST_NAME}. Nothing that is here is erased.`}
+              />
+              <Button label="Import files" kind="soft" onPress={archive.importFromFiles} />
+            </Card>
+          </>
+        )}
+      </Body>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { rowStyle, RowText } from '@/components/RowText';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useApp } from '@/hooks/useApp';
+import type { SavedFile } from '@/services/archive/archiveFiles';
+
+export function ExportedFiles({
+  folderName,
+  files,
+}: {
+  folderName: string;
+  files: SavedFile[];
+}): ReactElement {
+  const { notices } = useApp();
+
+  function share(file: SavedFile): Promise<void> {
+    return file
+      .share()
+      .catch((error: unknown) =>
+        notices.explain(`${file.name} could not be shared from here.`, error),
+      );
+  }
+
+  return (
+    <Section title="Exported">
+      <Card>
+        <Text color="mutedText">Saved in the folder “{folderName}”.</Text>
+        {files.map((file) => (
+          <View key={file.name} style={rowStyle}>
+            <RowText label={file.name} />
+            <Chip label="Share" spokenLabel={`Share ${file.name}`} onPress={() => share(file)} />
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}

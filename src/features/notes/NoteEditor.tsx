@@ -1,0 +1,66 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { overflowMessage } from '@/domain/note';
+import { Body } from '@/features/frame/Body';
+import { CloseSheet } from '@/features/frame/CloseSheet';
+import type { OpenNote } from '@/state/noteStore';
+import { NoteLinks } from './NoteLinks';
+
+const STILL_UNSAVED = 'The last changes are not saved yet. Copy the text if you need to leave now.';
+
+export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
+  const [body, setBody] = useState(note.body);
+  const [message, setMessage] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(true);
+  const [isLeaving, setIsLeaving] = useState(false);
+  // Looking for links waits until the keystroke has been drawn.
+  const settledBody = useDeferredValue(body);
+  // A long note scrolls inside its field, which keeps the message under it in sight.
+  const maxHeight = useWindowDimensions().height * 0.4;
+
+  async function change(typed: string): Promise<void> {
+    const overflow = overflowMessage(typed);
+    setMessage(overflow);
+    if (overflow) return;
+    setBody(typed);
+    setIsSaved(await note.write(typed));
+  }
+
+  usePreventRemove(!isSaved && !isLeaving, () => setMessage(STILL_UNSAVED));
+
+  if (isLeaving) return <CloseSheet />;
+  return (
+    <Body>
+      <Field
+        label="Text"
+        placeholder="Saved as you type"
+        multiline
+        autoFocus={note.body === ''}
+        value={body}
+        message={message}
+        onChangeText={(typed) => void change(typed)}
+        style={[styles.input, { maxHeight }]}
+      />
+      {!isSaved && (
+        <>
+          <Button label="Try saving again" onPress={() => change(body)} />
+          <Button label="Leave without saving" kind="plain" onPress={() => setIsLeaving(true)} />
+        </>
+      )}
+      <NoteLinks body={settledBody} />
+      {body !== '' && (
+        <Button
+          label="Delete note"
+          kind="plain"
+          icon="trash-outline"
+          onPress={async () => setIsLeaving(await note.remove())}
+        />
+      )}
+    </Body>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 200, verticalAlign: 'top' } });

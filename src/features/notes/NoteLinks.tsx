@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { LinkRow } from '@/components/LinkRow';
+import { Section } from '@/components/Section';
+import { linksIn } from '@/domain/links';
+import { useApp } from '@/hooks/useApp';
+
+export const NoteLinks = memo(function NoteLinks({ body }: { body: string }): ReactElement | null {
+  const { services, notices } = useApp();
+  const links = linksIn(body);
+  if (links.length === 0) return null;
+
+  function open(url: string): Promise<unknown> {
+    return services
+      .openInBrowser(url)
+      .catch((error: unknown) => notices.explain('That link would not open.', error));
+  }
+
+  return (
+    <Section title="Links">
+      <Card>
+        {links.map((url) => (
+          <LinkRow
+            key={url}
+            label={url.replace(/^https?:\/\//i, '')}
+            icon="link-outline"
+            onPress={() => open(url)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+});

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { useApp } from '@/hooks/useApp';
+import type { OpenNote } from '@/state/noteStore';
+import { NoteEditor } from './NoteEditor';
+
+export function NoteSheet(): ReactElement {
+  const { notes } = useApp();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [note, setNote] = useState<OpenNote | null>(null);
+
+  useEffect(() => void notes.open(id).then(setNote), [notes, id]);
+
+  return <SheetFrame title="Note">{note && <NoteEditor key={note.id} note={note} />}</SheetFrame>;
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { bodyPadding } from '@/features/frame/Body';
+import { TabFrame } from '@/features/frame/TabFrame';
+import { useApp } from '@/hooks/useApp';
+import { usePages } from '@/hooks/usePages';
+import { NoteCard } from './NoteCard';
+
+export function NotesScreen(): ReactElement {
+  const { notes } = useApp();
+  const { items, isEmpty, loadMore } = usePages(notes);
+  return (
+    <TabFrame
+      title="Notes"
+      action={<Chip label="New note" icon="add" onPress={() => router.navigate('/note/new')} />}
+    >
+      {isEmpty && (
+        <EmptyState
+          icon="document-text-outline"
+          title="No notes yet."
+          detail="Park a thought or a link here, and get back to your one thing."
+        />
+      )}
+      <FlatList
+        data={items}
+        renderItem={({ item }) => <NoteCard note={item} />}
+        onEndReached={loadMore}
+        contentContainerStyle={bodyPadding}
+      />
+    </TabFrame>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { Text } from '@/components/Text';
+import { Body } from '@/features/frame/Body';
+import { SheetFrame } from '@/features/frame/SheetFrame';
+import { Topic } from './Topic';
+
+export function PrivacySheet(): ReactElement {
+  return (
+    <SheetFrame title="Privacy">
+      <Body>
+        <Topic title="It stays on your device">
+          <Text>
+            Leeway has no account, ads, analytics or tracking. With sync off, it sends nothing to
+            us.
+          </Text>
+          <Text>
+            It never asks for your camera, microphone, location or contacts. It sees only the one
+            photo that you pick.
+          </Text>
+        </Topic>
+        <Topic title="What others may see">
+          <Text>
+            The name of a running task or a countdown shows in notifications, on the lock screen and
+            on a paired watch.
+          </Text>
+          <Text>
+            Dictation and Siri belong to your device’s maker, and follow their privacy terms. A link
+            in a note opens that website.
+          </Text>
+        </Topic>
+        <Topic title="Device backups">
+          <Text>
+            If your device backs up to iCloud or Google, that backup holds your tasks, History,
+            timers, notes, settings and background photo. Your sync key is not carried to another
+            device.
+          </Text>
+        </Topic>
+        <Topic title="Exports">
+          <Text>
+            An export is ordinary, unencrypted files that anyone who has them can read. It never
+            holds your recovery words, sync key or photo.
+          </Text>
+        </Topic>
+        <Topic title="Sync">
+          <Text>
+            Sync is off until you turn it on. Everything is then encrypted on your device before it
+            leaves. The relay that passes it on cannot read it, and nobody can recover it without
+            your twelve words.
+          </Text>
+          <Text>
+            The relay does see your network address, how many records you have, their sizes and when
+            they changed. The encrypted copy stays there after you turn sync off.
+          </Text>
+        </Topic>
+        <Topic title="Deleting">
+          <Text>
+            Deleting a note erases its text. A deleted task, block or timer is hidden but stays in
+            the archive, so that your other devices learn of it. Uninstalling Leeway removes the
+            archive from this device.
+          </Text>
+        </Topic>
+      </Body>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { LinkRow } from '@/components/LinkRow';
+import { Section } from '@/components/Section';
+
+export function MoreSettings(): ReactElement {
+  return (
+    <>
+      <Section title="Your data">
+        <Card>
+          <LinkRow
+            label="Export and import"
+            icon="folder-open-outline"
+            onPress={() => router.navigate('/archive')}
+          />
+        </Card>
+      </Section>
+      <Section title="About Leeway">
+        <Card>
+          <LinkRow
+            label="Help"
+            icon="help-circle-outline"
+            onPress={() => router.navigate('/help')}
+          />
+          <LinkRow
+            label="Privacy"
+            icon="lock-closed-outline"
+            onPress={() => router.navigate('/privacy')}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}

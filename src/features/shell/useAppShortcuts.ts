@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import { useApp } from '@/hooks/useApp';
+import { useShortcut } from '@/hooks/useShortcut';
+import { showSection } from './sections';
+
+/** The shortcuts that work on any screen. Start and Undo live with their buttons. */
+export function useAppShortcuts(): void {
+  useShortcut('stop', useApp().block.stop);
+  useShortcut('newTask', () => router.navigate('/add-task'));
+  useShortcut('countdowns', () => router.navigate('/countdowns'));
+  useShortcut('now', () => showSection('/'));
+  useShortcut('history', () => showSection('/history'));
+  useShortcut('notes', () => showSection('/notes'));
+  useShortcut('settings', () => showSection('/settings'));
+}

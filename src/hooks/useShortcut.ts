@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { Shortcut } from '@/domain/shortcuts';
+import { useApp } from './useApp';
+
+/** Runs `action` on a hardware keyboard's shortcut, for as long as the component is mounted. */
+export function useShortcut(shortcut: Shortcut, action: () => unknown): void {
+  const { keyboard } = useApp();
+  const run = useEffectEvent(action);
+
+  useEffect(() => keyboard.onShortcut(shortcut, () => run()), [keyboard, shortcut]);
+}

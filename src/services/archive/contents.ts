@@ -1,0 +1,107 @@
+// Which records go in which file of an export.
+
+import type { z } from 'zod';
+import { endedBlocksTable } from '@/data/blocks';
+import { notesTable } from '@/data/notes';
+import { savedTimersTable } from '@/data/savedTimers';
+import { settingsTable } from '@/data/settings';
+import type { Sql } from '@/data/sql';
+import { taskOrderTable, tasksTable } from '@/data/tasks';
+import * as format from '@/domain/archiveFormat';
+import type { StoredRecord } from '@/domain/record';
+import { mergeInto, mergeNotes, mergeTimers, type MergeContext } from './merging';
+
+/** One array in a file. */
+export interface RecordList<T extends StoredRecord = StoredRecord> {
+  key: string;
+  codec: z.ZodType<T>;
+  read(sql: Sql): Promise<T[]>;
+  /** Returns how many records it added or changed. */
+  merge(incoming: T[], context: MergeContext): Promise<number>;
+}
+
+export interface FileKind {
+  kind: string;
+  name: string;
+  /** What the user calls a record of its first list. */
+  noun: string;
+  lists: RecordList[];
+}
+
+export const FILE_KINDS: FileKind[] = [
+  {
+    kind: 'tasks',
+    name: 'tasks.json',
+    noun: 'task',
+    lists: [
+      {
+        key: 'tasks',
+        codec: format.exportedTask,
+        read: (sql) => tasksTable.select(sql, 'ORDER BY createdAt, id'),
+        merge: mergeInto(tasksTable, (task) => task.status === 'archived'),
+      },
+      {
+        key: 'order',
+        codec: format.exportedTaskOrder,
+        read: (sql) => taskOrderTable.select(sql, ''),
+        merge: mergeInto(taskOrderTable),
+      },
+    ],
+  },
+  {
+    kind: 'blocks',
+    name: 'blocks.json',
+    noun: 'block',
+    lists: [
+      {
+        key: 'blocks',
+        codec: format.exportedBlock,
+        read: (sql) =>
+          endedBlocksTable.select(
+            sql,
+            "WHERE state = 'ended' AND deletedAt IS NULL ORDER BY startedAt, id",
+          ),
+        merge: mergeInto(endedBlocksTable, (block) => block.deletedAt !== null),
+      },
+    ],
+  },
+  {
+    kind: 'savedTimers',
+    name: 'saved-timers.json',
+    noun: 'saved timer',
+    lists: [
+      {
+        key: 'savedTimers',
+        codec: format.exportedTimer,
+        read: (sql) => savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY name, id'),
+        merge: mergeTimers,
+      },
+    ],
+  },
+  {
+    kind: 'notes',
+    name: 'notes.json',
+    noun: 'note',
+    lists: [
+      {
+        key: 'notes',
+        codec: format.exportedNote,
+        read: (sql) => notesTable.select(sql, "WHERE body <> '' ORDER BY updatedAt, id"),
+        merge: mergeNotes,
+      },
+    ],
+  },
+  {
+    kind: 'settings',
+    name: 'settings.json',
+    noun: 'setting',
+    lists: [
+      {
+        key: 'settings',
+        codec: format.exportedSetting,
+        read: (sql) => settingsTable.findByIds(sql, format.EXPORTED_SETTINGS),
+        merge: mergeInto(settingsTable),
+      },
+    ],
+  },
+];

@@ -1,0 +1,110 @@
+import type { Database } from '@/data/database';
+import { MANIFEST_NAME, type Manifest } from '@/domain/archiveFormat';
+import type { Services } from '../services';
+import type { PickedFile } from './archiveFiles';
+import { inBatches, type ReportProgress } from './batches';
+import { FILE_KINDS } from './contents';
+import type { MergeContext } from './merging';
+import {
+  NOT_AN_EXPORT,
+  readFile,
+  readManifest,
+  readRecords,
+  Rejection,
+  type ReadFile,
+} from './readFile';
+
+const CHANGED = `It does not match its checksum in ${MANIFEST_NAME}. It was changed, or is from another export.`;
+const NOT_STORED = 'It could not be read or stored. Check that this device has free space.';
+
+interface ImportedFile {
+  name: string;
+  noun: string;
+  /** How many records were added or changed. */
+  count: number;
+  timersLeftOut: string[];
+}
+
+export interface ImportResult {
+  /** Without one, nothing is imported. */
+  hasManifest: boolean;
+  imported: ImportedFile[];
+  rejected: { name: string; reason: string }[];
+}
+
+/** Imports each picked file whole or not at all. */
+export async function importArchive(
+  picked: PickedFile[],
+  db: Database,
+  services: Services,
+  report: ReportProgress,
+): Promise<ImportResult> {
+  const manifests: Manifest[] = [];
+  const files: ReadFile[] = [];
+  const imported: ImportedFile[] = [];
+  const rejected: ImportResult['rejected'] = [];
+
+  async function attempt(name: string, work: () => Promise<void>): Promise<void> {
+    try {
+      await work();
+    } catch (error) {
+      if (!(error instanceof Rejection)) console.warn(NOT_STORED, error);
+      rejected.push({ name, reason: error instanceof Rejection ? error.message : NOT_STORED });
+    }
+  }
+
+  for (const [index, pickedFile] of picked.entries()) {
+    await report('Reading the files', index / picked.length);
+    await attempt(pickedFile.name, async () => {
+      const file = await readFile(pickedFile, services.archiveFiles);
+      if (file.content.kind === 'manifest') manifests.push(readManifest(file));
+      else files.push(file);
+    });
+  }
+  if (manifests.length === 0) return { hasManifest: false, imported, rejected };
+
+  // By checksum and not by name, since downloads get renamed to "tasks (1).json".
+  const checksums = new Set(
+    manifests.flatMap((manifest) => manifest.files.map((file) => file.sha256)),
+  );
+  for (const file of files) {
+    await attempt(file.name, async () => {
+      if (!checksums.has(file.sha256)) throw new Rejection(CHANGED);
+      imported.push(await importFile(file, db, services, report));
+    });
+  }
+  return { hasManifest: true, imported, rejected };
+}
+
+async function importFile(
+  file: ReadFile,
+  db: Database,
+  { clock, newId }: Services,
+  report: ReportProgress,
+): Promise<ImportedFile> {
+  const fileKind = FILE_KINDS.find(({ kind }) => kind === file.content.kind);
+  if (!fileKind) throw new Rejection(NOT_AN_EXPORT);
+  const lists = await Promise.all(
+    fileKind.lists.map(async (list) => ({
+      merge: list.merge,
+      records: await readRecords(file, list, report),
+    })),
+  );
+
+  return db.write(async (sql) => {
+    const context: MergeContext = { sql, now: clock.now(), newId, timersLeftOut: [] };
+    const counts: number[] = [];
+    for (const { merge, records } of lists) {
+      const merged = await inBatches(records, `Importing ${file.name}`, report, (batch) =>
+        merge(batch, context),
+      );
+      counts.push(merged.reduce((sum, count) => sum + count, 0));
+    }
+    return {
+      name: file.name,
+      noun: fileKind.noun,
+      count: counts[0] ?? 0,
+      timersLeftOut: context.timersLeftOut,
+    };
+  });
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import {
+  fileHeadSchema,
+  FORMAT_VERSION,
+  manifestSchema,
+  type FileContent,
+  type Manifest,
+} from '@/domain/archiveFormat';
+import type { StoredRecord } from '@/domain/record';
+import type { ArchiveFiles, PickedFile } from './archiveFiles';
+import { inBatches, type ReportProgress } from './batches';
+import type { RecordList } from './contents';
+
+const MAX_FILE_MB = 64;
+
+export const NOT_AN_EXPORT = 'It is not part of a Leeway export.';
+
+/** Why a file cannot be imported, in words for the user. */
+export class Rejection extends Error {}
+
+export interface ReadFile {
+  name: string;
+  sha256: string;
+  content: FileContent;
+}
+
+export async function readFile(picked: PickedFile, { sha256 }: ArchiveFiles): Promise<ReadFile> {
+  if (picked.size > MAX_FILE_MB * 1024 * 1024)
+    throw new Rejection(`It is larger than ${MAX_FILE_MB} MB.`);
+  const bytes = await picked.read();
+  const head = fileHeadSchema.safeParse(parseJson(new TextDecoder().decode(bytes)));
+  if (!head.success) throw new Rejection(NOT_AN_EXPORT);
+  if (head.data.formatVersion > FORMAT_VERSION) {
+    throw new Rejection('It was made by a newer version of Leeway. Update the app to import it.');
+  }
+  return { name: picked.name, sha256: await sha256(bytes), content: head.data };
+}
+
+export function readManifest({ content }: ReadFile): Manifest {
+  return validate(manifestSchema, content, []);
+}
+
+export async function readRecords(
+  file: ReadFile,
+  { key, codec }: RecordList,
+  report: ReportProgress,
+): Promise<StoredRecord[]> {
+  const entries = validate(z.array(z.unknown()), file.content[key], [key]);
+  const batches = await inBatches(entries, `Checking ${file.name}`, report, (batch, offset) =>
+    batch.map((entry, index) => validate(codec, entry, [key, offset + index])),
+  );
+  return batches.flat();
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    if (/^\s*[^\s{]/.test(text))
+      throw new Rejection(`${NOT_AN_EXPORT} Those files are JSON, saved as UTF-8.`, { cause });
+    throw new Rejection('It is cut short or damaged.', { cause });
+  }
+}
+
+function validate<T>(schema: z.ZodType<T>, value: unknown, place: PropertyKey[]): T {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const path = z.core.toDotPath([...place, ...(result.error.issues[0]?.path ?? [])]);
+  throw new Rejection(`It holds something that Leeway cannot use, at ${path}.`);
+}

@@ -1,0 +1,105 @@
+import { fireEvent } from '@testing-library/react-native';
+import { deviceWith } from '../archives';
+import { hardwareKeys } from '../fakes/expoKeyEvent';
+import { aTask } from '../samples';
+import { happen, openLeeway, resizeWindow, screen, tap, type, watchUntil } from '../user';
+
+async function press(key, modifiers = { altKey: true }) {
+  await watchUntil(Date.now() + 1000);
+  await happen(() => hardwareKeys.emit({ key, ...modifiers }));
+}
+
+beforeEach(async () => {
+  await resizeWindow({ width: 1180, height: 820 });
+  await openLeeway(
+    await deviceWith({
+      tasks: [aTask({ title: 'Laundry', createdAt: 1 }), aTask({ title: 'Email', createdAt: 2 })],
+    }),
+  );
+});
+
+test('a wide window has Tasks in a sidebar, beside every section', async () => {
+  await tap('History');
+
+  expect(screen.getByText('Nothing here yet.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Edit Email')).toBeOnTheScreen();
+});
+
+test('in a narrow split view, Tasks goes back behind its button', async () => {
+  await resizeWindow({ width: 507, height: 820 });
+
+  expect(screen.queryByLabelText('Edit Email')).toBeNull();
+  expect(screen.getByLabelText('Tasks')).toBeOnTheScreen();
+});
+
+describe('shortcuts', () => {
+  async function startByKey() {
+    await type('Minutes', '15');
+    await press('KeyS');
+  }
+
+  test('S starts the length that is in the field', async () => {
+    await startByKey();
+
+    expect(screen.getByText('of 15 min')).toBeOnTheScreen();
+  });
+
+  test('X stops the block', async () => {
+    await startByKey();
+
+    await press('KeyX');
+
+    expect(screen.getByText(/^Stopped after/)).toBeOnTheScreen();
+  });
+
+  test('U undoes', async () => {
+    await tap('Done with this');
+
+    await press('KeyU');
+
+    expect(screen.getByLabelText('Edit Laundry')).toBeOnTheScreen();
+  });
+
+  test('N opens a field for a new task', async () => {
+    await press('KeyN');
+
+    expect(screen.getByLabelText('New task')).toHaveProp('autoFocus', true);
+  });
+
+  test.each([
+    ['Digit1', 'Now'],
+    ['Digit2', 'History'],
+    ['Digit3', 'Notes'],
+    ['Digit4', 'Settings'],
+  ])('%s goes from the countdowns to %s', async (key, name) => {
+    await press('KeyC');
+    expect(screen.getByText('Nothing to watch')).toBeOnTheScreen();
+
+    await press(key);
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  test('do nothing without Option', async () => {
+    await press('Digit2', {});
+
+    expect(screen.getByRole('heading', { name: 'Now' })).toBeOnTheScreen();
+  });
+
+  test('rest while a field is typed in, and come back afterwards', async () => {
+    await happen(() => fireEvent(screen.getByLabelText('New task'), 'focus'));
+    await press('Digit2');
+    expect(screen.getByRole('heading', { name: 'Now' })).toBeOnTheScreen();
+
+    await happen(() => fireEvent(screen.getByLabelText('New task'), 'blur'));
+    await press('Digit2');
+    expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
+  });
+
+  test('are listed in Help', async () => {
+    await tap('Settings');
+    await tap('Help');
+
+    expect(screen.getAllByText(/^(Option|Alt) \+ /)).toHaveLength(9);
+  });
+});
