@@ -33,6 +33,7 @@ function phone(platform) {
 }
 
 module.exports = {
+  globalTeardown: '<rootDir>/test/reportLeftOut.js',
   testTimeout: 120_000,
   projects: [
     {

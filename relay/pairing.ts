@@ -1,0 +1,100 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import {
+  CODE_ALPHABET,
+  CODE_LENGTH,
+  CODE_LIFE_MS,
+  mailboxSchema,
+  RelayRefusal,
+  type Mail,
+  type Mailbox,
+} from '@/domain/relayProtocol';
+import { MINUTE_MS } from '@/domain/time';
+import { hashOf } from './caller';
+import { limitRate, type RelayContext } from './rates';
+
+const MAX_WRONG_CODES = 5;
+const LOCK_MS = 5 * MINUTE_MS;
+
+interface Admission {
+  hostKeyHash: string;
+  ticket: string;
+}
+
+export async function offerCode(
+  context: RelayContext,
+  address: string,
+  hostKeyHash: string,
+): Promise<{ code: string; ticket: string }> {
+  await limitRate(context, 'codesByAddress', address);
+  const ticket = newTicket();
+  const offer = {
+    hostKeyHash,
+    hostTicketHash: hashOf(ticket),
+    expiresAt: context.now() + CODE_LIFE_MS,
+  };
+  for (;;) {
+    const code = Array.from(
+      { length: CODE_LENGTH },
+      () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
+    ).join('');
+    if (await context.store.pairings.add({ code, ...offer })) return { code, ticket };
+  }
+}
+
+export async function redeemCode(
+  context: RelayContext,
+  address: string,
+  code: string,
+  guestKey: string,
+): Promise<Admission> {
+  const count = (what: 'tries' | 'lock', amount: number): Promise<number> =>
+    context.store.counters.add(`${what} ${address}`, amount, LOCK_MS, context.now());
+
+  if ((await count('lock', 0)) > 0) throw new RelayRefusal('pairingLocked');
+  // Counted before the code is looked at, so guesses sent all at once get no more than five looks.
+  const tries = await count('tries', 1);
+  if (tries > MAX_WRONG_CODES) throw new RelayRefusal('pairingLocked');
+  try {
+    const admission = await admit(context, code, guestKey);
+    await count('tries', -1);
+    return admission;
+  } catch (error) {
+    if (tries < MAX_WRONG_CODES) throw error;
+    await count('lock', 1);
+    throw new RelayRefusal('pairingLocked');
+  }
+}
+
+/** Returns the mailbox as it was before this visit. */
+export async function visitMailbox(
+  { store, now }: RelayContext,
+  ticketHash: string,
+  mail: Mail,
+): Promise<Mailbox> {
+  const pairing = await store.pairings.findByTicket(ticketHash);
+  if (!pairing || pairing.expiresAt <= now()) throw new RelayRefusal('expiredCode');
+  if (mail.hostKey || mail.sealedSecret) {
+    if (ticketHash !== pairing.hostTicketHash) throw new RelayRefusal('unauthorized');
+    await store.pairings.deliver(pairing.code, mail);
+  }
+  return mailboxSchema.parse(pairing);
+}
+
+async function admit(
+  { store, now }: RelayContext,
+  code: string,
+  guestKey: string,
+): Promise<Admission> {
+  const pairing = await store.pairings.findByCode(code);
+  if (!pairing) throw new RelayRefusal('wrongCode');
+  if (pairing.expiresAt <= now()) throw new RelayRefusal('expiredCode');
+  const ticket = newTicket();
+  // A code entered in its last second still leaves time to compare the digits.
+  const guest = { guestKey, guestTicketHash: hashOf(ticket), expiresAt: now() + CODE_LIFE_MS };
+  if (!(await store.pairings.admit(code, guest))) throw new RelayRefusal('usedCode');
+  return { hostKeyHash: pairing.hostKeyHash, ticket };
+}
+
+function newTicket(): string {
+  return randomBytes(32).toString('hex');
+}

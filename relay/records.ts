@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import {
+  blobBytes,
+  MAX_BLOB_BYTES,
+  RelayRefusal,
+  takeBatch,
+  type Page,
+  type Push,
+  type SealedRecord,
+} from '@/domain/relayProtocol';
+import { limitRate, type RelayContext } from './rates';
+import type { Group, RecordStore } from './store';
+
+const MAX_GROUP_RECORDS = 200_000;
+const MAX_GROUP_BYTES = 256 * 1024 * 1024;
+
+export async function pull(
+  { store: { records } }: RelayContext,
+  groupId: string,
+  cursor: string | null,
+): Promise<Page> {
+  const afterNumber = await numberOf(records, groupId, cursor);
+  const group = await records.findGroup(groupId);
+  if (!group) return { records: [], cursor: null, hasMore: false };
+
+  const found = await records.listRecords(group, afterNumber);
+  const fitting = takeBatch(found);
+  // A cursor names a push, so a page ends where one does. No push is larger than a page.
+  const firstLeftOut = found[fitting.length];
+  const page = fitting.filter((record) => record.pushId !== firstLeftOut?.pushId);
+  return {
+    records: page.map(({ id, blob }) => ({ id, blob })),
+    cursor: firstLeftOut ? (page.at(-1)?.pushId ?? cursor) : group.pushId,
+    hasMore: firstLeftOut !== undefined,
+  };
+}
+
+/** Takes a push only from a device that has seen all before it, so every merge is made on a device. */
+export async function push(
+  context: RelayContext,
+  groupId: string,
+  address: string,
+  batch: Push,
+): Promise<{ cursor: string }> {
+  const { records } = context.store;
+  const fits = takeBatch(batch.records).length === batch.records.length;
+  if (!fits || batch.records.some((record) => blobBytes(record) > MAX_BLOB_BYTES))
+    throw new RelayRefusal('tooLarge');
+
+  const group = await records.findGroup(groupId);
+  if (batch.cursor !== (group?.pushId ?? null)) {
+    await numberOf(records, groupId, batch.cursor);
+    throw new RelayRefusal('staleCursor');
+  }
+  if (!group) await limitRate(context, 'groupsByAddress', address);
+
+  const next = await afterPush(
+    records,
+    group ?? { id: groupId, pushNumber: 0, recordCount: 0, byteCount: 0 },
+    batch.records,
+  );
+  if (next.recordCount > MAX_GROUP_RECORDS || next.byteCount > MAX_GROUP_BYTES)
+    throw new RelayRefusal('tooLarge');
+  if (!(await records.commitPush(batch.cursor, next, batch.records)))
+    throw new RelayRefusal('staleCursor');
+  return { cursor: next.pushId };
+}
+
+async function afterPush(
+  records: RecordStore,
+  group: Omit<Group, 'pushId'>,
+  pushed: SealedRecord[],
+): Promise<Group> {
+  const replaced = await records.measure(
+    group.id,
+    pushed.map((record) => record.id),
+  );
+  const pushedBytes = pushed.reduce((sum, record) => sum + blobBytes(record), 0);
+  return {
+    id: group.id,
+    pushId: randomUUID(),
+    pushNumber: group.pushNumber + 1,
+    recordCount: group.recordCount + pushed.length - replaced.recordCount,
+    byteCount: group.byteCount + pushedBytes - replaced.byteCount,
+  };
+}
+
+async function numberOf(
+  records: RecordStore,
+  groupId: string,
+  cursor: string | null,
+): Promise<number> {
+  const pushNumber = cursor === null ? 0 : await records.findPushNumber(groupId, cursor);
+  if (pushNumber === undefined) throw new RelayRefusal('unknownCursor');
+  return pushNumber;
+}

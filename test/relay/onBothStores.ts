@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { createMemoryStore } from '../../dev/relay/memoryStore';
+import { connectToPostgres } from '../../relay/postgres/postgresStore';
+import { createRelay } from '../../relay/routes';
+import { createScratchSchema } from './postgres';
+
+export const describeWithPostgres = process.env.DATABASE_URL ? describe : describe.skip;
+
+export const randomHex = () => randomBytes(32).toString('hex');
+
+export const sealedRecords = (count: number, bytes = 40) =>
+  Array.from({ length: count }, () => ({
+    id: randomHex(),
+    blob: randomBytes(bytes).toString('base64'),
+  }));
+
+/** Runs one suite of route tests on the memory store and on PostgreSQL, each test on a new relay. */
+export function onBothStores(suite) {
+  function describeRelay(openStore) {
+    const relay = {
+      /** Starts another relay process, as it were, on the same store. */
+      restart(options?) {
+        relay.server = createRelay({ store: relay.store, now: () => relay.time }, options);
+      },
+      async call(method, url, { token, body, from = '203.0.113.1', headers } = {}) {
+        const reply = await relay.server.inject({
+          method,
+          url,
+          body,
+          remoteAddress: from,
+          headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
+        });
+        return { status: reply.statusCode, ...reply.json() };
+      },
+    };
+    beforeEach(async () => {
+      Object.assign(relay, await openStore(), { time: Date.UTC(2027, 0, 8) });
+      relay.restart();
+    });
+    afterEach(() => relay.close?.());
+    suite(relay);
+  }
+
+  describe('in memory', () => describeRelay(() => ({ store: createMemoryStore() })));
+  describeWithPostgres('on PostgreSQL', () =>
+    describeRelay(async () => {
+      const schema = await createScratchSchema();
+      const store = await connectToPostgres(schema.url);
+      return { store, close: () => store.close().then(schema.drop) };
+    }),
+  );
+}

@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { hashOf } from '../../relay/caller';
+import { onBothStores, randomHex, sealedRecords } from './onBothStores';
+
+const KIB = 1024;
+const token = randomHex();
+
+onBothStores((relay) => {
+  const push = (cursor, records, options?) =>
+    relay.call('POST', '/records', { token, body: { cursor, records }, ...options });
+  const pull = (cursor = '', options?) =>
+    relay.call('GET', `/records?cursor=${cursor}`, { token, ...options });
+
+  async function pushInTurn(...batches) {
+    let cursor = null;
+    for (const batch of batches) ({ cursor } = await push(cursor, batch));
+    return cursor;
+  }
+
+  async function pageSizes() {
+    const pages = [await pull()];
+    while (pages.at(-1).hasMore) pages.push(await pull(pages.at(-1).cursor));
+    return pages.map((page) => page.records.length);
+  }
+
+  test('the health route answers', async () => {
+    expect(await relay.call('GET', '/health')).toEqual({ status: 200, ok: true });
+  });
+
+  test('a pull returns what was pushed after its cursor', async () => {
+    const later = sealedRecords(1);
+    const first = await push(null, sealedRecords(3));
+    const second = await push(first.cursor, later);
+
+    expect(await pull(first.cursor)).toEqual({
+      status: 200,
+      records: later,
+      cursor: second.cursor,
+      hasMore: false,
+    });
+  });
+
+  test('a pull with no cursor at all starts from the beginning', async () => {
+    await push(null, sealedRecords(2));
+
+    expect((await relay.call('GET', '/records', { token })).records).toHaveLength(2);
+  });
+
+  test('a record pushed again replaces itself', async () => {
+    const [record, other] = sealedRecords(2);
+
+    await pushInTurn([record], [{ ...record, blob: other.blob }]);
+
+    expect((await pull()).records).toEqual([{ id: record.id, blob: other.blob }]);
+  });
+
+  test('PUT is a batch of one', async () => {
+    const [{ id, blob }] = sealedRecords(1);
+
+    await relay.call('PUT', `/records/${id}`, { token, body: { blob, updatedAt: 1 } });
+
+    expect((await pull()).records).toEqual([{ id, blob }]);
+  });
+
+  test("another group's token reads nothing", async () => {
+    await push(null, sealedRecords(1));
+
+    expect(await pull('', { token: randomHex() })).toMatchObject({ records: [], cursor: null });
+  });
+
+  test("the group's id, which the relay stores, is no token", async () => {
+    await push(null, sealedRecords(1));
+
+    expect((await pull('', { token: hashOf(token) })).records).toEqual([]);
+  });
+
+  test('a request with no token gets 401', async () => {
+    expect((await pull('', { token: undefined })).status).toBe(401);
+  });
+
+  test('a push from a device that is behind gets 409', async () => {
+    const { cursor } = await push(null, []);
+    await push(cursor, sealedRecords(1));
+
+    expect(await push(cursor, sealedRecords(1))).toEqual({ status: 409, error: 'staleCursor' });
+  });
+
+  test('of pushes that race to create a group, one is stored', async () => {
+    await Promise.all([1, 2, 3, 4].map(() => push(null, sealedRecords(1))));
+
+    expect((await pull()).records).toHaveLength(1);
+  });
+
+  test.each([
+    ['pull', () => pull(randomUUID())],
+    ['push', () => push(randomUUID(), [])],
+  ])('a %s with a cursor that the relay does not know gets 410', async (_, request) => {
+    expect(await request()).toEqual({ status: 410, error: 'unknownCursor' });
+  });
+
+  test('a page holds at most 200 records, and ends where a push does', async () => {
+    await pushInTurn(sealedRecords(120), sealedRecords(80), sealedRecords(150), sealedRecords(200));
+
+    expect(await pageSizes()).toEqual([200, 150, 200]);
+  });
+
+  test('a page holds at most 1 MiB', async () => {
+    await pushInTurn(
+      sealedRecords(4, 256 * KIB),
+      sealedRecords(3, 256 * KIB),
+      sealedRecords(2, 256 * KIB),
+    );
+
+    expect(await pageSizes()).toEqual([4, 3, 2]);
+  });
+
+  test.each([
+    ['a blob over 256 KiB', 1, 256 * KIB + 1],
+    ['201 records', 201, 10],
+    ['a batch over 1 MiB', 5, 210 * KIB],
+    ['a body far over that', 12, 256 * KIB],
+  ])('%s gets 413', async (_, count, bytes) => {
+    expect(await push(null, sealedRecords(count, bytes))).toEqual({
+      status: 413,
+      error: 'tooLarge',
+    });
+  });
+
+  describe.each([
+    ['200,000 records', { recordCount: 200_000, byteCount: 40 }],
+    ['256 MiB', { recordCount: 1, byteCount: 256 * KIB * KIB }],
+  ])('a group of %s', (_, usage) => {
+    const [pushId, held] = [randomUUID(), sealedRecords(1)];
+    beforeEach(() =>
+      relay.store.records.commitPush(
+        null,
+        { id: hashOf(token), pushNumber: 1, pushId, ...usage },
+        held,
+      ),
+    );
+
+    test('takes no new record', async () => {
+      expect((await push(pushId, sealedRecords(1))).status).toBe(413);
+    });
+
+    test('still takes an edit', async () => {
+      expect((await push(pushId, held)).status).toBe(200);
+    });
+  });
+
+  test.each([
+    ['an id that is no hash', [{ id: 'tasks/1', blob: 'AAAA' }]],
+    ['a blob that is not base64', [{ id: randomHex(), blob: 'plain text' }]],
+    ['one id twice', Array(2).fill(sealedRecords(1)[0])],
+    ['no records', undefined],
+  ])('a push with %s gets 400', async (_, records) => {
+    expect(await push(null, records)).toEqual({ status: 400, error: 'badRequest' });
+  });
+
+  test("a group's 601st request in a minute gets 429, until the minute is over", async () => {
+    const allowed = await Promise.all(Array.from({ length: 600 }, () => pull()));
+    expect(allowed.filter(({ status }) => status !== 200)).toEqual([]);
+    expect((await pull()).status).toBe(429);
+
+    relay.time += 60_000;
+
+    expect((await pull()).status).toBe(200);
+  });
+
+  test("an address's 21st new group in an hour gets 429", async () => {
+    const replies = [];
+    for (let count = 0; count < 21; count++)
+      replies.push(await push(null, [], { token: randomHex() }));
+
+    expect(replies.findIndex(({ status }) => status === 429)).toBe(20);
+  });
+});
