@@ -15,11 +15,18 @@ import { appForeground } from '@/services/foreground';
 import { deviceHourCycle } from '@/services/hourCycle';
 import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity';
 import { phonePhotos } from '@/services/photos';
+import { randomBytes } from '@/services/randomBytes';
+import { relayAddress } from '@/services/sync/relayAddress';
+import { createRelayClient } from '@/services/sync/relayClient';
+import { phoneSecretStore } from '@/services/sync/secretStore';
 import { yieldToScreen } from '@/services/yieldToScreen';
 import { blockNotification } from './modules/block-notification';
 
 const clock = createClock(Date.now, appForeground);
 const cuePlayer = createCuePlayer();
+const address = relayAddress(process.env.EXPO_PUBLIC_RELAY_URL, {
+  isDevelopment: __DEV__,
+});
 
 registerApp({
   clock,
@@ -27,6 +34,7 @@ registerApp({
   display: phoneDisplay,
   hourCycle: deviceHourCycle,
   yieldToScreen,
+  randomBytes,
   newId: randomUUID,
   connectToDatabase: () => openDatabaseAsync('leeway.db'),
   cueScheduler: withSystemAlarms(createNotificationScheduler(clock, cuePlayer)),
@@ -34,6 +42,8 @@ registerApp({
   cueConsent: phoneCueConsent,
   cueResponses: notificationResponses,
   lockScreen: Platform.OS === 'ios' ? createLiveActivityLockScreen() : blockNotification(),
+  relay: address === null ? null : createRelayClient(address),
+  secretStore: phoneSecretStore,
   photos: phonePhotos,
   archiveFiles: phoneArchiveFiles,
   openInBrowser: openBrowserAsync,

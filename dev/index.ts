@@ -5,11 +5,13 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { registerApp } from '@/registerApp';
 import { createCuePlayer } from '@/services/cues/cuePlayer';
 import { deviceHourCycle } from '@/services/hourCycle';
+import { randomBytes } from '@/services/randomBytes';
 import { yieldToScreen } from '@/services/yieldToScreen';
 import { createPreviewCues } from './cues';
 import { connectToPreviewDatabase } from './database';
 import { previewDisplay, tabTitleLockScreen } from './display';
 import { previewArchiveFiles, previewPhotos } from './files';
+import { createPreviewSync } from './sync';
 import { createTimeTravel } from './timeTravel';
 
 const timeTravel = createTimeTravel();
@@ -22,11 +24,13 @@ registerApp({
   display: previewDisplay,
   hourCycle: deviceHourCycle,
   yieldToScreen,
+  randomBytes,
   newId: randomUUID,
   connectToDatabase: connectToPreviewDatabase,
   cuePlayer,
   ...createPreviewCues(timeTravel, cuePlayer),
   lockScreen: tabTitleLockScreen,
+  ...createPreviewSync(),
   photos: previewPhotos,
   archiveFiles: previewArchiveFiles,
   openInBrowser: openBrowserAsync,

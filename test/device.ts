@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { openDatabase, type Work } from '@/data/database';
 import { createClock } from '@/services/clock';
 import type { CueResponse } from '@/services/cues/cueResponses';
@@ -7,10 +7,10 @@ import { FakeCueScheduler } from './fakes/cueScheduler';
 import { Emitter } from './fakes/emitter';
 import { FakeArchiveFiles, FakePhotos } from './fakes/files';
 import { FakeCuePlayer, FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
-import { Storage } from './fakes/storage';
+import { FakeSecretStore, Storage } from './fakes/storage';
 
 /** A phone: everything that is still there after the app has been killed. */
-export function createDevice({ now = () => Date.now() } = {}) {
+export function createDevice({ now = () => Date.now(), relay = null as Services['relay'] } = {}) {
   const storage = new Storage();
   const cues = new FakeCueScheduler(now);
   const fakes = {
@@ -19,6 +19,7 @@ export function createDevice({ now = () => Date.now() } = {}) {
     cuePlayer: new FakeCuePlayer(),
     cueResponses: new Emitter<CueResponse>(),
     lockScreen: new FakeLockScreen(),
+    secretStore: new FakeSecretStore(),
     photos: new FakePhotos(),
     archiveFiles: new FakeArchiveFiles(),
   };
@@ -29,6 +30,8 @@ export function createDevice({ now = () => Date.now() } = {}) {
     hourCycle: () => 24,
     yieldToScreen: async () => {},
     openInBrowser: async (url) => openedLinks.push(url),
+    relay,
+    randomBytes: (length) => new Uint8Array(randomBytes(length)),
     newId: randomUUID,
     connectToDatabase: async () => storage.connect(),
     cueScheduler: cues,

@@ -26,7 +26,11 @@ export function Field({
     <View style={styles.field}>
       <Text variant={labelVariant}>{label}</Text>
       <View style={styles.row}>
-        <Input aria-label={label} style={[styles.input, style]} {...input} />
+        <Input
+          aria-label={label}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+          {...input}
+        />
         {beside}
       </View>
       <FieldMessage message={message} />
@@ -46,4 +50,5 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: 17,
   },
+  multiline: { minHeight: 96, verticalAlign: 'top' },
 });

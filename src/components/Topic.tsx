@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Card } from './Card';
+import { Text } from './Text';
 
 export function Topic({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

@@ -8,6 +8,8 @@ export interface Database {
   read<T>(work: Work<T>): Promise<T>;
   /** Runs `work` as one transaction. */
   write<T>(work: Work<T>): Promise<T>;
+  /** Calls `listener` after each transaction that commits, until the returned function is called. */
+  onWrite(listener: () => void): () => void;
 }
 
 export class NewerDatabaseError extends Error {}
@@ -16,12 +18,21 @@ export class NewerDatabaseError extends Error {}
 export async function openDatabase(sql: Sql): Promise<Database> {
   // There is one connection, so a query run during a transaction would become part of it.
   const inTurn = pLimit(1);
-  const database: Database = {
-    read: (work) => inTurn(() => work(sql)),
-    write: (work) => inTurn(() => transact(sql, work)),
-  };
+  const listeners = new Set<() => void>();
   await migrate(sql);
-  return database;
+
+  return {
+    read: (work) => inTurn(() => work(sql)),
+    async write(work) {
+      const result = await inTurn(() => transact(sql, work));
+      listeners.forEach((listener) => listener());
+      return result;
+    },
+    onWrite(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
 }
 
 async function migrate(sql: Sql): Promise<void> {

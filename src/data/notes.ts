@@ -15,3 +15,13 @@ export function listNotes(sql: Sql, last: Note | undefined, limit: number): Prom
     [last?.updatedAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? '', limit],
   );
 }
+
+/** Those of these notes that wait to be sent to the user's other devices. */
+export function findUnsentNotes(sql: Sql, ids: string[]): Promise<Note[]> {
+  return notesTable.select(
+    sql,
+    `WHERE id IN (SELECT value FROM json_each(?))
+     AND EXISTS (SELECT 1 FROM outbox WHERE type = 'notes' AND outbox.id = notes.id)`,
+    [JSON.stringify(ids)],
+  );
+}

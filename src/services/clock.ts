@@ -64,3 +64,9 @@ export function runAt(clock: Clock, at: Instant, action: (now: Instant) => void)
     return null;
   });
 }
+
+export async function sleepUntil(clock: Clock, at: Instant): Promise<void> {
+  let stopFollowing: Unsubscribe | undefined;
+  await new Promise((wake) => (stopFollowing = runAt(clock, at, wake)));
+  stopFollowing?.();
+}

@@ -10,6 +10,9 @@ import type { Display } from './display';
 import type { Foreground } from './foreground';
 import type { LockScreen } from './lockScreen/lockScreen';
 import type { Photos } from './photos';
+import type { RandomBytes } from './sync/blob';
+import type { Relay } from './sync/relayClient';
+import type { SecretStore } from './sync/secretStore';
 
 /** All that the app needs from the device. An entry point builds these and hands them in. */
 export interface Services {
@@ -19,6 +22,7 @@ export interface Services {
   hourCycle: () => HourCycle;
   yieldToScreen: () => Promise<void>;
   newId: () => string;
+  randomBytes: RandomBytes;
   connectToDatabase: () => Promise<Sql>;
   cueScheduler: CueScheduler;
   cueConsent: CueConsent;
@@ -26,6 +30,9 @@ export interface Services {
   cueResponses: CueResponses;
   lockScreen: LockScreen;
   photos: Photos;
+  /** Null in a build that was given no relay's address. */
+  relay: Relay | null;
+  secretStore: SecretStore;
   archiveFiles: ArchiveFiles;
   openInBrowser: (url: string) => Promise<unknown>;
 }

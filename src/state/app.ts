@@ -18,14 +18,12 @@ export async function openApp(services: Services): Promise<App> {
 
   const stores = await loadStores(context);
   if (stores.block.getState().live?.state === 'stopping') await stores.block.settle();
-  const stopUpkeep = startUpkeep(context, stores);
+  const stops = [
+    startUpkeep(context, stores),
+    await stores.sync.start(),
+    stores.join.reset,
+    notices.dismiss,
+  ];
 
-  return {
-    ...stores,
-    services,
-    close() {
-      stopUpkeep();
-      notices.dismiss();
-    },
-  };
+  return { ...stores, services, close: () => stops.forEach((stop) => stop()) };
 }

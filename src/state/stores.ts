@@ -3,6 +3,7 @@ import { createBlockStore, type BlockStore } from './blockStore';
 import { createCountdownStore, type CountdownStore } from './countdownStore';
 import { createCueStore, type CueStore } from './cueStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
+import { createJoinStore, type JoinStore } from './joinStore';
 import { createKeyboardStore, type KeyboardStore } from './keyboardStore';
 import { createNoteStore, type NoteStore } from './noteStore';
 import type { NoticeStore } from './noticeStore';
@@ -10,6 +11,7 @@ import { createPhotoActions, type PhotoActions } from './photoActions';
 import { createSavedTimerStore, type SavedTimerStore } from './savedTimerStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import type { StoreContext } from './store';
+import { createSyncStore, type SyncStore } from './syncStore';
 import { createTaskStore, type TaskStore } from './taskStore';
 
 export interface Stores {
@@ -24,6 +26,8 @@ export interface Stores {
   notes: NoteStore;
   photo: PhotoActions;
   archive: ArchiveStore;
+  sync: SyncStore;
+  join: JoinStore;
   keyboard: KeyboardStore;
 }
 
@@ -46,6 +50,7 @@ export async function loadStores(context: StoreContext): Promise<Stores> {
     await Promise.all(Object.values(stored).map((store) => store.reload()));
   }
 
+  const sync = createSyncStore(context, reloadStores);
   await Promise.all([reloadStores(), cues.refreshPermission()]);
   return {
     ...stored,
@@ -53,6 +58,8 @@ export async function loadStores(context: StoreContext): Promise<Stores> {
     notices: context.notices,
     photo: createPhotoActions(context, settings),
     archive: createArchiveStore(context, reloadStores),
+    sync,
+    join: createJoinStore(context, sync),
     keyboard: createKeyboardStore(),
   };
 }

@@ -1,5 +1,6 @@
 import { Database } from 'node-sqlite3-wasm';
 import type { Sql } from '@/data/sql';
+import type { SecretStore } from '@/services/sync/secretStore';
 
 /** A real SQLite that outlives the app, as a phone's storage does. */
 export class Storage {
@@ -40,4 +41,12 @@ export class Storage {
   rows(table: string) {
     return this.sqlite.all(`SELECT * FROM ${table}`);
   }
+}
+
+export class FakeSecretStore implements SecretStore {
+  secret: Uint8Array | null = null;
+
+  read = async () => this.secret;
+  write = async (secret: Uint8Array) => void (this.secret = secret);
+  clear = async () => void (this.secret = null);
 }

@@ -1,6 +1,7 @@
 import { tasksAndBlocks } from './001-tasks-and-blocks';
 import { countdowns } from './002-countdowns';
 import { notes } from './003-notes';
+import { sync } from './004-sync';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns, notes];
+export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns, notes, sync];

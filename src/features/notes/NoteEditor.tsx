@@ -63,4 +63,4 @@ export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 200, verticalAlign: 'top' } });
+const styles = StyleSheet.create({ input: { minHeight: 200 } });

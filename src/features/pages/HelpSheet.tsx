@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
+import { Topic } from '@/components/Topic';
 import { REPEAT_CHAIN_MIN } from '@/domain/blockCues';
 import { SHORTCUTS } from '@/domain/shortcuts';
 import { Body } from '@/features/frame/Body';
 import { SheetFrame } from '@/features/frame/SheetFrame';
-import { Topic } from './Topic';
 
 export function HelpSheet(): ReactElement {
   const isApple = Platform.OS === 'ios';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
+import { Topic } from '@/components/Topic';
 import { Body } from '@/features/frame/Body';
 import { SheetFrame } from '@/features/frame/SheetFrame';
-import { Topic } from './Topic';
 
 export function PrivacySheet(): ReactElement {
   return (

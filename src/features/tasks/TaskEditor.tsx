@@ -14,7 +14,6 @@ const wrapping: TextInputProps = {
   multiline: true,
   returnKeyType: 'done',
   submitBehavior: 'blurAndSubmit',
-  style: { minHeight: 96, verticalAlign: 'top' },
 };
 
 export function TaskEditor({ task }: { task: Task }): ReactElement {

@@ -1,0 +1,1 @@
+export { SyncSheet as default } from '@/features/sync/SyncSheet';

@@ -1,0 +1,46 @@
+import type { z } from 'zod';
+import { endedBlockSchema } from '@/domain/block';
+import { noteSchema } from '@/domain/note';
+import type { StoredRecord } from '@/domain/record';
+import { settingRecordSchema } from '@/domain/settings';
+import { taskOrderSchema, taskSchema } from '@/domain/task';
+import { instantSchema } from '@/domain/time';
+import { savedTimerSchema } from '@/domain/timer';
+import { endedBlocksTable } from './blocks';
+import { notesTable } from './notes';
+import { savedTimersTable } from './savedTimers';
+import { settingsTable } from './settings';
+import type { Table } from './table';
+import { taskOrderTable, tasksTable } from './tasks';
+
+/** Each is the name of a table, and is part of the format of sync records. */
+export const SYNCED_TYPES = [
+  'tasks',
+  'taskOrder',
+  'blocks',
+  'savedTimers',
+  'notes',
+  'settings',
+] as const;
+
+export type SyncedType = (typeof SYNCED_TYPES)[number];
+
+export const SYNCED: Record<
+  SyncedType,
+  { table: Table<StoredRecord>; schema: z.ZodType<StoredRecord> }
+> = {
+  tasks: { table: tasksTable, schema: taskSchema },
+  taskOrder: { table: taskOrderTable, schema: taskOrderSchema },
+  blocks: { table: endedBlocksTable, schema: endedBlockSchema },
+  savedTimers: { table: savedTimersTable, schema: savedTimerSchema },
+  notes: { table: notesTable, schema: noteSchema },
+  settings: {
+    table: settingsTable,
+    schema: settingRecordSchema(['ringAgainMin', 'runway'], instantSchema),
+  },
+};
+
+export interface TypedRecord {
+  type: SyncedType;
+  record: StoredRecord;
+}

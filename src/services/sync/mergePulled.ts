@@ -1,0 +1,59 @@
+import { findUnsentNotes, notesTable } from '@/data/notes';
+import { mark, unmark } from '@/data/outbox';
+import type { Sql } from '@/data/sql';
+import { SYNCED, type TypedRecord } from '@/data/syncedTypes';
+import { pairWithStored } from '@/data/table';
+import { noteSchema } from '@/domain/note';
+import type { StoredRecord } from '@/domain/record';
+import { compareVersions, resolveNoteConflict } from '@/domain/syncMerge';
+import type { Services } from '../services';
+import type { SyncRecord } from './sealing';
+
+/** Stores a page from the relay. Afterwards, a record waits to be sent if ours is the later one. */
+export async function mergePulled(
+  sql: Sql,
+  pulled: SyncRecord[],
+  deviceId: string,
+  services: Services,
+): Promise<void> {
+  await keepConflictingText(
+    sql,
+    pulled.filter(({ writer }) => writer !== deviceId),
+    services,
+  );
+
+  const taken: TypedRecord[] = [];
+  const laterHere: TypedRecord[] = [];
+  for (const type of new Set(pulled.map((item) => item.type))) {
+    const { table } = SYNCED[type];
+    const records = pulled.filter((item) => item.type === type).map((item) => item.record);
+    const winners: StoredRecord[] = [];
+    for (const { incoming, stored } of await pairWithStored(sql, table, records)) {
+      if (stored && compareVersions(stored, incoming) > 0) laterHere.push({ type, record: stored });
+      else winners.push(incoming);
+    }
+    await table.save(sql, winners);
+    taken.push(...winners.map((record) => ({ type, record })));
+  }
+  await unmark(sql, taken);
+  await mark(sql, laterHere);
+}
+
+async function keepConflictingText(
+  sql: Sql,
+  fromOthers: SyncRecord[],
+  { clock, newId }: Services,
+): Promise<void> {
+  const notes = fromOthers
+    .filter(({ type }) => type === 'notes')
+    .map(({ record }) => noteSchema.parse(record));
+  const unsentNotes = await findUnsentNotes(
+    sql,
+    notes.map((note) => note.id),
+  );
+  const resolved = notes.flatMap((incoming) => {
+    const unsent = unsentNotes.find(({ id }) => id === incoming.id);
+    return unsent ? resolveNoteConflict(unsent, incoming, newId, clock.now()) : [];
+  });
+  await notesTable.save(sql, resolved);
+}

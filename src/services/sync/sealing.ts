@@ -1,0 +1,44 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { z } from 'zod';
+import { SYNCED, SYNCED_TYPES, type TypedRecord } from '@/data/syncedTypes';
+import type { SealedRecord } from '@/domain/relayProtocol';
+import { openBlob, sealBlob, type RandomBytes } from './blob';
+import type { SyncKeys } from './keys';
+
+export interface SyncRecord extends TypedRecord {
+  /** The device that sent it. */
+  writer: string;
+}
+
+const contentSchema = z.object({
+  type: z.enum(SYNCED_TYPES),
+  writer: z.string(),
+  record: z.unknown(),
+});
+
+export function sealRecord(
+  content: SyncRecord,
+  keys: SyncKeys,
+  randomBytes: RandomBytes,
+): SealedRecord {
+  const id = bytesToHex(
+    hmac(sha256, keys.idKey, utf8ToBytes(`${content.type}/${content.record.id}`)),
+  );
+  return {
+    id,
+    blob: sealBlob(keys.encryptionKey, id, utf8ToBytes(JSON.stringify(content)), randomBytes),
+  };
+}
+
+/** Null for a blob that does not decrypt or validate, which must not hold up the others. */
+export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): SyncRecord | null {
+  try {
+    const text = new TextDecoder().decode(openBlob(keys.encryptionKey, id, blob));
+    const { type, writer, record } = contentSchema.parse(JSON.parse(text));
+    return { type, writer, record: SYNCED[type].schema.parse(record) };
+  } catch {
+    return null;
+  }
+}

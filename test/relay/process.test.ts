@@ -1,0 +1,150 @@
+// The relay as it is deployed: real processes on one PostgreSQL database.
+
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRelayClient } from '@/services/sync/relayClient';
+import { openApp } from '@/state/app';
+import { deviceWith } from '../archives';
+import { createDevice } from '../device';
+import { aNote, aTask } from '../samples';
+import { eventually } from '../sync/network';
+import { describeWithPostgres, randomHex, sealedRecords } from './onBothStores';
+import { createScratchSchema } from './postgres';
+
+let running = [];
+
+function spawnRelay(DATABASE_URL: string) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'relay/main.ts'], {
+    env: { ...process.env, DATABASE_URL, HOST: '127.0.0.1', PORT: '0' },
+  });
+  const relay = { child, log: '', exit: once(child, 'close') };
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (text) => (relay.log += text));
+  running.push(relay);
+  return relay;
+}
+
+afterEach(async () => {
+  for (const { child } of running) child.kill();
+  await Promise.all(running.map((relay) => relay.exit));
+  running = [];
+});
+
+test('without an address, the relay says so and exits', async () => {
+  const relay = spawnRelay('');
+
+  expect(await relay.exit).toEqual([1, null]);
+  expect(relay.log).toMatch(/DATABASE_URL: Set it to the address of a PostgreSQL database/);
+});
+
+describeWithPostgres('on PostgreSQL', () => {
+  let schema;
+
+  beforeEach(async () => void (schema = await createScratchSchema()));
+  afterEach(() => schema.drop());
+
+  async function startRelay() {
+    const relay = spawnRelay(schema.url);
+    const [address] = await eventually(() => /http:\/\/127\.0\.0\.1:\d+/.exec(relay.log));
+    return Object.assign(relay, { client: createRelayClient(address) });
+  }
+
+  test('it shuts down cleanly when told to', async () => {
+    const relay = await startRelay();
+
+    relay.child.kill('SIGTERM');
+
+    expect(await relay.exit).toEqual([0, null]);
+  });
+
+  test('it keeps serving after the database has dropped every connection', async () => {
+    const relay = await startRelay();
+    const token = randomHex();
+    await relay.client.push(token, { cursor: null, records: sealedRecords(1) });
+
+    await schema.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = '${schema.name}'`,
+    );
+    await eventually(() => relay.log.includes('connection was lost'));
+
+    expect((await relay.client.pull(token, null)).records).toHaveLength(1);
+  });
+
+  test('with two processes and eight writers, a reader misses no record', async () => {
+    const relays = await Promise.all([startRelay(), startRelay()]);
+    const token = randomHex();
+    const batches = Array.from({ length: 8 }, () => [
+      sealedRecords(30),
+      sealedRecords(30),
+      sealedRecords(30),
+    ]);
+
+    async function catchUp(client, cursor, seen = new Set()) {
+      const page = await client.pull(token, cursor);
+      page.records.forEach(({ id }) => seen.add(id));
+      return page.hasMore ? catchUp(client, page.cursor, seen) : page.cursor;
+    }
+
+    const seen = new Set();
+    let reading = Promise.resolve(null);
+
+    async function write({ client }, toSend) {
+      let cursor = null;
+      for (let sent = 0; sent < toSend.length;) {
+        try {
+          ({ cursor } = await client.push(token, { cursor, records: toSend[sent] }));
+          sent += 1;
+          // The reader looks in while the other writers are at work.
+          reading = reading.then((readUpTo) => catchUp(relays[sent % 2].client, readUpTo, seen));
+        } catch (error) {
+          if (error.reason !== 'staleCursor') throw error;
+          cursor = await catchUp(client, cursor);
+        }
+      }
+    }
+
+    await Promise.all(batches.map((toSend, index) => write(relays[index % 2], toSend)));
+    await reading;
+
+    expect(seen).toEqual(new Set(batches.flat(2).map(({ id }) => id)));
+  });
+
+  test('a code raced across two processes is redeemed once', async () => {
+    const relays = await Promise.all([startRelay(), startRelay()]);
+    const { code } = await relays[0].client.offerCode(randomHex());
+
+    const tries = await Promise.allSettled(
+      Array.from({ length: 8 }, (_, index) =>
+        relays[index % 2].client.redeemCode(code, randomHex()),
+      ),
+    );
+
+    expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+  });
+
+  test('no plaintext, record id or token is anywhere in its tables or its log', async () => {
+    const relay = await startRelay();
+    const pull = jest.spyOn(relay.client, 'pull');
+    const task = aTask({ title: 'Call the clinic' });
+    const device = await deviceWith(
+      { tasks: [task], notes: [aNote({ body: 'A private thought' })] },
+      createDevice({ relay: relay.client }),
+    );
+    const app = await openApp(device.services);
+    await app.sync.turnOn();
+    await app.sync.syncNow();
+    app.close();
+
+    const { rows } = await schema.query(`
+      SELECT records::text || encode(blob, 'escape') AS text FROM records
+      UNION ALL SELECT groups::text FROM groups
+      UNION ALL SELECT pushes::text FROM pushes
+      UNION ALL SELECT counters::text FROM counters`);
+
+    const [token] = pull.mock.lastCall;
+    expect((await schema.query('SELECT FROM records')).rows).toHaveLength(2);
+    expect(JSON.stringify(rows) + relay.log).not.toMatch(
+      new RegExp(`clinic|private thought|updatedAt|${task.id}|${token}`),
+    );
+  });
+});

@@ -1,0 +1,122 @@
+import { RelayRefusal } from '@/domain/relayProtocol';
+import { createDevice } from '../device';
+import { enter, openLeeway, screen, tap, watchUntil } from '../user';
+
+let relay;
+
+async function openSync(device = createDevice({ relay })) {
+  await openLeeway(device);
+  await enter("What's one thing?", 'Laundry');
+  await tap('Settings');
+  await tap('Sync');
+}
+
+async function turnOn() {
+  await openSync();
+  await tap('Turn on sync');
+  await tap('I have written them down');
+}
+
+const shownWords = () => screen.queryAllByText(/^\d+\. [a-z]+$/);
+
+beforeEach(() => {
+  relay = {
+    pull: jest.fn(async (_, cursor) => ({ records: [], cursor, hasMore: false })),
+    push: jest.fn(async () => ({ cursor: 'first' })),
+    offerCode: async () => ({ code: 'AB12CD', ticket: 'ticket' }),
+    redeemCode: () => Promise.reject(new RelayRefusal('wrongCode')),
+    visitMailbox: jest.fn(async () => ({ guestKey: null })),
+  };
+});
+
+test('sync is off on a fresh install', async () => {
+  await openSync();
+
+  expect(screen.getByText('Sync is off')).toBeOnTheScreen();
+});
+
+test('a build with no relay says so', async () => {
+  await openSync(createDevice());
+
+  expect(screen.getByText(/has no relay/)).toBeOnTheScreen();
+});
+
+test('turning it on shows twelve words, which a stray Close does not take away', async () => {
+  await openSync();
+  await tap('Turn on sync');
+
+  await tap('Close');
+
+  expect(shownWords()).toHaveLength(12);
+});
+
+test('the words are shown only once', async () => {
+  await turnOn();
+
+  await tap('Close');
+  await tap('Sync');
+
+  expect(screen.getByText('Sync is on')).toBeOnTheScreen();
+  expect(shownWords()).toEqual([]);
+});
+
+test('it says when it last synced', async () => {
+  await turnOn();
+
+  expect(screen.getByLabelText('Last synced: 10:00')).toBeOnTheScreen();
+});
+
+test('with the relay away, it says how many changes wait', async () => {
+  relay.pull.mockRejectedValue(new TypeError('Network request failed'));
+
+  await turnOn();
+
+  expect(screen.getByLabelText('Waiting to send: 1 change')).toBeOnTheScreen();
+});
+
+test('"Pair device" shows a code and how long it lasts', async () => {
+  await turnOn();
+
+  await tap('Pair device');
+
+  expect(screen.getByText('AB1 2CD')).toBeOnTheScreen();
+  expect(screen.getByText(/until 10:10/)).toBeOnTheScreen();
+});
+
+test('closing the sheet stops the wait for the other device', async () => {
+  await turnOn();
+  await tap('Pair device');
+
+  await tap('Close');
+  await watchUntil(Date.now() + 5000);
+
+  expect(relay.visitMailbox).toHaveBeenCalledTimes(1);
+});
+
+test('a wrong code gets a line that names the cause, and stays in its field', async () => {
+  await openSync();
+  await tap('Enter a code');
+
+  await enter('Code', 'ab1 2ce');
+
+  expect(screen.getByText(/No device is showing that code/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('ab1 2ce');
+});
+
+test('a mistyped word gets a line that names it', async () => {
+  await openSync();
+  await tap('Restore from words');
+
+  await enter('Recovery words', 'apple tabel');
+
+  expect(screen.getByText(/Word 2, “tabel”/)).toBeOnTheScreen();
+});
+
+test('it can be turned off', async () => {
+  await turnOn();
+
+  await tap('Turn off');
+  await tap('Turn off sync');
+
+  expect(screen.getByText('Sync is off')).toBeOnTheScreen();
+});

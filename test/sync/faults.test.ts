@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import { createMemoryStore } from '../../dev/relay/memoryStore';
+import { archiveOf, generatedArchive } from '../archives';
+import { aNote, aTask } from '../samples';
+import { createNetwork, eventually, losingPushReplies, syncInTurn, tampering } from './network';
+
+const laundry = aTask({ title: 'Laundry', createdAt: 1, updatedAt: 1 });
+
+let network;
+let a;
+let b;
+
+beforeEach(async () => {
+  network = await createNetwork();
+  [a, b] = await network.addPair({ tasks: [laundry] });
+});
+
+const rename = (phone, title) => phone.app.tasks.edit(laundry.id, { title, firstMove: null });
+
+/** Runs `event` just as the phone's next push leaves. */
+function duringNextPush(phone, event) {
+  phone.send = async (url, request) => {
+    if (request.method === 'POST') {
+      phone.send = fetch;
+      await event();
+    }
+    return fetch(url, request);
+  };
+}
+
+describe.each([
+  ['429', () => network.setMode('429')],
+  ['500', () => network.setMode('down')],
+  ['413', () => (a.send = async () => Response.json({ error: 'tooLarge' }, { status: 413 }))],
+  ['an HTML 200', () => (a.send = async () => new Response('<html>Sign in to the Wi-Fi</html>'))],
+])('when the answer is %s', (_, breakIt) => {
+  beforeEach(async () => {
+    await breakIt();
+    await rename(a, 'Washing');
+    await a.sync();
+  });
+
+  test('the change waits, and no error shows', () => {
+    expect(a.app.sync.getState().waitingCount).toBe(1);
+    expect(a.app.notices.getState().notice).toBeNull();
+  });
+
+  test('the change survives a kill, and goes through afterwards', async () => {
+    await a.restart();
+    a.send = fetch;
+    await network.setMode('working');
+
+    await syncInTurn(a, b);
+
+    expect(b.titles()).toEqual(['Washing']);
+  });
+});
+
+test('a slow relay does not hold up the app', async () => {
+  await network.setMode('slow');
+
+  const first = await Promise.race([
+    a.sync().then(() => 'sync'),
+    a.app.tasks.add('Email').then(() => 'task'),
+  ]);
+
+  expect(first).toBe('task');
+});
+
+test('after a 409, the device pulls, merges and pushes again', async () => {
+  await a.app.tasks.add('From A');
+  duringNextPush(a, () => rename(b, 'From B').then(b.sync));
+
+  await syncInTurn(a, b);
+
+  expect([a.titles(), b.titles()]).toEqual([
+    ['From B', 'From A'],
+    ['From B', 'From A'],
+  ]);
+});
+
+test('a reply lost after the relay stored the push makes no spare note', async () => {
+  const editor = await a.app.notes.open('new');
+  await editor.write('First');
+  a.send = losingPushReplies;
+  await a.sync();
+
+  await editor.write('Second');
+  a.send = fetch;
+  await syncInTurn(a, b);
+
+  expect(b.noteTexts()).toEqual(['Second']);
+});
+
+test('an edit made during a push is sent too', async () => {
+  await rename(a, 'Before');
+  duringNextPush(a, () => rename(a, 'During'));
+
+  await syncInTurn(a, b);
+
+  expect(b.titles()).toEqual(['During']);
+});
+
+test('turning sync off during a push leaves it off', async () => {
+  await rename(a, 'Washing');
+  duringNextPush(a, a.app.sync.turnOff);
+
+  await a.sync();
+
+  expect(a.storage.rows('syncState')).toEqual([]);
+});
+
+test('after a crash between pages, the pull carries on to the whole archive', async () => {
+  const [full] = await network.addPair(generatedArchive(450));
+  const fresh = await network.addPhone();
+  fresh.send = jest.fn(() => new Promise(() => {})).mockImplementationOnce(fetch);
+  await fresh.app.sync.join(full.secretStore.secret);
+  await eventually(() => fresh.send.mock.calls.length === 2);
+
+  fresh.send = fetch;
+  await fresh.restart();
+  await fresh.sync();
+
+  expect(archiveOf(fresh)).toEqual(archiveOf(full));
+});
+
+test('a wiped relay is sent everything again', async () => {
+  network.context.store = createMemoryStore();
+  const fresh = await network.addPhone();
+
+  await a.sync();
+  await fresh.app.join.restore(a.secretStore.secret);
+  await fresh.sync();
+
+  expect(fresh.titles()).toEqual(['Laundry']);
+});
+
+test('a relay restored from a backup is sent what it lost, even after others have pushed to it', async () => {
+  const { records } = network.context.store;
+  const group = await records.findGroup(a.app.sync.getState().membership.groupId);
+  const backup = createMemoryStore();
+  await backup.records.commitPush(null, group, await records.listRecords(group, 0));
+  await rename(a, 'After the backup');
+  await a.sync();
+
+  network.context.store = backup;
+  await b.app.tasks.add('Email');
+  await syncInTurn(b, a, b);
+
+  expect(b.titles()).toEqual(['After the backup', 'Email']);
+});
+
+test('blobs swapped between records are skipped, and the rest arrive', async () => {
+  for (const title of ['One', 'Two', 'Three']) await a.app.tasks.add(title);
+  b.send = tampering(({ records: [x, y, z], ...page }) => ({
+    ...page,
+    records: [{ ...x, blob: y.blob }, { ...y, blob: x.blob }, z],
+  }));
+
+  await syncInTurn(a, b);
+
+  expect(b.titles()).toHaveLength(2);
+});
+
+test('a replayed old blob does not undo a newer edit', async () => {
+  const { records } = network.context.store;
+  const old = await records.listRecords(
+    await records.findGroup(a.app.sync.getState().membership.groupId),
+    0,
+  );
+  await rename(a, 'Washing');
+  await syncInTurn(a, b);
+
+  b.send = jest
+    .fn(fetch)
+    .mockImplementationOnce(tampering((page) => ({ ...page, records: old, cursor: randomUUID() })));
+  await b.sync();
+
+  expect(b.titles()).toEqual(['Washing']);
+});
+
+test('an app with a new record format pulls from the start', async () => {
+  b.storage.sqlite.exec('DELETE FROM tasks; UPDATE syncState SET recordFormat = 0');
+
+  await b.restart();
+  await b.sync();
+
+  expect(b.titles()).toEqual(['Laundry']);
+});
+
+test('notes that are too large for one batch together all arrive', async () => {
+  const [, other] = await network.addPair({
+    notes: Array.from({ length: 30 }, () => aNote({ body: '🌱'.repeat(20_000) })),
+  });
+
+  expect(other.noteTexts()).toHaveLength(30);
+});
+
+test('a record that is too large for the relay does not hold up the rest', async () => {
+  const order = {
+    id: 'open',
+    taskIds: Array.from({ length: 30_000 }, () => randomUUID()),
+    updatedAt: 1,
+  };
+
+  const [, other] = await network.addPair({ taskOrder: [order], notes: [aNote()] });
+
+  expect(other.noteTexts()).toHaveLength(1);
+});

@@ -1,0 +1,134 @@
+import { archiveOf } from '../archives';
+import { aNote, aTask } from '../samples';
+import { createNetwork, syncInTurn } from './network';
+
+const [laundry, email] = [
+  aTask({ title: 'Laundry', createdAt: 1, updatedAt: 1 }),
+  aTask({ title: 'Email', createdAt: 2, updatedAt: 2 }),
+];
+const note = aNote({ body: 'Shopping', updatedAt: 1 });
+
+let network;
+let a;
+let b;
+
+beforeEach(async () => {
+  network = await createNetwork();
+  [a, b] = await network.addPair({ tasks: [laundry, email], notes: [note] });
+});
+
+const write = async (phone, body) => (await phone.app.notes.open(note.id)).write(body);
+
+async function addThird(clockAheadMs) {
+  const phone = await network.addPhone({}, clockAheadMs);
+  await phone.app.sync.join(a.secretStore.secret);
+  await phone.sync();
+  return phone;
+}
+
+test('a task deleted while the other device is offline stays deleted on both', async () => {
+  await a.app.tasks.remove(laundry.id);
+  await a.sync();
+  await b.app.tasks.move(laundry.id, 1);
+
+  await syncInTurn(b, a);
+
+  expect([a.titles(), b.titles()]).toEqual([['Email'], ['Email']]);
+});
+
+test('the order of tasks syncs, and a task that it does not name goes at its end', async () => {
+  await a.app.tasks.move(email.id, 0);
+  await b.app.tasks.add('Dishes');
+
+  await syncInTurn(a, b);
+
+  expect(b.titles()).toEqual(['Email', 'Laundry', 'Dishes']);
+});
+
+test('an edit from a device whose clock is a day behind is not lost', async () => {
+  await a.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+  await a.sync();
+  const slow = await addThird(-86_400_000);
+
+  await slow.app.tasks.edit(laundry.id, { title: 'Laundry tomorrow', firstMove: null });
+  await syncInTurn(slow, a);
+
+  expect(a.titles()[0]).toBe('Laundry tomorrow');
+});
+
+test('two edits with the same time end the same way on both devices', async () => {
+  const fast = await addThird(86_400_000);
+  await fast.app.tasks.edit(laundry.id, { title: 'From tomorrow', firstMove: null });
+  await syncInTurn(fast, a, b);
+  await a.app.tasks.edit(laundry.id, { title: 'On A', firstMove: null });
+  await b.app.tasks.edit(laundry.id, { title: 'On B', firstMove: null });
+
+  await syncInTurn(a, b, a);
+
+  expect(archiveOf(a)).toEqual(archiveOf(b));
+});
+
+test('the gap and the runway sync, while the ceiling and the theme stay on their device', async () => {
+  await a.app.settings.change({ ringAgainMin: 15, runway: true, cueCeiling: 4, theme: 'dark' });
+
+  await syncInTurn(a, b);
+
+  expect(b.app.settings.getState()).toMatchObject({
+    ringAgainMin: 15,
+    runway: true,
+    cueCeiling: 2,
+    theme: 'system',
+  });
+});
+
+test('the live block stays on its device', async () => {
+  await a.app.block.start(laundry, 25);
+
+  await syncInTurn(a, b);
+
+  expect(b.storage.rows('blocks')).toEqual([]);
+});
+
+describe('a note', () => {
+  test('edited on one device after the other stays one note', async () => {
+    await write(a, 'Milk');
+    await syncInTurn(a, b);
+    await write(b, 'Eggs');
+
+    await syncInTurn(b, a);
+
+    expect(a.noteTexts()).toEqual(['Eggs']);
+  });
+
+  test('edited on both keeps the losing text as a second note', async () => {
+    await write(a, 'Milk');
+    await write(b, 'Eggs');
+
+    await syncInTurn(a, b, a);
+
+    expect([a.noteTexts(), b.noteTexts()]).toEqual([
+      ['Eggs', 'Milk'],
+      ['Eggs', 'Milk'],
+    ]);
+  });
+
+  test('with an unsent edit outlives a later deletion', async () => {
+    const fast = await addThird(60_000);
+    await write(b, 'Eggs');
+    await write(fast, '');
+
+    await syncInTurn(fast, b, fast);
+
+    expect(fast.storage.rows('notes')).toMatchObject([{ id: note.id, body: 'Eggs' }]);
+  });
+
+  test('that changes under an open editor loses neither text', async () => {
+    const editor = await b.app.notes.open(note.id);
+    await write(a, 'Milk');
+    await syncInTurn(a, b);
+
+    await editor.write('Shopping list');
+
+    expect(b.noteTexts()).toEqual(['Milk', 'Shopping list']);
+  });
+});

@@ -1,0 +1,99 @@
+// Real app instances and the stand-in relay, talking over HTTP in real time.
+
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createRelayClient } from '@/services/sync/relayClient';
+import { openApp } from '@/state/app';
+import { createMemoryStore } from '../../dev/relay/memoryStore';
+import { createStandInRelay } from '../../dev/relay/standIn';
+import { deviceWith, type Archive } from '../archives';
+import { createDevice } from '../device';
+
+let cleanUps = [];
+
+afterEach(async () => {
+  for (const cleanUp of cleanUps.reverse()) await cleanUp();
+  cleanUps = [];
+});
+
+export async function eventually<T>(look: () => T) {
+  for (let tries = 0; tries < 1000; tries++) {
+    const found = look();
+    if (found) return found;
+    await sleep(20);
+  }
+  throw new Error(`It never came true that ${look}`);
+}
+
+export async function createNetwork() {
+  const context = { store: createMemoryStore(), now: () => Date.now() };
+  const server = createStandInRelay(context);
+  const address = await server.listen({ host: '127.0.0.1', port: 0 });
+  cleanUps.push(() => {
+    server.server.closeAllConnections();
+    return server.close();
+  });
+
+  async function addPhone(archive: Archive = {}, clockAheadMs = 0) {
+    const relay = createRelayClient(address, (url, request) => phone.send(url, request));
+    const device = await deviceWith(
+      archive,
+      createDevice({ relay, now: () => Date.now() + clockAheadMs }),
+    );
+    const phone = {
+      ...device,
+      /** Its connection. A test replaces this to lose, change or watch what passes. */
+      send: fetch,
+      app: await openApp(device.services),
+      sync: () => phone.app.sync.syncNow(),
+      titles: () => phone.app.tasks.getState().open.map((task) => task.title),
+      noteTexts: () =>
+        device.storage
+          .rows('notes')
+          .map((note) => note.body)
+          .filter(Boolean)
+          .sort(),
+      async restart() {
+        phone.app.close();
+        device.storage.disconnect();
+        phone.app = await openApp(device.services);
+      },
+    };
+    cleanUps.push(() => phone.app.close());
+    return phone;
+  }
+
+  /** Two phones in one sync, which both hold `archive`. */
+  async function addPair(archive: Archive = {}) {
+    const [a, b] = [await addPhone(archive), await addPhone()];
+    await a.app.sync.turnOn();
+    await b.app.sync.join(a.secretStore.secret);
+    await syncInTurn(a, b);
+    return [a, b];
+  }
+
+  return {
+    context,
+    addPhone,
+    addPair,
+    setMode: (mode: string) => fetch(`${address}/mode/${mode}`, { method: 'POST' }),
+  };
+}
+
+export async function syncInTurn(...phones) {
+  for (const phone of phones) await phone.sync();
+}
+
+export const offline = () => Promise.reject(new TypeError('Network request failed'));
+
+export async function losingPushReplies(url, request) {
+  const reply = await fetch(url, request);
+  return request.method === 'POST' ? offline() : reply;
+}
+
+/** A connection on which the relay's replies are changed. */
+export function tampering(change) {
+  return async (url, request) => {
+    const reply = await fetch(url, request);
+    return Response.json(change(await reply.json()), { status: reply.status });
+  };
+}
