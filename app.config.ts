@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: {
       NSAlarmKitUsageDescription:
@@ -55,7 +56,23 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
-    'expo-widgets',
+    [
+      'expo-widgets',
+      { bundleIdentifier: `${APP_ID}.activity`, groupIdentifier: `group.${APP_ID}` },
+    ],
+    './plugins/withAddTaskIntent.ts',
+    '@bacons/apple-targets',
+    [
+      'expo-quick-actions',
+      {
+        androidIcons: {
+          shortcut_add: {
+            foregroundImage: './assets/shortcut-add.png',
+            backgroundColor: COLORS.light.accent,
+          },
+        },
+      },
+    ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-audio',

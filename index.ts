@@ -13,12 +13,15 @@ import { createNotificationScheduler } from '@/services/cues/notificationSchedul
 import { phoneDisplay } from '@/services/display';
 import { appForeground } from '@/services/foreground';
 import { deviceHourCycle } from '@/services/hourCycle';
+import { folderInbox } from '@/services/inbox';
+import { launcherShortcut } from '@/services/launcher';
 import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity';
 import { phonePhotos } from '@/services/photos';
 import { randomBytes } from '@/services/randomBytes';
 import { relayAddress } from '@/services/sync/relayAddress';
 import { createRelayClient } from '@/services/sync/relayClient';
 import { phoneSecretStore } from '@/services/sync/secretStore';
+import { createAppleWatchLink } from '@/services/watch/watchLink';
 import { yieldToScreen } from '@/services/yieldToScreen';
 import { blockNotification } from './modules/block-notification';
 
@@ -47,4 +50,7 @@ registerApp({
   photos: phonePhotos,
   archiveFiles: phoneArchiveFiles,
   openInBrowser: openBrowserAsync,
+  watch: Platform.OS === 'ios' ? createAppleWatchLink() : null,
+  voiceInbox: folderInbox('from-voice'),
+  addTaskShortcut: launcherShortcut,
 });

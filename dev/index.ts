@@ -34,4 +34,8 @@ registerApp({
   photos: previewPhotos,
   archiveFiles: previewArchiveFiles,
   openInBrowser: openBrowserAsync,
+  // A browser has no watch, assistant or launcher.
+  watch: null,
+  voiceInbox: () => [],
+  addTaskShortcut: { subscribe: () => () => undefined },
 });

@@ -3,6 +3,7 @@ import { openDatabase, type Work } from '@/data/database';
 import { createClock } from '@/services/clock';
 import type { CueResponse } from '@/services/cues/cueResponses';
 import type { Services } from '@/services/services';
+import { FakeInbox, FakeWatch } from './fakes/companions';
 import { FakeCueScheduler } from './fakes/cueScheduler';
 import { Emitter } from './fakes/emitter';
 import { FakeArchiveFiles, FakePhotos } from './fakes/files';
@@ -20,9 +21,12 @@ export function createDevice({ now = () => Date.now(), relay = null as Services[
     cueResponses: new Emitter<CueResponse>(),
     lockScreen: new FakeLockScreen(),
     secretStore: new FakeSecretStore(),
+    watch: new FakeWatch(),
+    addTaskShortcut: new Emitter<void>(),
     photos: new FakePhotos(),
     archiveFiles: new FakeArchiveFiles(),
   };
+  const voice = new FakeInbox();
   const openedLinks: string[] = [];
   const services: Services = {
     ...fakes,
@@ -31,6 +35,7 @@ export function createDevice({ now = () => Date.now(), relay = null as Services[
     yieldToScreen: async () => {},
     openInBrowser: async (url) => openedLinks.push(url),
     relay,
+    voiceInbox: voice.list,
     randomBytes: (length) => new Uint8Array(randomBytes(length)),
     newId: randomUUID,
     connectToDatabase: async () => storage.connect(),
@@ -43,7 +48,7 @@ export function createDevice({ now = () => Date.now(), relay = null as Services[
     await (await openDatabase(storage.connect())).write(work);
   }
 
-  return { ...fakes, storage, cues, openedLinks, services, seed };
+  return { ...fakes, storage, cues, voice, openedLinks, services, seed };
 }
 
 export type Device = ReturnType<typeof createDevice>;

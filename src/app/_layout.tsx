@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '@/components/themed';
 import { HardwareKeys } from '@/features/shell/HardwareKeys';
 import { Themed } from '@/features/shell/Themed';
+import { useAddTaskShortcut } from '@/features/shell/useAddTaskShortcut';
 import { useAppShortcuts } from '@/features/shell/useAppShortcuts';
 import { useBlockNavigation } from '@/features/shell/useBlockNavigation';
 import { useCueResponses } from '@/features/shell/useCueResponses';
@@ -34,6 +35,7 @@ function Screens(): ReactElement {
   const reduceMotion = useReducedMotion();
   useBlockNavigation();
   useCueResponses();
+  useAddTaskShortcut();
   useAppShortcuts();
 
   return (

@@ -1,5 +1,12 @@
 import { nextUpdatedAt } from '@/domain/record';
-import { sortTasks, taskOrderSchema, taskSchema, type Task, type TaskOrder } from '@/domain/task';
+import {
+  createTask,
+  sortTasks,
+  taskOrderSchema,
+  taskSchema,
+  type Task,
+  type TaskOrder,
+} from '@/domain/task';
 import type { Instant } from '@/domain/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
@@ -20,6 +27,14 @@ export async function listOpenTasks(sql: Sql): Promise<Task[]> {
   const open = await tasksTable.select(sql, "WHERE status = 'open'");
   const [order] = await taskOrderTable.select(sql, '');
   return sortTasks(open, order?.taskIds ?? []);
+}
+
+export async function appendTask(
+  sql: Sql,
+  fields: Pick<Task, 'id' | 'title'>,
+  now: Instant,
+): Promise<void> {
+  await tasksTable.save(sql, [createTask(fields, await listOpenTasks(sql), now)]);
 }
 
 export async function saveTaskOrder(sql: Sql, taskIds: string[], now: Instant): Promise<void> {

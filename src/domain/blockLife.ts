@@ -2,9 +2,9 @@
 // returns it unchanged, which makes a second tap or a late message harmless.
 
 import type { Block, BlockBase, EndedBlock, LiveBlock, OpenBlock, StoppingBlock } from './block';
-import { workedSec } from './blockTime';
+import { plannedEnd, workedSec } from './blockTime';
 import { endingFor } from './ending';
-import { editRecord } from './record';
+import { editRecord, nextUpdatedAt } from './record';
 import type { Task } from './task';
 import { SECOND_MS, type Instant } from './time';
 
@@ -87,8 +87,24 @@ export function settleBlock(block: LiveBlock, now: Instant): Block {
     ...outcomeAt(block, block.endedAt),
     state: 'ended',
     deletedAt: null,
-    updatedAt: now,
+    updatedAt: nextUpdatedAt(block.updatedAt, now),
   };
+}
+
+/** Undo for a block that ended while the tap, made in time, was on its way from the watch. */
+export function reopenBlock(block: EndedBlock, tappedAt: Instant): Block {
+  const { ending, actualSec, deletedAt, ...kept } = block;
+  const stopping: StoppingBlock = {
+    ...kept,
+    state: 'stopping',
+    undoDeadline: block.endedAt + UNDO_WINDOW_MS,
+    firstMove: null,
+    cueAt: plannedEnd(block),
+    answeredAt: null,
+    updatedAt: block.updatedAt + 1,
+  };
+  if (deletedAt !== null || !canUndo(stopping, tappedAt)) return block;
+  return undoStop(dropSoundedCue(stopping, block.endedAt), tappedAt);
 }
 
 export function changeEnd(block: EndedBlock, endedAt: Instant, now: Instant): EndedBlock {

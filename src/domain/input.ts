@@ -33,3 +33,9 @@ export function toWholeNumber(typed: string): number | null {
   const digits = typed.normalize('NFKC').trim();
   return /^\d+$/.test(digits) ? Number(digits) : null;
 }
+
+/** For text that nobody is there to shorten. */
+export function shortenTo(limit: number, text: string): string {
+  const characters = Array.from(text);
+  return characters.length <= limit ? text : `${characters.slice(0, limit - 1).join('')}…`;
+}

@@ -3,7 +3,7 @@ import { countText } from './countText';
 import { countCharacters, textUpTo } from './input';
 import { instantSchema, type Instant } from './time';
 
-const MAX_NOTE_LENGTH = 20_000;
+export const MAX_NOTE_LENGTH = 20_000;
 
 export const noteSchema = z.object({
   id: z.uuid(),

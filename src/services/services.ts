@@ -8,11 +8,14 @@ import type { CueResponses } from './cues/cueResponses';
 import type { CueScheduler } from './cues/cueScheduler';
 import type { Display } from './display';
 import type { Foreground } from './foreground';
+import type { Inbox } from './inbox';
+import type { AddTaskShortcut } from './launcher';
 import type { LockScreen } from './lockScreen/lockScreen';
 import type { Photos } from './photos';
 import type { RandomBytes } from './sync/blob';
 import type { Relay } from './sync/relayClient';
 import type { SecretStore } from './sync/secretStore';
+import type { WatchLink } from './watch/watchLink';
 
 /** All that the app needs from the device. An entry point builds these and hands them in. */
 export interface Services {
@@ -33,6 +36,10 @@ export interface Services {
   /** Null in a build that was given no relay's address. */
   relay: Relay | null;
   secretStore: SecretStore;
+  /** Null on a platform that has no watch app. */
+  watch: WatchLink | null;
+  voiceInbox: Inbox;
+  addTaskShortcut: AddTaskShortcut;
   archiveFiles: ArchiveFiles;
   openInBrowser: (url: string) => Promise<unknown>;
 }

@@ -1,9 +1,12 @@
 import { openDatabase } from '@/data/database';
 import type { Services } from '@/services/services';
+import { allOf } from '@/services/subscription';
 import { createNoticeStore } from './noticeStore';
 import { createSave } from './save';
 import { loadStores, type Stores } from './stores';
 import { startUpkeep } from './upkeep';
+import { startVoiceEntry } from './voiceEntry';
+import { startWatchCompanion } from './watchCompanion';
 
 /** The whole app but for its screens. */
 export interface App extends Stores {
@@ -18,12 +21,15 @@ export async function openApp(services: Services): Promise<App> {
 
   const stores = await loadStores(context);
   if (stores.block.getState().live?.state === 'stopping') await stores.block.settle();
-  const stops = [
+
+  // The watch goes first, so that no cue is scheduled for a block that was stopped on it.
+  const close = allOf([
+    ...(services.watch ? [await startWatchCompanion(context, stores, services.watch)] : []),
+    await startVoiceEntry(context, stores),
     startUpkeep(context, stores),
     await stores.sync.start(),
     stores.join.reset,
     notices.dismiss,
-  ];
-
-  return { ...stores, services, close: () => stops.forEach((stop) => stop()) };
+  ]);
+  return { ...stores, services, close };
 }

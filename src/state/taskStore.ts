@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { editById } from '@/data/table';
-import { listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
-import { createTask, moveTask, type Task } from '@/domain/task';
+import { appendTask, listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
+import { moveTask, type Task } from '@/domain/task';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';
 
@@ -41,11 +41,7 @@ export function createTaskStore(context: StoreContext): TaskStore {
     ...store,
     reload,
     keepDraft: (draft) => store.setState({ draft }),
-    add: (title) =>
-      change(async (sql) => {
-        const task = createTask({ id: newId(), title }, await listOpenTasks(sql), clock.now());
-        await tasksTable.save(sql, [task]);
-      }),
+    add: (title) => change((sql) => appendTask(sql, { id: newId(), title }, clock.now())),
     edit,
     move: (id, position) =>
       change(async (sql) => {

@@ -1,5 +1,5 @@
 import type { Step } from '@/services/clock';
-import type { Unsubscribe } from '@/services/subscription';
+import { allOf, type Unsubscribe } from '@/services/subscription';
 import { announcePlannedEnd, nextMirrorAt, settleWhenDue } from './blockUpkeep';
 import type { StoreContext } from './store';
 import type { Stores } from './stores';
@@ -10,7 +10,7 @@ export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe 
   const { clock, display, foreground } = context.services;
   const { block, countdowns, cues, settings } = stores;
   const mirrorToSystem = createSystemMirror(context, stores);
-  let following: Unsubscribe[] = [];
+  let stopFollowing: Unsubscribe | undefined;
 
   function currentSteps(): Step[] {
     const { live } = block.getState();
@@ -24,12 +24,13 @@ export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe 
   }
 
   function followCurrentSteps(): void {
-    following.forEach((stop) => stop());
-    following = currentSteps().map(clock.follow);
+    stopFollowing?.();
+    stopFollowing = allOf(currentSteps().map(clock.follow));
   }
 
   followCurrentSteps();
-  const subscriptions = [
+  return allOf([
+    () => stopFollowing?.(),
     ...[block, countdowns, cues, settings].map((store) => store.subscribe(followCurrentSteps)),
     // The block is stored and counting by now, so the system's prompt holds nothing up.
     block.subscribe(({ live }) => {
@@ -38,6 +39,5 @@ export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe 
     foreground.subscribe((isVisible) => {
       if (isVisible) void cues.refreshPermission();
     }),
-  ];
-  return () => [...subscriptions, ...following].forEach((stop) => stop());
+  ]);
 }

@@ -94,6 +94,14 @@ test('a long list is shown thirty at a time', async () => {
   expect(listed()).toHaveLength(35);
 });
 
+test("the launcher's shortcut opens the field, ready for dictation", async () => {
+  const { addTaskShortcut } = await openWithTasks();
+
+  await happen(() => addTaskShortcut.emit());
+
+  expect(screen.getByLabelText('New task')).toHaveProp('autoFocus', true);
+});
+
 describe('the editor', () => {
   beforeEach(async () => {
     await openTasks();

@@ -2,6 +2,7 @@ import { tasksAndBlocks } from './001-tasks-and-blocks';
 import { countdowns } from './002-countdowns';
 import { notes } from './003-notes';
 import { sync } from './004-sync';
+import { watch } from './005-watch';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns, notes, sync];
+export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns, notes, sync, watch];

@@ -1,0 +1,23 @@
+import type { WatchSnapshot } from '@/domain/watchProtocol';
+import { watchSession } from '../../../modules/watch-session';
+import { folderInbox, type Inbox } from '../inbox';
+import type { Unsubscribe } from '../subscription';
+
+export interface WatchLink {
+  /** Only the newest snapshot is delivered, whenever the watch is next in reach. */
+  publish(snapshot: WatchSnapshot): void;
+  inbox: Inbox;
+  onArrival(listener: () => void): Unsubscribe;
+}
+
+export function createAppleWatchLink(): WatchLink {
+  const session = watchSession();
+  return {
+    publish: (snapshot) => session.publish(JSON.stringify(snapshot)),
+    inbox: folderInbox('from-watch'),
+    onArrival(listener) {
+      const subscription = session.addListener('onArrival', listener);
+      return () => subscription.remove();
+    },
+  };
+}
