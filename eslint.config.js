@@ -5,7 +5,7 @@ const typescript = require('typescript-eslint');
 /** From top to bottom. A folder of `src/` imports only from those after it. */
 const LAYERS = ['app', 'features', 'components', 'hooks', 'state', 'services', 'data', 'domain'];
 
-const TESTS = ['test/**', '**/__tests__/**'];
+const TESTS = ['test/**', 'bench/**', '**/__tests__/**'];
 
 const upwardImports = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
@@ -18,6 +18,13 @@ const toolingImports = {
   from: ['./dev', './test', './bench', './scripts'],
   message: 'What ships knows nothing of the preview or the tests.',
 };
+
+const wholeLibraries = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/figtree'].map(
+  (name) => ({
+    name,
+    message: 'Import the part that you need. The index would bundle the whole library.',
+  }),
+);
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'ios', 'android'] },
@@ -33,6 +40,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // Stores and services are closures, so their methods have no `this` to lose.
       '@typescript-eslint/unbound-method': 'off',
+      'no-restricted-imports': ['error', { paths: wholeLibraries }],
       'no-nested-ternary': 'error',
       'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
     },
@@ -42,7 +50,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(react|@?expo|zustand)', message: 'The domain is pure rules.' }] },
+        {
+          paths: wholeLibraries,
+          patterns: [{ regex: '^(react|@?expo|zustand)', message: 'The domain is pure rules.' }],
+        },
       ],
     },
   },

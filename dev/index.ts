@@ -11,12 +11,14 @@ import { createPreviewCues } from './cues';
 import { connectToPreviewDatabase } from './database';
 import { previewDisplay, tabTitleLockScreen } from './display';
 import { previewArchiveFiles, previewPhotos } from './files';
+import { offerLargeText } from './largeText';
 import { createPreviewSync } from './sync';
 import { createTimeTravel } from './timeTravel';
 
 const timeTravel = createTimeTravel();
 const { clock, foreground } = timeTravel;
 const cuePlayer = createCuePlayer();
+offerLargeText();
 
 registerApp({
   clock,

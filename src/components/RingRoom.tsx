@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { space } from './theme';
 
 const SMALLEST_SIZE = 128;
@@ -13,13 +13,18 @@ interface RingRoomProps {
 /** Holds a ring and what is inside it, as large as the screen has room for. */
 export function RingRoom({ fullSize, ring, inside }: RingRoomProps): ReactElement {
   const [size, setSize] = useState(fullSize);
+  // The digits grow only with the ring, so it keeps more of its size for large text.
+  const smallest = SMALLEST_SIZE * Math.min(1.5, Math.max(1, useWindowDimensions().fontScale));
 
   function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setSize(Math.max(SMALLEST_SIZE, Math.min(fullSize, layout.width, layout.height)));
+    setSize(Math.max(smallest, Math.min(fullSize, layout.width, layout.height)));
   }
 
   return (
-    <View onLayout={fit} style={[styles.room, { maxHeight: fullSize + 2 * space.xl }]}>
+    <View
+      onLayout={fit}
+      style={[styles.room, { minHeight: smallest, maxHeight: fullSize + 2 * space.xl }]}
+    >
       <View style={styles.layer}>{ring(size)}</View>
       <View style={styles.layer}>{inside(size)}</View>
     </View>
@@ -27,6 +32,6 @@ export function RingRoom({ fullSize, ring, inside }: RingRoomProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: SMALLEST_SIZE },
+  room: { flexGrow: 1 },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -62,6 +62,9 @@ export const MIN_TARGET = 44;
 export const CONTROL_HEIGHT = 50;
 export const PRESSED_OPACITY = 0.7;
 
+/** How far large text goes in headers, in bars and around the ring, where it would crowd out the rest. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 /** Keeps lines readable on a wide window. */
 export const column = { width: '100%', maxWidth: 620, alignSelf: 'center' } as const;
 

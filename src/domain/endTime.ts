@@ -1,4 +1,7 @@
-import { addDays, isSameDay, set, startOfMinute } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { set } from 'date-fns/set';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import type { Parsed } from './input';
 import type { HourCycle, Instant } from './time';
 import { timeOfDayText } from './timeText';

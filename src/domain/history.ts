@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { EndedBlock } from './block';
 import { endingSchema, type Ending } from './ending';
 import type { Instant } from './time';

@@ -1,11 +1,9 @@
-import {
-  differenceInCalendarDays,
-  differenceInSeconds,
-  format,
-  isSameYear,
-  secondsToHours,
-  secondsToMinutes,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { secondsToHours } from 'date-fns/secondsToHours';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { countText } from './countText';
 import type { Settings } from './settings';
 import type { HourCycle, Instant } from './time';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { createStore } from 'zustand';
 import type { SavedFile } from '@/services/archive/archiveFiles';
 import { exportArchive } from '@/services/archive/exportArchive';

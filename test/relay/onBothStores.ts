@@ -1,18 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { createMemoryStore } from '../../dev/relay/memoryStore';
 import { connectToPostgres } from '../../relay/postgres/postgresStore';
 import { createRelay } from '../../relay/routes';
 import { createScratchSchema } from './postgres';
 
 export const describeWithPostgres = process.env.DATABASE_URL ? describe : describe.skip;
-
-export const randomHex = () => randomBytes(32).toString('hex');
-
-export const sealedRecords = (count: number, bytes = 40) =>
-  Array.from({ length: count }, () => ({
-    id: randomHex(),
-    blob: randomBytes(bytes).toString('base64'),
-  }));
 
 /** Runs one suite of route tests on the memory store and on PostgreSQL, each test on a new relay. */
 export function onBothStores(suite) {

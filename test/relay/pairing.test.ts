@@ -1,4 +1,5 @@
-import { onBothStores, randomHex } from './onBothStores';
+import { onBothStores } from './onBothStores';
+import { randomHex } from './samples';
 
 const MINUTE = 60_000;
 const [hostKeyHash, guestKey] = [randomHex(), randomHex()];

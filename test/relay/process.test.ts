@@ -8,8 +8,9 @@ import { deviceWith } from '../archives';
 import { createDevice } from '../device';
 import { aNote, aTask } from '../samples';
 import { eventually } from '../sync/network';
-import { describeWithPostgres, randomHex, sealedRecords } from './onBothStores';
+import { describeWithPostgres } from './onBothStores';
 import { createScratchSchema } from './postgres';
+import { randomHex, sealedRecords } from './samples';
 
 let running = [];
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hashOf } from '../../relay/caller';
-import { onBothStores, randomHex, sealedRecords } from './onBothStores';
+import { onBothStores } from './onBothStores';
+import { randomHex, sealedRecords } from './samples';
 
 const KIB = 1024;
 const token = randomHex();

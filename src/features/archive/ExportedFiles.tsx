@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { rowStyle, RowText } from '@/components/RowText';
+import { RowText } from '@/components/RowText';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { Wrap } from '@/components/Wrap';
 import { useApp } from '@/hooks/useApp';
 import type { SavedFile } from '@/services/archive/archiveFiles';
 
@@ -30,10 +30,10 @@ export function ExportedFiles({
       <Card>
         <Text color="mutedText">Saved in the folder “{folderName}”.</Text>
         {files.map((file) => (
-          <View key={file.name} style={rowStyle}>
+          <Wrap key={file.name}>
             <RowText label={file.name} />
             <Chip label="Share" spokenLabel={`Share ${file.name}`} onPress={() => share(file)} />
-          </View>
+          </Wrap>
         ))}
       </Card>
     </Section>

@@ -45,7 +45,10 @@ export function CountdownsSheet(): ReactElement {
             title={isCreating ? 'New countdown' : 'Keep an eye on'}
             action={<IconButton label="Close" icon="close" onPress={router.back} />}
           />
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            key={isCreating ? 'form' : 'list'}
+            keyboardShouldPersistTaps="handled"
+          >
             <View style={[styles.content, { marginBottom: insets.bottom }]}>
               {isCreating ? (
                 <NewCountdownForm onDone={() => setIsCreating(false)} />

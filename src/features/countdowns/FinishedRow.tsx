@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { corner, space } from '@/components/theme';
+import { corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
 import { themedStyles } from '@/components/themed';
 import { useFinishedText } from './useFinishedText';
 
@@ -26,7 +26,12 @@ export function FinishedRow({ style, otherwise }: FinishedRowProps): ReactElemen
       style={[styles.row, style]}
     >
       <Icon name="hourglass-outline" color="accentText" size={18} />
-      <Text variant="label" numberOfLines={1} style={styles.text}>
+      <Text
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        variant="label"
+        numberOfLines={1}
+        style={styles.text}
+      >
         {text}
       </Text>
       <Icon name="chevron-forward" color="mutedText" size={16} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { corner, space } from '@/components/theme';
+import { corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
 import { themedStyles } from '@/components/themed';
 import type { LiveBlock } from '@/domain/block';
 import { elapsedText } from '@/domain/timeText';
@@ -20,7 +20,12 @@ export function BlockPill({ block }: { block: LiveBlock }): ReactElement {
       style={styles.pill}
     >
       {block.state === 'running' && <PillTime block={block} />}
-      <Text color="onBar" numberOfLines={1} style={styles.title}>
+      <Text
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        color="onBar"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {block.taskTitle}
       </Text>
       <Icon name="chevron-up" color="onBar" size={18} />
@@ -32,7 +37,12 @@ function PillTime({ block }: { block: LiveBlock }): ReactElement {
   const showSeconds = useSetting('showSeconds');
   const styles = useStyles();
   return (
-    <Text variant="label" color="onBar" style={styles.time}>
+    <Text
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      variant="label"
+      color="onBar"
+      style={styles.time}
+    >
       {elapsedText(useElapsedSec(block), { showSeconds })}
     </Text>
   );

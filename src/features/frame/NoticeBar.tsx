@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { column, corner, space } from '@/components/theme';
+import { column, corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
 import { themedStyles } from '@/components/themed';
 import { workedSec } from '@/domain/blockTime';
 import { spanText, spellOutUnits } from '@/domain/timeText';
@@ -69,11 +69,11 @@ function NoticeRow({ text, action, onPress }: NoticeRowProps): ReactElement {
 
   return (
     <View style={styles.row}>
-      <Text color="onBar" maxFontSizeMultiplier={1.5} style={styles.text}>
+      <Text color="onBar" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.text}>
         {text}
       </Text>
       <Tappable aria-label={action} onPress={onPress} style={styles.action}>
-        <Text variant="label" color="onBar" maxFontSizeMultiplier={1.5}>
+        <Text variant="label" color="onBar" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {action}
         </Text>
       </Tappable>

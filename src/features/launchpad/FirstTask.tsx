@@ -18,7 +18,7 @@ export function FirstTask(): ReactElement {
         <EmptyState
           icon="leaf-outline"
           title="One task, one length"
-          detail="Stopping early and running over are both fine."
+          detail="Stop early or run over. Both are fine."
         />
       </View>
     </>

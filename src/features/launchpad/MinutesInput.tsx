@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
-import { MIN_TARGET, space, TEXT_STYLES } from '@/components/theme';
+import { MIN_TARGET, PINNED_TEXT_SCALE, space, TEXT_STYLES } from '@/components/theme';
 
 /** The length, typed inside the ring that it is about to fill. */
 export function MinutesInput({
@@ -19,7 +19,7 @@ export function MinutesInput({
         style={[styles.input, { width: ringSize * 0.54, fontSize: ringSize * 0.23 }]}
         {...input}
       />
-      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         Minutes
       </Text>
     </>

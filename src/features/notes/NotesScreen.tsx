@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { bodyPadding } from '@/features/frame/Body';
+import { HeaderButton } from '@/features/frame/HeaderButton';
 import { TabFrame } from '@/features/frame/TabFrame';
 import { useApp } from '@/hooks/useApp';
 import { usePages } from '@/hooks/usePages';
@@ -15,7 +15,9 @@ export function NotesScreen(): ReactElement {
   return (
     <TabFrame
       title="Notes"
-      action={<Chip label="New note" icon="add" onPress={() => router.navigate('/note/new')} />}
+      action={
+        <HeaderButton label="New note" icon="add" onPress={() => router.navigate('/note/new')} />
+      }
     >
       {isEmpty && (
         <EmptyState

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
+import { PINNED_TEXT_SCALE } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block';
 import { elapsedText, minutesText, spanText, spellOutUnits } from '@/domain/timeText';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
@@ -29,7 +30,7 @@ export function ElapsedTime({ block, ringSize }: ElapsedTimeProps): ReactElement
       <Text variant="digits" allowFontScaling={false} style={{ fontSize }}>
         {digits}
       </Text>
-      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         of {planned}
       </Text>
     </View>

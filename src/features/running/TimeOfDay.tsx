@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
+import { PINNED_TEXT_SCALE } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block';
 import { plannedEnd } from '@/domain/blockTime';
 import { MINUTE_MS, nextStepAfter, type Instant } from '@/domain/time';
@@ -19,10 +20,10 @@ export function TimeOfDay({ block }: { block: LiveBlock }): ReactElement {
   const until = timeOfDayText(plannedEnd(block), hourCycle);
   return (
     <View>
-      <Text variant="caption" centered>
+      <Text maxFontSizeMultiplier={PINNED_TEXT_SCALE} variant="caption" centered>
         It is {timeOfDayText(now, hourCycle)}
       </Text>
-      <Text variant="caption" color="mutedText" centered>
+      <Text maxFontSizeMultiplier={PINNED_TEXT_SCALE} variant="caption" color="mutedText" centered>
         Started {started} · planned until {until}
       </Text>
     </View>

@@ -25,7 +25,7 @@ export function NewTaskField(props: NewTaskFieldProps): ReactElement {
 
   return (
     <Field
-      placeholder="Type it or say it"
+      placeholder="Type or say it"
       returnKeyType="done"
       submitBehavior="submit"
       onSubmitEditing={() => void add()}
