@@ -14,7 +14,7 @@ import { phoneDisplay } from '@/services/display';
 import { appForeground } from '@/services/foreground';
 import { deviceHourCycle } from '@/services/hourCycle';
 import { folderInbox } from '@/services/inbox';
-import { launcherShortcut } from '@/services/launcher';
+import { createLauncherShortcut } from '@/services/launcher';
 import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity';
 import { phonePhotos } from '@/services/photos';
 import { randomBytes } from '@/services/randomBytes';
@@ -39,7 +39,8 @@ registerApp({
   yieldToScreen,
   randomBytes,
   newId: randomUUID,
-  connectToDatabase: () => openDatabaseAsync('leeway.db'),
+  // Android can open the app twice in one process, and a shared connection closes with the first.
+  connectToDatabase: () => openDatabaseAsync('leeway.db', { useNewConnection: true }),
   cueScheduler: withSystemAlarms(createNotificationScheduler(clock, cuePlayer)),
   cuePlayer,
   cueConsent: phoneCueConsent,
@@ -52,5 +53,5 @@ registerApp({
   openInBrowser: openBrowserAsync,
   watch: Platform.OS === 'ios' ? createAppleWatchLink() : null,
   voiceInbox: folderInbox('from-voice'),
-  addTaskShortcut: launcherShortcut,
+  addTaskShortcut: Platform.OS === 'android' ? createLauncherShortcut() : null,
 });

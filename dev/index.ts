@@ -39,5 +39,5 @@ registerApp({
   // A browser has no watch, assistant or launcher.
   watch: null,
   voiceInbox: () => [],
-  addTaskShortcut: { subscribe: () => () => undefined },
+  addTaskShortcut: null,
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useColors } from '@/components/themed';
 import { HardwareKeys } from '@/features/shell/HardwareKeys';
 import { Themed } from '@/features/shell/Themed';
@@ -40,6 +41,8 @@ function Screens(): ReactElement {
 
   return (
     <Stack
+      // On iOS, a modal screen is outside the root's safe area provider.
+      screenLayout={({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>}
       screenOptions={{
         headerShown: false,
         presentation: 'modal',
@@ -51,7 +54,6 @@ function Screens(): ReactElement {
       {/* It draws its own background. A full-screen modal on iOS would cut off the keyboard. */}
       <Stack.Screen
         name="block"
-        dangerouslySingular
         options={{ presentation: 'transparentModal', animation: 'fade' }}
       />
       <Stack.Screen

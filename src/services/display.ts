@@ -14,7 +14,11 @@ export interface Display {
 const KEEP_AWAKE_TAG = 'block';
 
 export const phoneDisplay: Display = {
-  stayAwake: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+  async stayAwake() {
+    // Android forgets this with each new window, and the library ignores a tag that it holds.
+    await deactivateKeepAwake(KEEP_AWAKE_TAG);
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  },
   allowSleep: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
   announce: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
   setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

@@ -1,5 +1,4 @@
 import * as QuickActions from 'expo-quick-actions';
-import { Platform } from 'react-native';
 import type { Unsubscribe } from './subscription';
 
 /** The "Add task" shortcut on the app's icon. */
@@ -8,12 +7,17 @@ export interface AddTaskShortcut {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-export const launcherShortcut: AddTaskShortcut = {
-  subscribe(listener) {
-    const icon = Platform.OS === 'ios' ? 'add' : 'shortcut_add';
-    void QuickActions.setItems([{ id: 'add-task', title: 'Add task', icon }]);
-    if (QuickActions.initial) listener();
-    const subscription = QuickActions.addListener(listener);
-    return () => subscription.remove();
-  },
-};
+/** For Android, which has no dependable route through its assistant. */
+export function createLauncherShortcut(): AddTaskShortcut {
+  void QuickActions.setItems([{ id: 'add-task', title: 'Add task', icon: 'shortcut_add' }]);
+  let isLaunchUnreported = Boolean(QuickActions.initial);
+
+  return {
+    subscribe(listener) {
+      if (isLaunchUnreported) listener();
+      isLaunchUnreported = false;
+      const subscription = QuickActions.addListener(listener);
+      return () => subscription.remove();
+    },
+  };
+}

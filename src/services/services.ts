@@ -39,7 +39,7 @@ export interface Services {
   /** Null on a platform that has no watch app. */
   watch: WatchLink | null;
   voiceInbox: Inbox;
-  addTaskShortcut: AddTaskShortcut;
+  addTaskShortcut: AddTaskShortcut | null;
   archiveFiles: ArchiveFiles;
   openInBrowser: (url: string) => Promise<unknown>;
 }

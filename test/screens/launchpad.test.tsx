@@ -145,3 +145,12 @@ test('a database from a newer app gets a message that asks for an update', async
 
   expect(screen.getByText('Update Leeway to carry on')).toBeOnTheScreen();
 });
+
+test.each(['/block?stop=gone', '/no-such-screen'])(
+  'a launch by the dead link %s opens the Launchpad',
+  async (link) => {
+    await openLeeway(createDevice(), link);
+
+    expect(screen.getByLabelText("What's one thing?")).toBeOnTheScreen();
+  },
+);

@@ -76,3 +76,14 @@ test("the lock screen's Stop does not open Running a second time", async () => {
 
   expect(screen.getByLabelText('Back to your block')).toBeOnTheScreen();
 });
+
+test('a block opened over a sheet with unsaved text goes back to that sheet when it ends', async () => {
+  await tap('Minimise');
+  await tap(/Add a first move/);
+  await type('Task', '');
+
+  await happen(() => router.navigate(stopLink()));
+  await watchUntil(at('10:00:10'));
+
+  expect(screen.getByLabelText('Task')).toHaveDisplayValue('');
+});

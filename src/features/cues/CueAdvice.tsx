@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { useApp } from '@/hooks/useApp';
 
 const THINGS_TO_TRY = [
-  'Turn the volume up, or turn silent mode off. A cue never overrides either.',
+  'Turn the ringer volume up, or turn silent mode off. A cue never overrides either.',
   'Check that vibration is on, and that Do Not Disturb lets Leeway through.',
   'If headphones or a watch are connected, the cue may have gone there.',
   'Choose a higher level above, and test again.',

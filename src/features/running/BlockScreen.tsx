@@ -19,7 +19,7 @@ export function BlockScreen(): ReactElement {
   return (
     <Frame>
       <View style={styles.header}>
-        <IconButton label="Minimise" icon="chevron-down" onPress={router.dismissAll} />
+        <IconButton label="Minimise" icon="chevron-down" onPress={router.back} />
         {/* In place of the button, so that a countdown's finish moves nothing else. */}
         <FinishedRow otherwise={<CountdownsButton />} style={styles.finished} />
       </View>

@@ -5,5 +5,8 @@ import { useApp } from '@/hooks/useApp';
 export function useAddTaskShortcut(): void {
   const { addTaskShortcut } = useApp().services;
 
-  useEffect(() => addTaskShortcut.subscribe(() => router.navigate('/add-task')), [addTaskShortcut]);
+  useEffect(
+    () => addTaskShortcut?.subscribe(() => router.navigate('/add-task')),
+    [addTaskShortcut],
+  );
 }

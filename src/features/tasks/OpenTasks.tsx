@@ -45,6 +45,8 @@ export function OpenTasks({ autoFocus, children }: OpenTasksProps): ReactElement
     <Animated.ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
     >
       {children}

@@ -6,7 +6,6 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { cueSoundSchema } from '@/domain/cue';
 import { SECOND_MS } from '@/domain/time';
 import { systemAlarms } from '../../../modules/system-alarms';
 import type { Clock } from '../clock';
@@ -47,15 +46,18 @@ export function createNotificationScheduler(clock: Clock, player: CuePlayer): Cu
   };
 }
 
-/** In the open app the system shows and plays nothing, so the cue is heard once and opens nothing. */
+/**
+ * In the open app a cue shows nothing. The system plays its sound, so that it does not depend on
+ * the media volume, and the app adds the buzz that comes only with a notification that is shown.
+ */
 function playInOpenApp(player: CuePlayer): void {
   setNotificationHandler({
     handleNotification({ request }) {
-      void player.play(cueSoundSchema.parse(request.content.data?.sound));
+      void player.play('buzz');
       return Promise.resolve({
         shouldShowBanner: false,
         shouldShowList: false,
-        shouldPlaySound: false,
+        shouldPlaySound: request.content.data?.sound !== 'buzz',
         shouldSetBadge: false,
       });
     },

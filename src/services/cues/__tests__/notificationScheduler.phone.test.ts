@@ -76,15 +76,26 @@ test('cancelling removes a notification whether it is waiting or showing', async
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('cue');
 });
 
-test('in the open app a cue is heard once: the app plays it and the system does not', async () => {
-  const request = await schedule();
-  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+describe('in the open app', () => {
+  async function arrive(level) {
+    const request = await schedule({ level });
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    jest.advanceTimersByTime(25 * 60_000);
+    return handleNotification({ request });
+  }
 
-  jest.advanceTimersByTime(25 * 60_000);
-  const behaviour = await handleNotification({ request });
+  test('a cue is heard once: the system plays it, and the app only buzzes', async () => {
+    expect((await arrive(2)).shouldPlaySound).toBe(true);
+    expect(player.play.mock.calls).toEqual([['buzz']]);
+  });
 
-  expect(player.play.mock.calls).toEqual([['softTone']]);
-  expect(behaviour).toMatchObject({ shouldPlaySound: false, shouldShowBanner: false });
+  test("level 1 does not fall back to the system's default sound", async () => {
+    expect((await arrive(1)).shouldPlaySound).toBe(false);
+  });
+
+  test('a cue opens nothing', async () => {
+    expect(await arrive(4)).toMatchObject({ shouldShowBanner: false, shouldShowList: false });
+  });
 });
 
 test.each([
