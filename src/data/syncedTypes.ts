@@ -34,6 +34,7 @@ export const SYNCED: Record<
   blocks: { table: endedBlocksTable, schema: endedBlockSchema },
   savedTimers: { table: savedTimersTable, schema: savedTimerSchema },
   notes: { table: notesTable, schema: noteSchema },
+  // The triggers that queue settings name the same two, so another needs a migration as well.
   settings: {
     table: settingsTable,
     schema: settingRecordSchema(['ringAgainMin', 'runway'], instantSchema),

@@ -7,6 +7,8 @@ import {
   UNDO_WINDOW_MS,
   undoStop,
 } from './blockLife';
+import { countsFrom } from './blockTime';
+import type { Instant } from './time';
 import type { BlockCommand } from './watchProtocol';
 
 /**
@@ -29,10 +31,22 @@ export function applyBlockCommand(
 }
 
 function afterTap({ type, at, block: described }: BlockCommand, named: Block | undefined): Block {
-  const { id, task, plannedSec, countsFrom } = described;
-  const block =
-    named ?? startBlock({ id, task: { ...task, firstMove: null }, plannedSec }, countsFrom);
+  const { id, task, plannedSec } = described;
+  const onWatch = startBlock(
+    { id, task: { ...task, firstMove: null }, plannedSec },
+    described.countsFrom,
+  );
+  const block = named ?? onWatch;
   if (type === 'startBlock') return block;
-  if (type === 'stopBlock') return block.state === 'ended' ? block : stopBlock(block, at);
+  if (type === 'stopBlock') return afterStop(block, onWatch, at);
   return block.state === 'ended' ? reopenBlock(block, at) : undoStop(block, at);
+}
+
+function afterStop(block: Block, onWatch: LiveBlock, at: Instant): Block {
+  if (block.state !== 'stopping' && block.state !== 'ended') return stopBlock(block, at);
+  if (block.state === 'ended' && block.deletedAt !== null) return block;
+
+  // The phone has an end already. The watch knows better if it was first, or went on after an Undo.
+  const watchKnowsBetter = at < block.endedAt || onWatch.startedAt > countsFrom(block, at);
+  return watchKnowsBetter ? stopBlock({ ...onWatch, updatedAt: block.updatedAt }, at) : block;
 }

@@ -127,6 +127,33 @@ describe('Stop', () => {
     expect(liveOn(phone)).toMatchObject({ taskTitle: 'Later', state: 'running' });
   });
 
+  test('that was tapped first wins over a later Stop on the phone', async () => {
+    const phone = await launchWithBlock();
+    const stop = await tapAt(phone, '10:10:00', 'stopBlock');
+    await passTo(at('10:50:00'));
+    await phone.app.block.stop();
+
+    await deliver(phone, stop);
+
+    expect(phone.storage.rows('blocks')).toMatchObject([{ actualSec: 600 }]);
+  });
+
+  test('after an Undo that met another live block still records all of the work', async () => {
+    const phone = await launchWithBlock();
+    const block = aWatchBlock();
+    await tapAt(phone, '10:05:00', 'stopBlock', { block });
+    await tapAt(phone, '10:05:03', 'undoStop', { block });
+
+    await deliver(
+      phone,
+      await tapAt(phone, '10:45:00', 'stopBlock', {
+        block: { ...block, countsFrom: at('10:00:03') },
+      }),
+    );
+
+    expect(phone.storage.rows('blocks')[1].actualSec).toBe(2697);
+  });
+
   test('records a whole block done out of reach, even beside a live one', async () => {
     const phone = await launch();
     const block = aWatchBlock();

@@ -58,11 +58,11 @@ describe.each([
 
 test('a slow relay does not hold up the app', async () => {
   await network.setMode('slow');
+  a.send = jest.fn(fetch);
+  const round = a.sync().then(() => 'sync');
+  await eventually(() => a.send.mock.calls.length > 0);
 
-  const first = await Promise.race([
-    a.sync().then(() => 'sync'),
-    a.app.tasks.add('Email').then(() => 'task'),
-  ]);
+  const first = await Promise.race([round, a.app.tasks.add('Email').then(() => 'task')]);
 
   expect(first).toBe('task');
 });

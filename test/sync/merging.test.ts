@@ -1,6 +1,6 @@
 import { archiveOf } from '../archives';
 import { aNote, aTask } from '../samples';
-import { createNetwork, syncInTurn } from './network';
+import { createNetwork, eventually, syncInTurn } from './network';
 
 const [laundry, email] = [
   aTask({ title: 'Laundry', createdAt: 1, updatedAt: 1 }),
@@ -27,13 +27,23 @@ async function addThird(clockAheadMs) {
 }
 
 test('a task deleted while the other device is offline stays deleted on both', async () => {
+  const offline = await addThird(-60_000);
+  await offline.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
   await a.app.tasks.remove(laundry.id);
-  await a.sync();
-  await b.app.tasks.move(laundry.id, 1);
 
-  await syncInTurn(b, a);
+  await syncInTurn(a, offline, a);
 
-  expect([a.titles(), b.titles()]).toEqual([['Email'], ['Email']]);
+  expect([a.titles(), offline.titles()]).toEqual([['Email'], ['Email']]);
+});
+
+test('a task edited after it was deleted elsewhere comes back, as the later change', async () => {
+  const offline = await addThird(60_000);
+  await a.app.tasks.remove(laundry.id);
+  await offline.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+
+  await syncInTurn(a, offline, a);
+
+  expect(a.titles()).toEqual(['Laundry today', 'Email']);
 });
 
 test('the order of tasks syncs, and a task that it does not name goes at its end', async () => {
@@ -87,6 +97,22 @@ test('the live block stays on its device', async () => {
   await syncInTurn(a, b);
 
   expect(b.storage.rows('blocks')).toEqual([]);
+});
+
+test('a block that a late Undo on the watch reopens no longer waits to be sent', async () => {
+  const block = {
+    id: laundry.id,
+    task: laundry,
+    plannedSec: 1500,
+    countsFrom: Date.now() - 90_000,
+  };
+  a.watch.deliver(a.watch.tap('stopBlock', { block, at: Date.now() - 60_000 }));
+  await eventually(() => a.storage.rows('outbox').length === 1);
+
+  a.watch.deliver(a.watch.tap('undoStop', { block, at: Date.now() - 55_000 }));
+  await eventually(() => a.app.block.getState().live);
+
+  expect(a.storage.rows('outbox')).toEqual([]);
 });
 
 describe('a note', () => {

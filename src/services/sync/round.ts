@@ -76,17 +76,17 @@ async function pushAll(round: Round, pulledUpTo: string | null): Promise<void> {
     });
     // The first push creates the group, so it is made even with nothing to send.
     if (waiting.length === 0 && cursor !== null) return;
-    const batch = takeBatch(
-      await mapYielding(waiting, services, (item) =>
-        sealRecord({ ...item, writer: deviceId }, keys, services.randomBytes),
-      ),
-    );
-    // One that the relay can never take stays on this device, and does not hold up the rest.
-    const records = batch.filter((sealed) => blobBytes(sealed) <= MAX_BLOB_BYTES);
+    const sealed = await mapYielding(waiting, services, (item) => ({
+      item,
+      ...sealRecord({ ...item, writer: deviceId }, keys, services.randomBytes),
+    }));
+    // Only the order of some thousands of open tasks can be too large. It stays on this device.
+    const tooLarge = sealed.filter((record) => blobBytes(record) > MAX_BLOB_BYTES);
+    const batch = takeBatch(sealed.filter((record) => !tooLarge.includes(record)));
+    const records = batch.map(({ id, blob }) => ({ id, blob }));
     ({ cursor } = await relay.push(keys.token, { cursor, records }));
-    await commit(round, { cursor }, (sql) =>
-      unmark(sql, waiting.slice(0, Math.max(1, batch.length))),
-    );
+    const dealtWith = [...batch, ...tooLarge].map(({ item }) => item);
+    await commit(round, { cursor }, (sql) => unmark(sql, dealtWith));
   }
 }
 
