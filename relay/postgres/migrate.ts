@@ -21,7 +21,7 @@ const MIGRATIONS = [
      blob bytea NOT NULL,
      push_number integer NOT NULL,
      push_id uuid NOT NULL,
-     PRIMARY KEY (id, group_id)
+     PRIMARY KEY (group_id, id)
    );
    CREATE INDEX ON records (group_id, push_number);
    CREATE TABLE pairings (

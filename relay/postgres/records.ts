@@ -62,7 +62,7 @@ export function postgresRecords(pool: Pool): RecordStore {
            INSERT INTO records
            SELECT head.id, pushed.id, decode(pushed.blob, 'base64'), head.push_number, head.push_id
            FROM head, unnest($7::text[], $8::text[]) AS pushed (id, blob)
-           ON CONFLICT (id, group_id) DO UPDATE
+           ON CONFLICT (group_id, id) DO UPDATE
            SET blob = excluded.blob, push_number = excluded.push_number, push_id = excluded.push_id
          )
          INSERT INTO pushes SELECT id, push_id, push_number FROM head`,

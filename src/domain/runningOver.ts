@@ -26,7 +26,7 @@ export function promptFor(block: LiveBlock, ceiling: CueLevel, now: Instant): Pr
 /** When the prompt next changes without the user doing anything, if it ever does. */
 export function nextPromptChange(block: LiveBlock, now: Instant): Instant | null {
   if (block.state !== 'running') return null;
-  return soonestAfter(now, [plannedEnd(block), block.cueAt ?? now, stillGoingAt(block)]);
+  return soonestAfter(now, [plannedEnd(block), block.cueAt, stillGoingAt(block)]);
 }
 
 export function keepsScreenAwake(block: LiveBlock | null, now: Instant): boolean {

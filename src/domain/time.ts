@@ -17,7 +17,7 @@ export function nextStepAfter(now: Instant, origin: Instant, stepMs: number): In
 }
 
 /** The soonest of `instants` that is still to come, if any is. */
-export function soonestAfter(now: Instant, instants: Instant[]): Instant | null {
-  const coming = instants.filter((at) => at > now);
+export function soonestAfter(now: Instant, instants: (Instant | null)[]): Instant | null {
+  const coming = instants.filter((at) => at !== null).filter((at) => at > now);
   return coming.length > 0 ? Math.min(...coming) : null;
 }

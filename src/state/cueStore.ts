@@ -1,8 +1,7 @@
 import { createStore } from 'zustand';
-import { selfTestCue, type Cue, type CueLevel } from '@/domain/cue';
+import { selfTestCue, type Cue } from '@/domain/cue';
 import { SECOND_MS } from '@/domain/time';
 import type { CuePermission } from '@/services/cues/cueScheduler';
-import type { BlockStore } from './blockStore';
 import type { SettingsStore } from './settingsStore';
 import type { Readable, StoreContext } from './store';
 
@@ -23,16 +22,11 @@ export interface CueStore extends Readable<CueState> {
   /** Shows the system's prompt, unless the user has answered it before. */
   askPermission(): Promise<void>;
   askForAlarms(): Promise<void>;
-  setCeiling(level: CueLevel): Promise<void>;
   startSelfTest(delaySec: number): Promise<void>;
   endSelfTest(): void;
 }
 
-export function createCueStore(
-  { services }: StoreContext,
-  settings: SettingsStore,
-  block: BlockStore,
-): CueStore {
+export function createCueStore({ services }: StoreContext, settings: SettingsStore): CueStore {
   const { clock, cueScheduler, cueConsent } = services;
   const store = createStore<CueState>(() => ({
     permission: 'undetermined',
@@ -43,7 +37,7 @@ export function createCueStore(
 
   async function refreshPermission(): Promise<void> {
     const permission = await cueScheduler.permission();
-    // Android would let us ask a second time, but a no is a no.
+    // After a first no, Android would let us ask again. That can wait for another launch.
     store.setState({
       permission: hasAsked && permission === 'undetermined' ? 'denied' : permission,
     });
@@ -61,12 +55,6 @@ export function createCueStore(
     refreshPermission,
     askPermission,
     askForAlarms: async () => store.setState({ alarmsAllowed: await cueConsent.askForAlarms() }),
-    async setCeiling(cueCeiling) {
-      if (cueCeiling === settings.getState().cueCeiling) return;
-      // Otherwise a move up to level 4 would start to repeat a cue that sounded long ago.
-      await block.dropSoundedCue();
-      await settings.change({ cueCeiling });
-    },
     async startSelfTest(delaySec) {
       await askPermission();
       const at = clock.now() + delaySec * SECOND_MS;

@@ -21,6 +21,7 @@ type ReadPage<T> = (sql: Sql, last: T | undefined, limit: number) => Promise<T[]
 
 export function createPagedList<T>(db: Database, readPage: ReadPage<T>): PagedList<T> {
   const store = createStore<PagedState<T>>(() => ({ items: [], hasMore: true }));
+  let pagesLoaded = 0;
 
   // Both look at the state inside the database's turn, so overlapping calls never repeat a page.
   return {
@@ -30,12 +31,13 @@ export function createPagedList<T>(db: Database, readPage: ReadPage<T>): PagedLi
         const { items, hasMore } = store.getState();
         if (!hasMore) return;
         const page = await readPage(sql, items.at(-1), PAGE_SIZE);
+        pagesLoaded += 1;
         store.setState({ items: [...items, ...page], hasMore: page.length === PAGE_SIZE });
       }),
     reload: () =>
       db.read(async (sql) => {
-        if (store.getState() === store.getInitialState()) return;
-        const limit = Math.max(PAGE_SIZE, store.getState().items.length + 1);
+        if (pagesLoaded === 0) return;
+        const limit = pagesLoaded * PAGE_SIZE;
         const items = await readPage(sql, undefined, limit);
         store.setState({ items, hasMore: items.length === limit });
       }),

@@ -2,6 +2,8 @@ import { createStore } from 'zustand';
 import { listSavedTimers, savedTimersTable } from '@/data/savedTimers';
 import { editById } from '@/data/table';
 import { isSameTimer, MAX_SAVED_TIMERS, type SavedTimer, type Timer } from '@/domain/timer';
+import type { CountdownStore } from './countdownStore';
+import { createDoubleTapCheck } from './doubleTap';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';
 
@@ -14,16 +16,20 @@ export interface SavedTimerStore extends Readable<SavedTimerState> {
   reload(): Promise<void>;
   /** A timer identical to a kept one counts as a use of that one. */
   keep(timer: Timer): Promise<'kept' | 'noRoom' | 'notSaved'>;
-  markUsed(id: string): Promise<boolean>;
+  start(timer: SavedTimer): Promise<void>;
   remove(id: string): Promise<boolean>;
 }
 
-export function createSavedTimerStore(context: StoreContext): SavedTimerStore {
+export function createSavedTimerStore(
+  context: StoreContext,
+  countdowns: CountdownStore,
+): SavedTimerStore {
   const { clock, newId } = context.services;
   const store = createStore<SavedTimerState>(() => ({ saved: [] }));
   const { reload, change } = storedView(context, listSavedTimers, (saved) =>
     store.setState({ saved }),
   );
+  const isDoubleTap = createDoubleTapCheck(clock);
 
   function edit(id: string, changes: Partial<SavedTimer>): Promise<boolean> {
     return change((sql) => editById(sql, savedTimersTable, id, changes, clock.now()));
@@ -49,7 +55,10 @@ export function createSavedTimerStore(context: StoreContext): SavedTimerStore {
       const isStored = twin ? await markUsed(twin.id) : await add(timer);
       return isStored ? 'kept' : 'notSaved';
     },
-    markUsed,
+    async start(timer) {
+      if (isDoubleTap()) return;
+      if (await countdowns.start(timer)) await markUsed(timer.id);
+    },
     async remove(id) {
       const isStored = await edit(id, { deletedAt: clock.now() });
       if (isStored) context.notices.offerUndo('Timer removed', () => edit(id, { deletedAt: null }));

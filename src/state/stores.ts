@@ -35,14 +35,15 @@ export async function loadStores(context: StoreContext): Promise<Stores> {
   const settings = createSettingsStore(context);
   const history = createHistoryStore(context);
   const block = createBlockStore(context, settings, history);
-  const cues = createCueStore(context, settings, block);
+  const cues = createCueStore(context, settings);
+  const countdowns = createCountdownStore(context, settings, cues);
   const stored = {
     settings,
     history,
     block,
     tasks: createTaskStore(context),
-    countdowns: createCountdownStore(context, settings, cues),
-    savedTimers: createSavedTimerStore(context),
+    countdowns,
+    savedTimers: createSavedTimerStore(context, countdowns),
     notes: createNoteStore(context),
   };
 

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { editById } from '@/data/table';
 import { appendTask, listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
 import { moveTask, type Task } from '@/domain/task';
+import { createDoubleTapCheck } from './doubleTap';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';
 
@@ -26,6 +27,7 @@ export function createTaskStore(context: StoreContext): TaskStore {
   const { clock, newId } = context.services;
   const store = createStore<TaskState>(() => ({ open: [], draft: '' }));
   const { reload, change } = storedView(context, listOpenTasks, (open) => store.setState({ open }));
+  const isDoubleTap = createDoubleTapCheck(clock);
 
   function edit(id: string, changes: Partial<Task>): Promise<boolean> {
     return change((sql) => editById(sql, tasksTable, id, changes, clock.now()));
@@ -48,7 +50,7 @@ export function createTaskStore(context: StoreContext): TaskStore {
         const ids = (await listOpenTasks(sql)).map((task) => task.id);
         await saveTaskOrder(sql, moveTask(ids, id, position), clock.now());
       }),
-    markDone: (id) => close(id, 'done', 'Marked as done'),
+    markDone: async (id) => !isDoubleTap() && close(id, 'done', 'Marked as done'),
     remove: (id) => close(id, 'archived', 'Task deleted'),
   };
 }

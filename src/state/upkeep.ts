@@ -1,3 +1,5 @@
+import { nextRing } from '@/domain/countdown';
+import { soonestAfter } from '@/domain/time';
 import type { Step } from '@/services/clock';
 import { allOf, type Unsubscribe } from '@/services/subscription';
 import { announcePlannedEnd, nextMirrorAt, settleWhenDue } from './blockUpkeep';
@@ -16,7 +18,9 @@ export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe 
     const { live } = block.getState();
     const mirror: Step = (now) => {
       void mirrorToSystem();
-      return nextMirrorAt(live, settings.getState().cueCeiling, now);
+      // A countdown that rings makes room for one that the system could not hold.
+      const ringsAt = nextRing(countdowns.getState().active, now);
+      return soonestAfter(now, [ringsAt, nextMirrorAt(live, settings.getState().cueCeiling, now)]);
     };
     if (live?.state === 'running') return [mirror, announcePlannedEnd(live, display)];
     if (live?.state === 'stopping') return [mirror, settleWhenDue(live, block)];
@@ -35,6 +39,10 @@ export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe 
     // The block is stored and counting by now, so the system's prompt holds nothing up.
     block.subscribe(({ live }) => {
       if (live?.state === 'running' && foreground.isVisible()) void cues.askPermission();
+    }),
+    // Otherwise a move up to level 4 would start to repeat a cue that sounded long ago.
+    settings.subscribe(({ cueCeiling }, before) => {
+      if (cueCeiling !== before.cueCeiling) void block.dropSoundedCue();
     }),
     foreground.subscribe((isVisible) => {
       if (isVisible) void cues.refreshPermission();

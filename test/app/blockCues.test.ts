@@ -84,7 +84,7 @@ describe('changing the ceiling', () => {
     const { app, cues } = await launchWithBlock({ cueCeiling: 4 });
     await passTo(at('10:10:00'));
 
-    await app.cues.setCeiling(1);
+    await app.settings.change({ cueCeiling: 1 });
     await passTo(at('11:00:00'));
 
     expect(cues.fireDue()).toMatchObject([{ at: at('10:25:00'), level: 1, sound: 'buzz' }]);
@@ -94,7 +94,7 @@ describe('changing the ceiling', () => {
     const { app, cues } = await launchWithBlock();
     await passTo(at('10:30:00'));
 
-    await app.cues.setCeiling(4);
+    await app.settings.change({ cueCeiling: 4 });
     await passTo(at('11:00:00'));
 
     expect(cues.firedTimes()).toEqual(['10:25:00']);

@@ -26,7 +26,10 @@ const EVENTS = {
     none,
     (phone) => live(phone) && phone.app.block.stopAt(plannedEnd(live(phone))),
   ],
-  setCeiling: [fc.integer({ min: 1, max: 4 }), (phone, level) => phone.app.cues.setCeiling(level)],
+  setCeiling: [
+    fc.integer({ min: 1, max: 4 }),
+    (phone, level) => phone.app.settings.change({ cueCeiling: level }),
+  ],
   wait: [seconds, (_, sec) => passTo(Date.now() + sec * 1000)],
   kill: [seconds, (phone, sec) => phone.reopenAt(Date.now() + sec * 1000)],
   killDuringStop: [fc.nat(60), killDuringStop],

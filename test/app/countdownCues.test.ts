@@ -73,3 +73,13 @@ test('a countdown is scheduled anew once the user has allowed alarms', async () 
 
   expect(schedule).toHaveBeenCalledTimes(1);
 });
+
+test('with the app open, 66 countdowns all ring, though the system holds only 64', async () => {
+  const { app, cues } = await launch();
+  for (let minutes = 1; minutes <= 66; minutes++)
+    await app.countdowns.start({ ...pasta, lengthSec: minutes * 60 });
+
+  await passTo(at('12:00:00'));
+
+  expect(cues.firedTimes()).toHaveLength(66);
+});

@@ -187,6 +187,15 @@ describe('saved timers', () => {
     expect(cues.pendingTimes()).toEqual(['10:01:00']);
   });
 
+  test('start once on a double tap', async () => {
+    const { cues } = await openSheet(['Tea']);
+
+    await tap('Start Tea, 1 minute');
+    await tap('Start Tea, 1 minute');
+
+    expect(cues.pending()).toHaveLength(1);
+  });
+
   test('are listed most recently used first', async () => {
     await openSheet(['Tea', 'Eggs']);
 

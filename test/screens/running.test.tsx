@@ -7,6 +7,7 @@ import {
   screen,
   startFirstBlock,
   tap,
+  type,
   watchUntil,
 } from '../user';
 

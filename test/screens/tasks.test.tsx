@@ -36,6 +36,16 @@ test('"Done with this" brings the next task forward', async () => {
   expect(screen.getByText('Email')).toBeOnTheScreen();
 });
 
+test('a double tap on "Done with this" finishes only one task', async () => {
+  await openWithTasks();
+
+  await tap('Done with this');
+  await watchUntil(at('10:00:00.200'));
+  await tap('Done with this');
+
+  expect(screen.getByText('Email')).toBeOnTheScreen();
+});
+
 test('the offer to undo goes away by itself', async () => {
   await openWithTasks();
   await tap('Done with this');
@@ -122,6 +132,15 @@ describe('the editor', () => {
     await tap('Save');
 
     expect(screen.getByText('Give the task a few words.')).toBeOnTheScreen();
+  });
+
+  test('can be left without saving once a save has been held back', async () => {
+    await type('Task', '');
+    await tap('Close');
+
+    await tap('Leave without saving');
+
+    expect(listed()).toEqual(['Laundry', 'Email', 'Dishes']);
   });
 
   test('deletes a task, even one with unsaved edits', async () => {

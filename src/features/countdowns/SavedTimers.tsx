@@ -8,12 +8,8 @@ import { lengthText, spellOutUnits } from '@/domain/timeText';
 import { useApp } from '@/hooks/useApp';
 
 export function SavedTimers({ saved }: { saved: SavedTimer[] }): ReactElement {
-  const { countdowns, savedTimers } = useApp();
+  const { savedTimers } = useApp();
   const [isRemoving, setIsRemoving] = useState(false);
-
-  async function start(timer: SavedTimer): Promise<void> {
-    if (await countdowns.start(timer)) await savedTimers.markUsed(timer.id);
-  }
 
   return (
     <Section title="Your timers">
@@ -24,7 +20,7 @@ export function SavedTimers({ saved }: { saved: SavedTimer[] }): ReactElement {
             label={`${timer.name} · ${lengthText(timer.lengthSec)}`}
             spokenLabel={`${isRemoving ? 'Remove' : 'Start'} ${timer.name}, ${spellOutUnits(lengthText(timer.lengthSec))}`}
             icon={isRemoving ? 'trash-outline' : 'play-outline'}
-            onPress={() => (isRemoving ? savedTimers.remove(timer.id) : start(timer))}
+            onPress={() => (isRemoving ? savedTimers.remove(timer.id) : savedTimers.start(timer))}
           />
         ))}
         <Button

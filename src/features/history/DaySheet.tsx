@@ -19,10 +19,12 @@ import { OutcomeCard } from './OutcomeCard';
 export function DaySheet(): ReactElement {
   const { history } = useApp();
   const day = Number(useLocalSearchParams<{ day: string }>().day);
-  const blocks = useStore(history, (state) => state.items).filter((block) => dayOf(block) === day);
+  const { items } = useStore(history);
+  const blocks = items.filter((block) => dayOf(block) === day);
   const today = useToday();
 
-  useEffect(() => void history.loadBackTo(day), [history, day]);
+  // Again after each change, since a newer block can push the day's last off the loaded pages.
+  useEffect(() => void history.loadBackTo(day), [history, day, items]);
 
   if (blocks.length === 0) return <CloseSheet />;
   return (

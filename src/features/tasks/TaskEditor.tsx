@@ -1,11 +1,12 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { parseFirstMove, parseTitle, type Task } from '@/domain/task';
 import { Body } from '@/features/frame/Body';
+import { CloseSheet } from '@/features/frame/CloseSheet';
 import { useApp } from '@/hooks/useApp';
 import { useTypedValue } from '@/hooks/useTypedValue';
 
@@ -21,6 +22,8 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
   const navigation = useNavigation();
   const title = useTypedValue(parseTitle, task.title);
   const firstMove = useTypedValue(parseFirstMove, task.firstMove ?? '');
+  const [wasHeldBack, setWasHeldBack] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
 
   async function save(): Promise<boolean> {
     const [newTitle, newFirstMove] = [title.read(), firstMove.read()];
@@ -29,10 +32,11 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
   }
 
   // Every way out saves, so a stray swipe or Back loses nothing.
-  usePreventRemove(title.isEdited || firstMove.isEdited, ({ data }) => {
-    void save().then((saved) => saved && navigation.dispatch(data.action));
+  usePreventRemove((title.isEdited || firstMove.isEdited) && !isLeaving, ({ data }) => {
+    void save().then((saved) => (saved ? navigation.dispatch(data.action) : setWasHeldBack(true)));
   });
 
+  if (isLeaving) return <CloseSheet />;
   return (
     <Body>
       <Field label="Task" {...wrapping} {...title.field} />
@@ -43,6 +47,9 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
         {...firstMove.field}
       />
       <Button label="Save" onPress={router.back} />
+      {wasHeldBack && (
+        <Button label="Leave without saving" kind="soft" onPress={() => setIsLeaving(true)} />
+      )}
       <Button
         label="Delete task"
         kind="plain"
