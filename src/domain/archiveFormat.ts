@@ -39,8 +39,6 @@ export const manifestSchema = z.object({
   files: z.array(z.object({ name: z.string(), sha256: z.hash('sha256').toLowerCase() })),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
-
 export const exportedTask = taskSchema.extend({ createdAt: date, updatedAt: date });
 
 export const exportedTaskOrder = taskOrderSchema.extend({ updatedAt: date });

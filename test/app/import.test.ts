@@ -155,6 +155,11 @@ describe('a file is rejected by name, with the archive left as it was, when it i
     ['a spreadsheet', replaced('title,status\nFirst,open'), /not part of a Leeway export/],
     ["another app's JSON", replaced('{"todos": []}'), /not part of a Leeway export/],
     [
+      'of an unknown kind',
+      replaced('{"kind": "recipes", "formatVersion": 1}'),
+      /not part of a Leeway export/,
+    ],
+    [
       'of a newer format',
       replaced('{"kind": "tasks", "formatVersion": 2}'),
       /newer version of Leeway/,

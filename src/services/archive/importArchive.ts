@@ -1,21 +1,16 @@
 import type { Database } from '@/data/database';
-import { MANIFEST_NAME, type Manifest } from '@/domain/archiveFormat';
+import { MANIFEST_NAME } from '@/domain/archiveFormat';
 import type { Services } from '../services';
 import type { PickedFile } from './archiveFiles';
 import { inBatches, type ReportProgress } from './batches';
-import { FILE_KINDS } from './contents';
+import type { FileKind } from './contents';
 import type { MergeContext } from './merging';
-import {
-  NOT_AN_EXPORT,
-  readFile,
-  readManifest,
-  readRecords,
-  Rejection,
-  type ReadFile,
-} from './readFile';
+import { readChecksums, readFile, readRecords, Rejection, type ReadFile } from './readFile';
 
 const CHANGED = `It does not match its checksum in ${MANIFEST_NAME}. It was changed, or is from another export.`;
 const NOT_STORED = 'It could not be read or stored. Check that this device has free space.';
+
+type DataFile = ReadFile & { fileKind: FileKind };
 
 interface ImportedFile {
   name: string;
@@ -39,8 +34,8 @@ export async function importArchive(
   services: Services,
   report: ReportProgress,
 ): Promise<ImportResult> {
-  const manifests: Manifest[] = [];
-  const files: ReadFile[] = [];
+  const checksums: string[] = [];
+  const files: DataFile[] = [];
   const imported: ImportedFile[] = [];
   const rejected: ImportResult['rejected'] = [];
 
@@ -57,19 +52,16 @@ export async function importArchive(
     await report('Reading the files', index / picked.length);
     await attempt(pickedFile.name, async () => {
       const file = await readFile(pickedFile, services.archiveFiles);
-      if (file.content.kind === 'manifest') manifests.push(readManifest(file));
-      else files.push(file);
+      if (file.fileKind) files.push({ ...file, fileKind: file.fileKind });
+      else checksums.push(...readChecksums(file));
     });
   }
-  if (manifests.length === 0) return { hasManifest: false, imported, rejected };
+  if (checksums.length === 0) return { hasManifest: false, imported, rejected };
 
   // By checksum and not by name, since downloads get renamed to "tasks (1).json".
-  const checksums = new Set(
-    manifests.flatMap((manifest) => manifest.files.map((file) => file.sha256)),
-  );
   for (const file of files) {
     await attempt(file.name, async () => {
-      if (!checksums.has(file.sha256)) throw new Rejection(CHANGED);
+      if (!checksums.includes(file.sha256)) throw new Rejection(CHANGED);
       imported.push(await importFile(file, db, services, report));
     });
   }
@@ -77,13 +69,12 @@ export async function importArchive(
 }
 
 async function importFile(
-  file: ReadFile,
+  file: DataFile,
   db: Database,
   { clock, newId }: Services,
   report: ReportProgress,
 ): Promise<ImportedFile> {
-  const fileKind = FILE_KINDS.find(({ kind }) => kind === file.content.kind);
-  if (!fileKind) throw new Rejection(NOT_AN_EXPORT);
+  const { fileKind } = file;
   const lists = await Promise.all(
     fileKind.lists.map(async (list) => ({
       merge: list.merge,

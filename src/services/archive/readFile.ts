@@ -4,16 +4,15 @@ import {
   FORMAT_VERSION,
   manifestSchema,
   type FileContent,
-  type Manifest,
 } from '@/domain/archiveFormat';
 import type { StoredRecord } from '@/domain/record';
 import type { ArchiveFiles, PickedFile } from './archiveFiles';
 import { inBatches, type ReportProgress } from './batches';
-import type { RecordList } from './contents';
+import { FILE_KINDS, type FileKind, type RecordList } from './contents';
 
 const MAX_FILE_MB = 64;
 
-export const NOT_AN_EXPORT = 'It is not part of a Leeway export.';
+const NOT_AN_EXPORT = 'It is not part of a Leeway export.';
 
 /** Why a file cannot be imported, in words for the user. */
 export class Rejection extends Error {}
@@ -22,6 +21,8 @@ export interface ReadFile {
   name: string;
   sha256: string;
   content: FileContent;
+  /** Undefined for a manifest. */
+  fileKind: FileKind | undefined;
 }
 
 export async function readFile(picked: PickedFile, { sha256 }: ArchiveFiles): Promise<ReadFile> {
@@ -33,11 +34,15 @@ export async function readFile(picked: PickedFile, { sha256 }: ArchiveFiles): Pr
   if (head.data.formatVersion > FORMAT_VERSION) {
     throw new Rejection('It was made by a newer version of Leeway. Update the app to import it.');
   }
-  return { name: picked.name, sha256: await sha256(bytes), content: head.data };
+  const fileKind = FILE_KINDS.find(({ kind }) => kind === head.data.kind);
+  if (!fileKind && head.data.kind !== 'manifest') throw new Rejection(NOT_AN_EXPORT);
+  return { name: picked.name, sha256: await sha256(bytes), content: head.data, fileKind };
 }
 
-export function readManifest({ content }: ReadFile): Manifest {
-  return validate(manifestSchema, content, []);
+export function readChecksums(manifest: ReadFile): string[] {
+  return validate(manifestSchema.shape.files, manifest.content.files, ['files']).map(
+    (file) => file.sha256,
+  );
 }
 
 export async function readRecords(
