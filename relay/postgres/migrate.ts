@@ -16,12 +16,13 @@ const MIGRATIONS = [
      PRIMARY KEY (group_id, id)
    );
    CREATE TABLE records (
-     group_id text COLLATE "C" REFERENCES groups ON DELETE CASCADE,
-     id text COLLATE "C",
+     -- One column, because with two the planner walks the whole of a group that it takes for small.
+     key text COLLATE "C" GENERATED ALWAYS AS (group_id || id) STORED PRIMARY KEY,
+     group_id text COLLATE "C" NOT NULL REFERENCES groups ON DELETE CASCADE,
+     id text COLLATE "C" NOT NULL,
      blob bytea NOT NULL,
      push_number integer NOT NULL,
-     push_id uuid NOT NULL,
-     PRIMARY KEY (group_id, id)
+     push_id uuid NOT NULL
    );
    CREATE INDEX ON records (group_id, push_number);
    CREATE TABLE pairings (

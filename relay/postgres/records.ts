@@ -47,8 +47,8 @@ export function postgresRecords(pool: Pool): RecordStore {
     async measure(groupId, ids) {
       const { rows } = await pool.query<Usage>(
         `SELECT count(*)::int AS "recordCount", coalesce(sum(length(blob)), 0)::int AS "byteCount"
-         FROM records WHERE group_id = $1 AND id = ANY ($2)`,
-        [groupId, ids],
+         FROM records WHERE key = ANY ($1)`,
+        [ids.map((id) => groupId + id)],
       );
       return rows[0] ?? { recordCount: 0, byteCount: 0 };
     },
@@ -59,10 +59,10 @@ export function postgresRecords(pool: Pool): RecordStore {
       const { rowCount } = await pool.query(
         `WITH head AS (${afterPushId === null ? CREATE_GROUP : ADVANCE_GROUP} RETURNING *),
          stored AS (
-           INSERT INTO records
+           INSERT INTO records (group_id, id, blob, push_number, push_id)
            SELECT head.id, pushed.id, decode(pushed.blob, 'base64'), head.push_number, head.push_id
            FROM head, unnest($7::text[], $8::text[]) AS pushed (id, blob)
-           ON CONFLICT (group_id, id) DO UPDATE
+           ON CONFLICT (key) DO UPDATE
            SET blob = excluded.blob, push_number = excluded.push_number, push_id = excluded.push_id
          )
          INSERT INTO pushes SELECT id, push_id, push_number FROM head`,

@@ -4,7 +4,7 @@ import { nextUpdatedAt } from '@/domain/record';
 import { createPagedList, type PagedList } from './pagedList';
 import type { StoreContext } from './store';
 
-/** A note that is open in the editor. */
+/** A note that is open in the editor. The list behind it is not reloaded for each keystroke. */
 export interface OpenNote {
   id: string;
   body: string;
@@ -37,13 +37,13 @@ export function createNoteStore({ services, db, save, notices }: StoreContext): 
           stored && stored.body !== lastSeen ? rescueText(stored, written, newId, now) : [];
         await notesTable.save(sql, [written, ...rescued]);
         lastSeen = body;
-      }, list.reload);
+      });
     }
 
     async function remove(): Promise<boolean> {
       const removed = lastSeen;
       const saved = await write('');
-      if (saved) notices.offerUndo('Note deleted', () => write(removed));
+      if (saved) notices.offerUndo('Note deleted', () => write(removed).then(list.reload));
       return saved;
     }
 

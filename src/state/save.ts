@@ -7,7 +7,8 @@ const NOT_SAVED = 'That could not be saved. Check that this device has free spac
 export function createSave(db: Database, notices: NoticeStore): Save {
   return async (work, show) => {
     try {
-      await show(await db.write(work));
+      const stored = await db.write(work);
+      await show?.(stored);
       notices.withdraw(NOT_SAVED);
       return true;
     } catch (error) {

@@ -12,7 +12,7 @@ export type Readable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialStat
  */
 export type Save = <T>(
   work: Work<T>,
-  show: (stored: T) => void | Promise<void>,
+  show?: (stored: T) => void | Promise<void>,
 ) => Promise<boolean>;
 
 export interface StoreContext {

@@ -1,13 +1,13 @@
 // Checks the phone bundles that `npm run bundle` has written.
 
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { test } from 'node:test';
 
 const readJson = (path: string) => JSON.parse(readFileSync(`dist/${path}`, 'utf8'));
 
 for (const platform of ['ios', 'android']) {
-  const { bundle } = readJson('metadata.json').fileMetadata[platform];
+  const { assets, bundle } = readJson('metadata.json').fileMetadata[platform];
   const sources: string[] = readJson(`${bundle}.map`).sources;
 
   test(`the ${platform} bundle is the phone's entry point with its screens`, () => {
@@ -21,5 +21,13 @@ for (const platform of ['ios', 'android']) {
     );
 
     assert.deepEqual(strays, []);
+  });
+
+  test(`the ${platform} bundle has at most 4.5 MB of assets`, (t) => {
+    const megabytes =
+      assets.reduce((sum, { path }) => sum + statSync(`dist/${path}`).size, 0) / 1e6;
+
+    t.diagnostic(`${megabytes.toFixed(1)} MB`);
+    assert.ok(megabytes <= 4.5);
   });
 }

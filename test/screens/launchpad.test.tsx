@@ -154,3 +154,9 @@ test.each(['/block?stop=gone', '/no-such-screen'])(
     expect(screen.getByLabelText("What's one thing?")).toBeOnTheScreen();
   },
 );
+
+test('a newcomer can type at once, without tapping the field', async () => {
+  await openLeeway();
+
+  expect(screen.getByLabelText("What's one thing?")).toHaveProp('autoFocus', true);
+});

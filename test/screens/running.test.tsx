@@ -20,6 +20,12 @@ beforeEach(async () => {
 
 const stopLink = () => device.lockScreen.shown.stopUrl.replace('leeway:/', '');
 
+test('Running has three controls', () => {
+  const names = screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+
+  expect(names).toEqual(['Minimise', 'Keep an eye on', 'Stop']);
+});
+
 test('Undo within ten seconds resumes the block, and no outcome is written', async () => {
   await tap('Stop');
   await watchUntil(at('10:00:09'));

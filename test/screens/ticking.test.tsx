@@ -55,6 +55,14 @@ test('ten hours over, a tick costs no more, and the empty ring is not redrawn', 
   expect(await costOf(10, device)).toEqual({ wakeUps: 10, rings: 0, texts: 20, queries: 0 });
 });
 
+test('a running block wakes the app 61 times a minute: each second, and for the time of day', async () => {
+  const device = await openLeeway();
+  await watchUntil(at('10:00:20.500'));
+  await startFirstBlock(25);
+
+  expect((await costOf(60, device)).wakeUps).toBe(61);
+});
+
 test('past the plan with seconds hidden, the app wakes twice a minute', async () => {
   const device = await openLeeway();
   await changeSetting('Show seconds');

@@ -10,7 +10,10 @@ export function NoteSheet(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [note, setNote] = useState<OpenNote | null>(null);
 
-  useEffect(() => void notes.open(id).then(setNote), [notes, id]);
+  useEffect(() => {
+    void notes.open(id).then(setNote);
+    return () => void notes.reload();
+  }, [notes, id]);
 
   return <SheetFrame title="Note">{note && <NoteEditor key={note.id} note={note} />}</SheetFrame>;
 }
