@@ -26,7 +26,7 @@ const dark: Colors = {
   background: '#0F1020',
   card: '#1A1B2E',
   well: '#25263D',
-  line: '#2C2E4B',
+  line: '#383B5E',
   outline: '#6E7196',
   text: '#ECECF6',
   mutedText: '#A6A8C4',

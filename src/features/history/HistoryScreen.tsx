@@ -9,6 +9,14 @@ import { usePages } from '@/hooks/usePages';
 import { DayHeading } from './DayHeading';
 import { OutcomeCard } from './OutcomeCard';
 
+const EMPTY = (
+  <EmptyState
+    icon="calendar-clear-outline"
+    title="Nothing here yet."
+    detail="Each block shows up here, however it ends."
+  />
+);
+
 export function HistoryScreen(): ReactElement {
   const { items, isEmpty, loadMore } = usePages(useApp().history);
   const sections = useMemo(
@@ -18,13 +26,6 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <TabFrame title="History">
-      {isEmpty && (
-        <EmptyState
-          icon="calendar-clear-outline"
-          title="Nothing here yet."
-          detail="Each block shows up here, however it ends."
-        />
-      )}
       <SectionList
         sections={sections}
         renderSectionHeader={({ section }) => <DayHeading day={section.day} />}
@@ -32,6 +33,7 @@ export function HistoryScreen(): ReactElement {
         onEndReached={loadMore}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={bodyPadding}
+        ListEmptyComponent={isEmpty ? EMPTY : null}
       />
     </TabFrame>
   );

@@ -9,6 +9,14 @@ import { useApp } from '@/hooks/useApp';
 import { usePages } from '@/hooks/usePages';
 import { NoteCard } from './NoteCard';
 
+const EMPTY = (
+  <EmptyState
+    icon="document-text-outline"
+    title="No notes yet."
+    detail="Park a thought or a link here, and get back to your one thing."
+  />
+);
+
 export function NotesScreen(): ReactElement {
   const { notes } = useApp();
   const { items, isEmpty, loadMore } = usePages(notes);
@@ -19,18 +27,12 @@ export function NotesScreen(): ReactElement {
         <HeaderButton label="New note" icon="add" onPress={() => router.navigate('/note/new')} />
       }
     >
-      {isEmpty && (
-        <EmptyState
-          icon="document-text-outline"
-          title="No notes yet."
-          detail="Park a thought or a link here, and get back to your one thing."
-        />
-      )}
       <FlatList
         data={items}
         renderItem={({ item }) => <NoteCard note={item} />}
         onEndReached={loadMore}
         contentContainerStyle={bodyPadding}
+        ListEmptyComponent={isEmpty ? EMPTY : null}
       />
     </TabFrame>
   );
