@@ -11,7 +11,9 @@ interface Notice {
 
 /** The one line at the foot of the screen. */
 export interface NoticeStore extends Readable<{ notice: Notice | null }> {
-  /** Says calmly that something did not happen. It stays until the user has seen it. */
+  /** It stays until the user has seen it. */
+  tell(text: string): void;
+  /** Tells the user calmly that something did not happen, and the log why. */
   explain(text: string, cause: unknown): void;
   offerUndo(text: string, undo: () => unknown): void;
   /** Takes `text` back if it is showing, as when what it explained has since gone through. */
@@ -30,6 +32,7 @@ export function createNoticeStore(clock: Clock): NoticeStore {
 
   return {
     ...store,
+    tell: (text) => replace({ text }),
     explain(text, cause) {
       console.warn(text, cause);
       replace({ text });

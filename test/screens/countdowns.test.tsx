@@ -167,6 +167,16 @@ describe('the form', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
   });
 
+  test('is not closed on a countdown that was typed and never started', async () => {
+    await openSheet();
+    await fillIn('Tea', 3);
+
+    await tap('Close');
+
+    expect(screen.getByText(/has not started yet/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tea');
+  });
+
   test('plays a sound without choosing it', async () => {
     const { cuePlayer } = await openSheet();
     await tap('New');

@@ -6,6 +6,7 @@ import { FieldMessage } from '@/components/FieldMessage';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { CueSound } from '@/domain/cue';
 import { NO_ROOM_FOR_TIMER, parseTimerLength, parseTimerName } from '@/domain/timer';
+import { useHoldOpen } from '@/features/frame/useHoldOpen';
 import { useApp } from '@/hooks/useApp';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useTypedValue } from '@/hooks/useTypedValue';
@@ -21,6 +22,10 @@ export function NewCountdownForm({ onDone }: { onDone: () => void }): ReactEleme
   const [hasTried, setHasTried] = useState(false);
   const [hasNoRoom, setHasNoRoom] = useState(false);
   const lengthSec = parseTimerLength(length);
+  useHoldOpen(
+    name.field.value !== '',
+    'This countdown has not started yet. Start it, or tap Cancel.',
+  );
 
   const start = useOneAtATime(async () => {
     setHasTried(true);

@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
@@ -6,6 +5,7 @@ import { Field } from '@/components/Field';
 import { overflowMessage } from '@/domain/note';
 import { Body } from '@/features/frame/Body';
 import { CloseSheet } from '@/features/frame/CloseSheet';
+import { useHoldOpen } from '@/features/frame/useHoldOpen';
 import type { OpenNote } from '@/state/noteStore';
 import { NoteLinks } from './NoteLinks';
 
@@ -29,7 +29,7 @@ export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
     setIsSaved(await note.write(typed));
   }
 
-  usePreventRemove(!isSaved && !isLeaving, () => setMessage(STILL_UNSAVED));
+  useHoldOpen(!isSaved && !isLeaving, STILL_UNSAVED);
 
   if (isLeaving) return <CloseSheet />;
   return (

@@ -1,11 +1,10 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { FieldMessage } from '@/components/FieldMessage';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { Topic } from '@/components/Topic';
+import { useHoldOpen } from '@/features/frame/useHoldOpen';
 
 export function RecoveryWords({
   words,
@@ -14,14 +13,10 @@ export function RecoveryWords({
   words: string[];
   onDone: () => void;
 }): ReactElement {
-  const [hasTriedToLeave, setHasTriedToLeave] = useState(false);
-  usePreventRemove(true, () => setHasTriedToLeave(true));
+  useHoldOpen(true, 'Before you go, write the words down and tap the button under them.');
 
   return (
     <>
-      {hasTriedToLeave && (
-        <FieldMessage message="Before you go, write these down and tap the button under them." />
-      )}
       <Topic title="Your recovery words">
         <Text color="mutedText">
           They are shown only this once. They bring your archive back if you lose your devices, and
