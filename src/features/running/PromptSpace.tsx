@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block';
 import { nextPromptChange, promptFor } from '@/domain/runningOver';
@@ -16,8 +16,9 @@ const RESERVED_HEIGHT = 158;
 export function PromptSpace({ block }: { block: LiveBlock }): ReactElement {
   const nextChange = useCallback((now: Instant) => nextPromptChange(block, now), [block]);
   const prompt = promptFor(block, useSetting('cueCeiling'), useTime(nextChange));
+  const minHeight = RESERVED_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   return (
-    <View style={styles.space}>
+    <View style={[styles.space, { minHeight }]}>
       {prompt && <OverLine block={block} />}
       {prompt && <PromptAnswers block={block} prompt={prompt} />}
       {!prompt && block.state === 'running' && <CuesOffNotice />}
@@ -26,5 +27,5 @@ export function PromptSpace({ block }: { block: LiveBlock }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  space: { minHeight: RESERVED_HEIGHT, gap: space.sm, marginTop: space.sm },
+  space: { gap: space.sm, marginTop: space.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { RingRoom } from '@/components/RingRoom';
 import { Text } from '@/components/Text';
-import { space } from '@/components/theme';
+import { PINNED_TEXT_SCALE, space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block';
 import { Body } from '@/features/frame/Body';
 import { useApp } from '@/hooks/useApp';
@@ -20,11 +20,23 @@ export function Running({ block }: { block: LiveBlock }): ReactElement {
     <>
       <Body style={styles.body}>
         <View>
-          <Text role="heading" variant="heading" centered numberOfLines={2}>
+          <Text
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            role="heading"
+            variant="heading"
+            centered
+            numberOfLines={2}
+          >
             {block.taskTitle}
           </Text>
           {block.firstMove !== null && (
-            <Text variant="caption" color="mutedText" centered numberOfLines={2}>
+            <Text
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              variant="caption"
+              color="mutedText"
+              centered
+              numberOfLines={2}
+            >
               {block.firstMove}
             </Text>
           )}
