@@ -51,7 +51,7 @@ function Screens(): ReactElement {
       }}
     >
       <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
-      {/* It draws its own background. A full-screen modal on iOS would cut off the keyboard. */}
+      {/* It draws its own background. A full-screen modal on iOS would silence the shortcuts. */}
       <Stack.Screen
         name="block"
         options={{ presentation: 'transparentModal', animation: 'fade' }}

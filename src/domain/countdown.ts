@@ -52,15 +52,19 @@ export function ringAgainLabel(ringAgainMin: number): string {
   return `Again in ${ringAgainMin} min`;
 }
 
+export function ringsAsAlarm({ sound }: Timer): boolean {
+  return sound !== 'buzz';
+}
+
 export function countdownCue(countdown: Countdown, ringAgainMin: number): Cue {
-  const isBuzz = countdown.sound === 'buzz';
+  const isAlarm = ringsAsAlarm(countdown);
   return {
     id: countdown.id,
     at: ringsAt(countdown),
-    level: isBuzz ? 1 : 3,
+    level: isAlarm ? 3 : 1,
     sound: countdown.sound,
     message: {
-      form: isBuzz ? 'notification' : 'alarm',
+      form: isAlarm ? 'alarm' : 'notification',
       title: countdown.name,
       body: 'This countdown has finished.',
       buttons: [

@@ -5,7 +5,7 @@ import { canUndo, UNDO_WINDOW_MS } from '@/domain/blockLife';
 import { nextElapsedStep, plannedEnd } from '@/domain/blockTime';
 import { REPEATING_LEVEL, type CueLevel } from '@/domain/cue';
 import { stillGoingAt } from '@/domain/runningOver';
-import type { Instant } from '@/domain/time';
+import { soonestAfter, type Instant } from '@/domain/time';
 import type { Step } from '@/services/clock';
 import type { Display } from '@/services/display';
 import type { BlockStore } from './blockStore';
@@ -41,5 +41,5 @@ export function nextMirrorAt(
   if (ceiling === REPEATING_LEVEL && live.cueAt !== null) {
     return nextElapsedStep(live, Math.max(now, live.cueAt), 60);
   }
-  return now < stillGoingAt(live) ? stillGoingAt(live) : null;
+  return soonestAfter(now, [stillGoingAt(live)]);
 }

@@ -1,7 +1,13 @@
 import { createStore } from 'zustand';
 import { countdownsTable, listActiveCountdowns } from '@/data/countdowns';
 import { updateById } from '@/data/table';
-import { dismissCountdown, ringAgain, startCountdown, type Countdown } from '@/domain/countdown';
+import {
+  dismissCountdown,
+  ringAgain,
+  ringsAsAlarm,
+  startCountdown,
+  type Countdown,
+} from '@/domain/countdown';
 import type { Timer } from '@/domain/timer';
 import type { CueResponse } from '@/services/cues/cueResponses';
 import type { CueStore } from './cueStore';
@@ -50,7 +56,7 @@ export function createCountdownStore(
 
   async function askToRing(timer: Timer): Promise<void> {
     await cues.askPermission();
-    if (timer.sound !== 'buzz') await cues.askForAlarms();
+    if (ringsAsAlarm(timer)) await cues.askForAlarms();
   }
 
   return {

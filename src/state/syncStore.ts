@@ -3,9 +3,8 @@ import { createStore } from 'zustand';
 import { countWaiting } from '@/data/outbox';
 import { findSyncState, type SyncState } from '@/data/syncState';
 import { SECRET_BYTES, toRecoveryWords } from '@/domain/recoveryWords';
-import type { Unsubscribe } from '@/services/subscription';
-import { deriveSyncKeys } from '@/services/sync/keys';
-import { findSecret, joinGroup, leaveGroup } from '@/services/sync/membership';
+import { allOf, type Unsubscribe } from '@/services/subscription';
+import { findKeys, joinGroup, leaveGroup } from '@/services/sync/membership';
 import { createRhythm } from '@/services/sync/rhythm';
 import { runRound } from '@/services/sync/round';
 import type { Readable, StoreContext } from './store';
@@ -56,20 +55,13 @@ export function createSyncStore(
   async function exchange(): Promise<void> {
     const { membership } = store.getState();
     if (!membership || !relay) return;
-    const secret = await findSecret(membership, services);
-    if (!secret) return giveUpKeyless(membership);
+    const keys = await findKeys(membership, services);
+    if (!keys) return giveUpKeyless(membership);
 
     let hasPulled = false;
     const onPulled = (): void => void (hasPulled = true);
     try {
-      await runRound({
-        db,
-        services,
-        relay,
-        keys: deriveSyncKeys(secret),
-        deviceId: membership.id,
-        onPulled,
-      });
+      await runRound({ db, services, relay, keys, deviceId: membership.id, onPulled });
     } finally {
       if (hasPulled) await reloadStores();
     }
@@ -116,15 +108,13 @@ export function createSyncStore(
       isStarted = true;
       await refresh();
       whileOn(syncNow);
-      const subscriptions = [
+      return allOf([
+        () => (isStarted = false),
+        rhythm.stop,
         db.onWrite(() => whileOn(refresh)),
         // Also on leaving, so that a last edit is there when the user picks up another device.
         foreground.subscribe(() => whileOn(syncNow)),
-      ];
-      return () => {
-        isStarted = false;
-        [...subscriptions, rhythm.stop].forEach((stop) => stop());
-      };
+      ]);
     },
     async turnOn() {
       const secret = randomBytes(SECRET_BYTES);

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Wrap } from '@/components/Wrap';
-import type { Instant } from '@/domain/time';
+import { soonestAfter, type Instant } from '@/domain/time';
 import { useApp } from '@/hooks/useApp';
 import { useTime } from '@/hooks/useTime';
 import { CueAdvice } from './CueAdvice';
@@ -55,7 +55,7 @@ interface QuestionProps {
 }
 
 function Question({ cueAt, onAnswer }: QuestionProps): ReactElement {
-  const now = useTime(useCallback((time: Instant) => (time < cueAt ? cueAt : null), [cueAt]));
+  const now = useTime(useCallback((time: Instant) => soonestAfter(time, [cueAt]), [cueAt]));
   const hasSounded = now >= cueAt;
   return (
     <Wrap centered>

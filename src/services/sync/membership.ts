@@ -3,7 +3,7 @@ import { markEverything } from '@/data/outbox';
 import { clearSyncState, syncStateTable, type SyncState } from '@/data/syncState';
 import type { Services } from '../services';
 import { RECORD_FORMAT } from './blob';
-import { deriveSyncKeys } from './keys';
+import { deriveSyncKeys, type SyncKeys } from './keys';
 
 /** Leaves any earlier sync, and queues all that this device has for the new one. */
 export async function joinGroup(
@@ -29,10 +29,11 @@ export async function leaveGroup(db: Database, { secretStore }: Services): Promi
 }
 
 /** Null when the secure store has no secret for this group, as on a phone restored from a backup. */
-export async function findSecret(
+export async function findKeys(
   { groupId }: SyncState,
   { secretStore }: Services,
-): Promise<Uint8Array | null> {
+): Promise<SyncKeys | null> {
   const secret = await secretStore.read();
-  return secret && deriveSyncKeys(secret).groupId === groupId ? secret : null;
+  const keys = secret && deriveSyncKeys(secret);
+  return keys?.groupId === groupId ? keys : null;
 }
