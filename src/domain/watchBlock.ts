@@ -20,10 +20,12 @@ export function applyBlockCommand(
   named: Block | undefined,
   live: LiveBlock | null,
 ): Block[] {
-  const other = live && live.id !== command.block.id ? settleBlock(live, command.at) : null;
+  const other = live?.id === command.block.id ? null : live;
   const next = afterTap(command, named);
   if (!other) return [next];
-  if (other.state === 'ended') return [other, next];
+  if (other.state === 'stopping' && other.undoDeadline <= command.at) {
+    return [settleBlock(other, command.at), next];
+  }
 
   // Another block is live, and is never displaced. Work that was done is still recorded.
   const outcome = next.state === 'ended' ? next : settleBlock(next, command.at + UNDO_WINDOW_MS);

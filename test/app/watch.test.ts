@@ -83,6 +83,17 @@ describe('Start', () => {
     ]);
   });
 
+  test('delivered late does not cut short the time to undo a Stop on the phone', async () => {
+    const phone = await launchWithBlock();
+    const start = phone.watch.tap('startBlock', { block: aWatchBlock() });
+    await passTo(at('10:10:00'));
+    await phone.app.block.stop();
+
+    await deliver(phone, start);
+
+    expect(liveOn(phone)).toMatchObject({ taskTitle: 'Write the report', state: 'stopping' });
+  });
+
   test.each([
     ['an empty title', ''],
     ['a title that is too long', 'a'.repeat(201)],
