@@ -1,5 +1,5 @@
-import type { CueSound } from '@/domain/cue';
-import type { Instant } from '@/domain/time';
+import type { CueSound } from '@/domain/cue/cue';
+import type { Instant } from '@/domain/time/time';
 import { createClock, runAt } from '@/services/clock';
 import type { CuePlayer } from '@/services/cues/cuePlayer';
 import type { CuePermission } from '@/services/cues/cueScheduler';

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/time';
 import { createClock, type Clock } from '@/services/clock';
 import { appForeground, type Foreground } from '@/services/foreground';
 import { addControl } from './controls';

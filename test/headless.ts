@@ -1,6 +1,6 @@
 // Drives the whole app but for its screens, on jest's fake timers.
 
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import { openApp } from '@/state/app';
 import { createDevice } from './device';
 import { aTask } from './samples';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { EndedBlock } from '@/domain/block';
-import { settleBlock, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/blockLife';
-import type { Note } from '@/domain/note';
-import type { Task } from '@/domain/task';
-import type { SavedTimer } from '@/domain/timer';
+import type { EndedBlock } from '@/domain/block/block';
+import { settleBlock, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/block/blockLife';
+import type { Note } from '@/domain/note/note';
+import type { Task } from '@/domain/task/task';
+import type { SavedTimer } from '@/domain/countdown/timer';
 import { at } from './time';
 
 export function aTask(fields: Partial<Task> = {}): Task {

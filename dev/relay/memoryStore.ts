@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/require-await -- The interface is async, and memory is not. */
 
-import { blobBytes, MAX_BATCH_RECORDS } from '@/domain/relayProtocol';
-import type { Instant } from '@/domain/time';
+import { blobBytes, MAX_BATCH_RECORDS } from '@/domain/sync/relayProtocol';
+import type { Instant } from '@/domain/time/time';
 import type {
   CounterStore,
   Group,

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { RelayRefusal } from '@/domain/relayProtocol';
+import { RelayRefusal } from '@/domain/sync/relayProtocol';
 import type { RelayContext } from '../../relay/rates';
 import { createRelay } from '../../relay/routes';
 import { MODES } from './modes';

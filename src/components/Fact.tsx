@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { space } from './theme';
-import { spellOutUnits } from '@/domain/timeText';
+import { spellOutUnits } from '@/domain/time/timeText';
 
 export function Fact({ name, value }: { name: string; value: string }): ReactElement {
   return (

@@ -1,4 +1,9 @@
-import { endedBlockSchema, type Block, type EndedBlock, type LiveBlock } from '@/domain/block';
+import {
+  endedBlockSchema,
+  type Block,
+  type EndedBlock,
+  type LiveBlock,
+} from '@/domain/block/block';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

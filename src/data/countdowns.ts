@@ -1,4 +1,4 @@
-import type { Countdown } from '@/domain/countdown';
+import type { Countdown } from '@/domain/countdown/countdown';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

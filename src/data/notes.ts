@@ -1,4 +1,4 @@
-import { noteSchema, type Note } from '@/domain/note';
+import { noteSchema, type Note } from '@/domain/note/note';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

@@ -1,4 +1,4 @@
-import { savedTimerSchema, type SavedTimer } from '@/domain/timer';
+import { savedTimerSchema, type SavedTimer } from '@/domain/countdown/timer';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

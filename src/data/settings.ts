@@ -1,6 +1,6 @@
-import { nextUpdatedAt } from '@/domain/record';
-import { settingsSchema, type SettingRecord, type Settings } from '@/domain/settings';
-import type { Instant } from '@/domain/time';
+import { nextUpdatedAt } from '@/domain/record/record';
+import { settingsSchema, type SettingRecord, type Settings } from '@/domain/settings/settings';
+import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

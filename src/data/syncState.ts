@@ -1,4 +1,4 @@
-import type { Instant } from '@/domain/time';
+import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

@@ -1,11 +1,11 @@
 import type { z } from 'zod';
-import { endedBlockSchema } from '@/domain/block';
-import { noteSchema } from '@/domain/note';
-import type { StoredRecord } from '@/domain/record';
-import { settingRecordSchema } from '@/domain/settings';
-import { taskOrderSchema, taskSchema } from '@/domain/task';
-import { instantSchema } from '@/domain/time';
-import { savedTimerSchema } from '@/domain/timer';
+import { endedBlockSchema } from '@/domain/block/block';
+import { noteSchema } from '@/domain/note/note';
+import type { StoredRecord } from '@/domain/record/record';
+import { settingRecordSchema } from '@/domain/settings/settings';
+import { taskOrderSchema, taskSchema } from '@/domain/task/task';
+import { instantSchema } from '@/domain/time/time';
+import { savedTimerSchema } from '@/domain/countdown/timer';
 import { endedBlocksTable } from './blocks';
 import { notesTable } from './notes';
 import { savedTimersTable } from './savedTimers';

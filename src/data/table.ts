@@ -1,5 +1,5 @@
-import { editRecord, type StoredRecord } from '@/domain/record';
-import type { Instant } from '@/domain/time';
+import { editRecord, type StoredRecord } from '@/domain/record/record';
+import type { Instant } from '@/domain/time/time';
 import type { Sql, SqlValue } from './sql';
 
 export interface Table<T> {

@@ -1,4 +1,4 @@
-import { nextUpdatedAt } from '@/domain/record';
+import { nextUpdatedAt } from '@/domain/record/record';
 import {
   createTask,
   sortTasks,
@@ -6,8 +6,8 @@ import {
   taskSchema,
   type Task,
   type TaskOrder,
-} from '@/domain/task';
-import type { Instant } from '@/domain/time';
+} from '@/domain/task/task';
+import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 

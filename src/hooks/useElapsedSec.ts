@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import type { LiveBlock } from '@/domain/block';
-import { elapsedSec, nextElapsedStep } from '@/domain/blockTime';
-import type { Instant } from '@/domain/time';
+import type { LiveBlock } from '@/domain/block/block';
+import { elapsedSec, nextElapsedStep } from '@/domain/block/blockTime';
+import type { Instant } from '@/domain/time/time';
 import { useSetting } from './useSetting';
 import { useTime } from './useTime';
 

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { LiveBlock } from '@/domain/block';
+import type { LiveBlock } from '@/domain/block/block';
 import { useApp } from './useApp';
 
 export function useLiveBlock(): LiveBlock | null {

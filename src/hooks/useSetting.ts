@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import { useApp } from './useApp';
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { Shortcut } from '@/domain/shortcuts';
+import type { Shortcut } from '@/domain/settings/shortcuts';
 import { useApp } from './useApp';
 
 /** Runs `action` on a hardware keyboard's shortcut, for as long as the component is mounted. */

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
-import type { Instant } from '@/domain/time';
+import type { Instant } from '@/domain/time/time';
 import { useApp } from './useApp';
 
 /**

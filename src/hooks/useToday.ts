@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { Instant } from '@/domain/time';
+import type { Instant } from '@/domain/time/time';
 import { useTime } from './useTime';
 
 function nextMidnight(now: Instant): Instant {

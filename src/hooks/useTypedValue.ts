@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Parsed } from '@/domain/input';
+import type { Parsed } from '@/domain/text/input';
 
 export interface TypedValue<T> {
   /** To spread onto a `Field`. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, type Instant } from '@/domain/time';
+import { HOUR_MS, type Instant } from '@/domain/time/time';
 import type { Foreground } from './foreground';
 import type { Unsubscribe } from './subscription';
 

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, Appearance } from 'react-native';
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 
 export interface Display {
   stayAwake(): Promise<void>;

@@ -1,5 +1,5 @@
 import type { Sql } from '@/data/sql';
-import type { HourCycle } from '@/domain/time';
+import type { HourCycle } from '@/domain/time/time';
 import type { ArchiveFiles } from './archive/archiveFiles';
 import type { Clock } from './clock';
 import type { CueConsent } from './cues/cueConsent';

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 import { blocksTable, deleteRunwayBlock, findLiveBlock } from '@/data/blocks';
 import { saveSettings } from '@/data/settings';
-import type { Block, LiveBlock } from '@/domain/block';
-import { awaitsAnswer } from '@/domain/blockCues';
+import type { Block, LiveBlock } from '@/domain/block/block';
+import { awaitsAnswer } from '@/domain/block/blockCues';
 import {
   beginRunning,
   dropSoundedCue,
@@ -12,11 +12,11 @@ import {
   stopBlock,
   stopBlockAt,
   undoStop,
-} from '@/domain/blockLife';
-import { stopToken } from '@/domain/lockScreenBlock';
-import { cueAgain, keepGoing } from '@/domain/runningOver';
-import type { Task } from '@/domain/task';
-import type { Instant } from '@/domain/time';
+} from '@/domain/block/blockLife';
+import { stopToken } from '@/domain/block/lockScreenBlock';
+import { cueAgain, keepGoing } from '@/domain/block/runningOver';
+import type { Task } from '@/domain/task/task';
+import type { Instant } from '@/domain/time/time';
 import type { CueResponse } from '@/services/cues/cueResponses';
 import type { HistoryStore } from './historyStore';
 import type { SettingsStore } from './settingsStore';

@@ -1,11 +1,11 @@
 // What has to happen to the live block as time passes, whichever screen is showing.
 
-import type { LiveBlock, StoppingBlock } from '@/domain/block';
-import { canUndo, UNDO_WINDOW_MS } from '@/domain/blockLife';
-import { nextElapsedStep, plannedEnd } from '@/domain/blockTime';
-import { REPEATING_LEVEL, type CueLevel } from '@/domain/cue';
-import { stillGoingAt } from '@/domain/runningOver';
-import { soonestAfter, type Instant } from '@/domain/time';
+import type { LiveBlock, StoppingBlock } from '@/domain/block/block';
+import { canUndo, UNDO_WINDOW_MS } from '@/domain/block/blockLife';
+import { nextElapsedStep, plannedEnd } from '@/domain/block/blockTime';
+import { REPEATING_LEVEL, type CueLevel } from '@/domain/cue/cue';
+import { stillGoingAt } from '@/domain/block/runningOver';
+import { soonestAfter, type Instant } from '@/domain/time/time';
 import type { Step } from '@/services/clock';
 import type { Display } from '@/services/display';
 import type { BlockStore } from './blockStore';

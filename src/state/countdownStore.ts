@@ -7,8 +7,8 @@ import {
   ringsAsAlarm,
   startCountdown,
   type Countdown,
-} from '@/domain/countdown';
-import type { Timer } from '@/domain/timer';
+} from '@/domain/countdown/countdown';
+import type { Timer } from '@/domain/countdown/timer';
 import type { CueResponse } from '@/services/cues/cueResponses';
 import type { CueStore } from './cueStore';
 import type { SettingsStore } from './settingsStore';

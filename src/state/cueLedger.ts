@@ -1,7 +1,7 @@
 import type { Database } from '@/data/database';
 import { forgetHeldCues, listHeldCues, noteHeldCues } from '@/data/heldCues';
-import { cuesThatFit, type Cue } from '@/domain/cue';
-import type { Instant } from '@/domain/time';
+import { cuesThatFit, type Cue } from '@/domain/cue/cue';
+import type { Instant } from '@/domain/time/time';
 import type { CueScheduler } from '@/services/cues/cueScheduler';
 import type { Consent } from './cueStore';
 

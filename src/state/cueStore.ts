@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
-import { selfTestCue, type Cue } from '@/domain/cue';
-import { SECOND_MS } from '@/domain/time';
+import { selfTestCue, type Cue } from '@/domain/cue/cue';
+import { SECOND_MS } from '@/domain/time/time';
 import type { CuePermission } from '@/services/cues/cueScheduler';
 import type { SettingsStore } from './settingsStore';
 import type { Readable, StoreContext } from './store';

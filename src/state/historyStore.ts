@@ -1,9 +1,9 @@
 import { endedBlocksTable, listHistory } from '@/data/blocks';
 import { updateById } from '@/data/table';
-import type { EndedBlock } from '@/domain/block';
-import { changeEnd } from '@/domain/blockLife';
-import { editRecord } from '@/domain/record';
-import type { Instant } from '@/domain/time';
+import type { EndedBlock } from '@/domain/block/block';
+import { changeEnd } from '@/domain/block/blockLife';
+import { editRecord } from '@/domain/record/record';
+import type { Instant } from '@/domain/time/time';
 import { createPagedList, type PagedList } from './pagedList';
 import type { StoreContext } from './store';
 

@@ -1,4 +1,4 @@
-import { RelayRefusal, type RefusalReason } from '@/domain/relayProtocol';
+import { RelayRefusal, type RefusalReason } from '@/domain/sync/relayProtocol';
 import { KeyMismatchError } from '@/services/sync/pairing';
 
 export const NO_SUCH_SYNC =

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
-import { CODE_LIFE_MS } from '@/domain/relayProtocol';
-import { SECOND_MS, type Instant } from '@/domain/time';
+import { CODE_LIFE_MS } from '@/domain/sync/relayProtocol';
+import { SECOND_MS, type Instant } from '@/domain/time/time';
 import { sleepUntil } from '@/services/clock';
 import { deriveSyncKeys } from '@/services/sync/keys';
 import { hostPairing, joinPairing, type PairingSteps } from '@/services/sync/pairing';

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { shortcutFor, type KeyPress, type Shortcut } from '@/domain/shortcuts';
+import { shortcutFor, type KeyPress, type Shortcut } from '@/domain/settings/shortcuts';
 import type { Unsubscribe } from '@/services/subscription';
 import type { Readable } from './store';
 

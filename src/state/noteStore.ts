@@ -1,6 +1,6 @@
 import { listNotes, notesTable } from '@/data/notes';
-import { rescueText, type Note } from '@/domain/note';
-import { nextUpdatedAt } from '@/domain/record';
+import { rescueText, type Note } from '@/domain/note/note';
+import { nextUpdatedAt } from '@/domain/record/record';
 import { createPagedList, type PagedList } from './pagedList';
 import type { StoreContext } from './store';
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { UNDO_WINDOW_MS } from '@/domain/blockLife';
+import { UNDO_WINDOW_MS } from '@/domain/block/blockLife';
 import { runAt, type Clock } from '@/services/clock';
 import type { Unsubscribe } from '@/services/subscription';
 import type { Readable } from './store';

@@ -1,7 +1,12 @@
 import { createStore } from 'zustand';
 import { listSavedTimers, savedTimersTable } from '@/data/savedTimers';
 import { editById } from '@/data/table';
-import { isSameTimer, MAX_SAVED_TIMERS, type SavedTimer, type Timer } from '@/domain/timer';
+import {
+  isSameTimer,
+  MAX_SAVED_TIMERS,
+  type SavedTimer,
+  type Timer,
+} from '@/domain/countdown/timer';
 import type { CountdownStore } from './countdownStore';
 import { createDoubleTapCheck } from './doubleTap';
 import type { Readable, StoreContext } from './store';

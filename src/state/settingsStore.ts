@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { readSettings, saveSettings } from '@/data/settings';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/settings';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';
 

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { countWaiting } from '@/data/outbox';
 import { findSyncState, type SyncState } from '@/data/syncState';
-import { SECRET_BYTES, toRecoveryWords } from '@/domain/recoveryWords';
+import { SECRET_BYTES, toRecoveryWords } from '@/domain/sync/recoveryWords';
 import { allOf, type Unsubscribe } from '@/services/subscription';
 import { findKeys, joinGroup, leaveGroup } from '@/services/sync/membership';
 import { createRhythm } from '@/services/sync/rhythm';

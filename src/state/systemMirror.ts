@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
-import { blockCues } from '@/domain/blockCues';
-import { countdownCue } from '@/domain/countdown';
-import { toLockScreenBlock } from '@/domain/lockScreenBlock';
-import { keepsScreenAwake } from '@/domain/runningOver';
+import { blockCues } from '@/domain/block/blockCues';
+import { countdownCue } from '@/domain/countdown/countdown';
+import { toLockScreenBlock } from '@/domain/block/lockScreenBlock';
+import { keepsScreenAwake } from '@/domain/block/runningOver';
 import { createCueLedger } from './cueLedger';
 import type { StoreContext } from './store';
 import type { Stores } from './stores';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { editById } from '@/data/table';
 import { appendTask, listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
-import { moveTask, type Task } from '@/domain/task';
+import { moveTask, type Task } from '@/domain/task/task';
 import { createDoubleTapCheck } from './doubleTap';
 import type { Readable, StoreContext } from './store';
 import { storedView } from './storedView';

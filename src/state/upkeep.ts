@@ -1,5 +1,5 @@
-import { nextRing } from '@/domain/countdown';
-import { soonestAfter } from '@/domain/time';
+import { nextRing } from '@/domain/countdown/countdown';
+import { soonestAfter } from '@/domain/time/time';
 import type { Step } from '@/services/clock';
 import { allOf, type Unsubscribe } from '@/services/subscription';
 import { announcePlannedEnd, nextMirrorAt, settleWhenDue } from './blockUpkeep';

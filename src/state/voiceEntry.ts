@@ -1,9 +1,9 @@
 import { notesTable } from '@/data/notes';
 import type { Sql } from '@/data/sql';
 import { appendTask, tasksTable } from '@/data/tasks';
-import { shortenTo, toOneLine } from '@/domain/input';
-import { MAX_NOTE_LENGTH } from '@/domain/note';
-import { MAX_TITLE_LENGTH } from '@/domain/task';
+import { shortenTo, toOneLine } from '@/domain/text/input';
+import { MAX_NOTE_LENGTH } from '@/domain/note/note';
+import { MAX_TITLE_LENGTH } from '@/domain/task/task';
 import type { Arrival } from '@/services/inbox';
 import type { Unsubscribe } from '@/services/subscription';
 import { emptyInbox } from './emptyInbox';

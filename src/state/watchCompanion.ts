@@ -1,5 +1,5 @@
 import { lastWatchCommandId } from '@/data/watchCommands';
-import { toWatchSnapshot } from '@/domain/watchProtocol';
+import { toWatchSnapshot } from '@/domain/watch/watchProtocol';
 import { allOf, type Unsubscribe } from '@/services/subscription';
 import { applyWatchMessage } from '@/services/watch/applyMessage';
 import type { WatchLink } from '@/services/watch/watchLink';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { elapsedSec, plannedEnd } from '@/domain/blockTime';
+import { elapsedSec, plannedEnd } from '@/domain/block/blockTime';
 import { idle, launch, passTo } from '../headless';
 import { aTask } from '../samples';
 import { at } from '../time';

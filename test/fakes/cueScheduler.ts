@@ -1,4 +1,4 @@
-import type { CueLevel, CueMessage, CueSound } from '@/domain/cue';
+import type { CueLevel, CueMessage, CueSound } from '@/domain/cue/cue';
 import type { CueConsent } from '@/services/cues/cueConsent';
 import type { CuePermission, CueScheduler } from '@/services/cues/cueScheduler';
 import { timeOf } from '../time';

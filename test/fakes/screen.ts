@@ -1,4 +1,4 @@
-import type { LockScreenBlock } from '@/domain/lockScreenBlock';
+import type { LockScreenBlock } from '@/domain/block/lockScreenBlock';
 import type { CuePlayer } from '@/services/cues/cuePlayer';
 import type { Display } from '@/services/display';
 import type { Foreground } from '@/services/foreground';

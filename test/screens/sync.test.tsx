@@ -1,4 +1,4 @@
-import { RelayRefusal } from '@/domain/relayProtocol';
+import { RelayRefusal } from '@/domain/sync/relayProtocol';
 import { createDevice } from '../device';
 import { enter, openLeeway, screen, tap, watchUntil } from '../user';
 

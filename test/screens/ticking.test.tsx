@@ -3,7 +3,7 @@
 import { Text } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { countdownsTable } from '@/data/countdowns';
-import { startCountdown } from '@/domain/countdown';
+import { startCountdown } from '@/domain/countdown/countdown';
 import { createDevice } from '../device';
 import { aSavedTimer } from '../samples';
 import { at } from '../time';

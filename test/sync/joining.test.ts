@@ -1,4 +1,4 @@
-import { parseRecoveryWords } from '@/domain/recoveryWords';
+import { parseRecoveryWords } from '@/domain/sync/recoveryWords';
 import { archiveOf, generatedArchive } from '../archives';
 import { aTask } from '../samples';
 import { createNetwork, eventually, offline, syncInTurn, tampering } from './network';

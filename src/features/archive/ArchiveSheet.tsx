@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RowText } from '@/components/RowText';
-import { MANIFEST_NAME } from '@/domain/archiveFormat';
+import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
 import { Body } from '@/features/frame/Body';
 import { SheetFrame } from '@/features/frame/SheetFrame';
 import { useApp } from '@/hooks/useApp';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { RowText } from '@/components/RowText';
 import { Section } from '@/components/Section';
-import { MANIFEST_NAME } from '@/domain/archiveFormat';
-import { countText } from '@/domain/countText';
-import { MAX_SAVED_TIMERS } from '@/domain/timer';
+import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
+import { countText } from '@/domain/text/countText';
+import { MAX_SAVED_TIMERS } from '@/domain/countdown/timer';
 import type { ImportResult } from '@/services/archive/importArchive';
 
 export function ImportReport({ hasManifest, imported, rejected }: ImportResult): ReactElement {

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 import { Section } from '@/components/Section';
-import { countsFrom } from '@/domain/blockTime';
-import { countdownState, type Countdown } from '@/domain/countdown';
-import { nextStepAfter, SECOND_MS, type Instant } from '@/domain/time';
+import { countsFrom } from '@/domain/block/blockTime';
+import { countdownState, type Countdown } from '@/domain/countdown/countdown';
+import { nextStepAfter, SECOND_MS, type Instant } from '@/domain/time/time';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
 import { useTime } from '@/hooks/useTime';
 import { CountingCard } from './CountingCard';

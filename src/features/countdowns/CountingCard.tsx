@@ -5,9 +5,9 @@ import { IconButton } from '@/components/IconButton';
 import { rowStyle } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import type { Countdown } from '@/domain/countdown';
-import { SECOND_MS, type Instant } from '@/domain/time';
-import { remainingText } from '@/domain/timeText';
+import type { Countdown } from '@/domain/countdown/countdown';
+import { SECOND_MS, type Instant } from '@/domain/time/time';
+import { remainingText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 

@@ -5,9 +5,14 @@ import { RowText } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { useColors } from '@/components/themed';
 import { Wrap } from '@/components/Wrap';
-import { countdownState, ringAgainLabel, ringsAt, type Countdown } from '@/domain/countdown';
-import type { Instant } from '@/domain/time';
-import { agoText, timeOfDayText } from '@/domain/timeText';
+import {
+  countdownState,
+  ringAgainLabel,
+  ringsAt,
+  type Countdown,
+} from '@/domain/countdown/countdown';
+import type { Instant } from '@/domain/time/time';
+import { agoText, timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 

@@ -5,7 +5,7 @@ import { Field } from '@/components/Field';
 import { FieldMessage } from '@/components/FieldMessage';
 import { space } from '@/components/theme';
 import { Wrap } from '@/components/Wrap';
-import type { TypedLength } from '@/domain/timer';
+import type { TypedLength } from '@/domain/countdown/timer';
 
 const PARTS = [
   { part: 'hours', label: 'Hours' },

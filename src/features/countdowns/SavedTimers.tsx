@@ -3,8 +3,8 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Section } from '@/components/Section';
 import { Wrap } from '@/components/Wrap';
-import type { SavedTimer } from '@/domain/timer';
-import { lengthText, spellOutUnits } from '@/domain/timeText';
+import type { SavedTimer } from '@/domain/countdown/timer';
+import { lengthText, spellOutUnits } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 
 export function SavedTimers({ saved }: { saved: SavedTimer[] }): ReactElement {

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { RadioRow } from '@/components/RadioRow';
 import { rowStyle, RowText } from '@/components/RowText';
 import { space } from '@/components/theme';
-import type { CueSound } from '@/domain/cue';
+import type { CueSound } from '@/domain/cue/cue';
 import { useApp } from '@/hooks/useApp';
 
 const CHOICES: { sound: CueSound; label: string }[] = [

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { countdownState, nextRing } from '@/domain/countdown';
-import type { Instant } from '@/domain/time';
+import { countdownState, nextRing } from '@/domain/countdown/countdown';
+import type { Instant } from '@/domain/time/time';
 import { useApp } from '@/hooks/useApp';
 import { useTime } from '@/hooks/useTime';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Wrap } from '@/components/Wrap';
-import { soonestAfter, type Instant } from '@/domain/time';
+import { soonestAfter, type Instant } from '@/domain/time/time';
 import { useApp } from '@/hooks/useApp';
 import { useTime } from '@/hooks/useTime';
 import { CueAdvice } from './CueAdvice';

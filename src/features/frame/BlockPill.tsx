@@ -5,8 +5,8 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
 import { themedStyles } from '@/components/themed';
-import type { LiveBlock } from '@/domain/block';
-import { elapsedText } from '@/domain/timeText';
+import type { LiveBlock } from '@/domain/block/block';
+import { elapsedText } from '@/domain/time/timeText';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useSetting } from '@/hooks/useSetting';
 

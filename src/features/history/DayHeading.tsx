@@ -5,8 +5,8 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import type { Instant } from '@/domain/time';
-import { dayText } from '@/domain/timeText';
+import type { Instant } from '@/domain/time/time';
+import { dayText } from '@/domain/time/timeText';
 import { useToday } from '@/hooks/useToday';
 
 export function DayHeading({ day }: { day: Instant }): ReactElement {

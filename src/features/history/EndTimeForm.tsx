@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Text } from '@/components/Text';
-import type { BlockBase } from '@/domain/block';
-import { plannedEnd } from '@/domain/blockTime';
-import { parseEndTime } from '@/domain/endTime';
-import type { Instant } from '@/domain/time';
-import { momentText, timeOfDayText } from '@/domain/timeText';
+import type { BlockBase } from '@/domain/block/block';
+import { plannedEnd } from '@/domain/block/blockTime';
+import { parseEndTime } from '@/domain/block/endTime';
+import type { Instant } from '@/domain/time/time';
+import { momentText, timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useTypedValue } from '@/hooks/useTypedValue';
 

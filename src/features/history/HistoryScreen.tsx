@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
-import { groupByDay } from '@/domain/history';
+import { groupByDay } from '@/domain/block/history';
 import { bodyPadding } from '@/features/frame/Body';
 import { TabFrame } from '@/features/frame/TabFrame';
 import { useApp } from '@/hooks/useApp';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import type { EndedBlock } from '@/domain/block';
-import { ENDING_LABELS } from '@/domain/ending';
-import { minutesText, spanText, spellOutUnits } from '@/domain/timeText';
+import type { EndedBlock } from '@/domain/block/block';
+import { ENDING_LABELS } from '@/domain/block/ending';
+import { minutesText, spanText, spellOutUnits } from '@/domain/time/timeText';
 
 export const OutcomeCard = memo(function OutcomeCard({
   block,

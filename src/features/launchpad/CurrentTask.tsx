@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import type { Task } from '@/domain/task';
+import type { Task } from '@/domain/task/task';
 import { useApp } from '@/hooks/useApp';
 
 /** Below this height, a third line of title would push Start off the screen. */

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
-import { previewOf, type Note } from '@/domain/note';
-import { dayText } from '@/domain/timeText';
+import { previewOf, type Note } from '@/domain/note/note';
+import { dayText } from '@/domain/time/timeText';
 import { useToday } from '@/hooks/useToday';
 
 export const NoteCard = memo(function NoteCard({ note }: { note: Note }): ReactElement {

@@ -2,7 +2,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { overflowMessage } from '@/domain/note';
+import { overflowMessage } from '@/domain/note/note';
 import { Body } from '@/features/frame/Body';
 import { CloseSheet } from '@/features/frame/CloseSheet';
 import { useHoldOpen } from '@/features/frame/useHoldOpen';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/LinkRow';
 import { Section } from '@/components/Section';
-import { linksIn } from '@/domain/links';
+import { linksIn } from '@/domain/note/links';
 import { useApp } from '@/hooks/useApp';
 
 export const NoteLinks = memo(function NoteLinks({ body }: { body: string }): ReactElement | null {

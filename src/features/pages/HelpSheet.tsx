@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { Topic } from '@/components/Topic';
-import { REPEAT_CHAIN_MIN } from '@/domain/blockCues';
-import { SHORTCUTS } from '@/domain/shortcuts';
+import { REPEAT_CHAIN_MIN } from '@/domain/block/blockCues';
+import { SHORTCUTS } from '@/domain/settings/shortcuts';
 import { Body } from '@/features/frame/Body';
 import { SheetFrame } from '@/features/frame/SheetFrame';
 

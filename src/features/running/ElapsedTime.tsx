@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { PINNED_TEXT_SCALE } from '@/components/theme';
-import type { LiveBlock } from '@/domain/block';
-import { elapsedText, minutesText, spanText, spellOutUnits } from '@/domain/timeText';
+import type { LiveBlock } from '@/domain/block/block';
+import { elapsedText, minutesText, spanText, spellOutUnits } from '@/domain/time/timeText';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useSetting } from '@/hooks/useSetting';
 

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 import { Ring } from '@/components/Ring';
-import type { LiveBlock } from '@/domain/block';
-import { nextElapsedStep, remainingShare } from '@/domain/blockTime';
-import type { Instant } from '@/domain/time';
+import type { LiveBlock } from '@/domain/block/block';
+import { nextElapsedStep, remainingShare } from '@/domain/block/blockTime';
+import type { Instant } from '@/domain/time/time';
 import { useTime } from '@/hooks/useTime';
 
 interface EmptyingRingProps {

@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
 import { Text } from '@/components/Text';
-import type { LiveBlock } from '@/domain/block';
-import { nextElapsedStep, overSec } from '@/domain/blockTime';
-import type { Instant } from '@/domain/time';
-import { overText, spellOutUnits } from '@/domain/timeText';
+import type { LiveBlock } from '@/domain/block/block';
+import { nextElapsedStep, overSec } from '@/domain/block/blockTime';
+import type { Instant } from '@/domain/time/time';
+import { overText, spellOutUnits } from '@/domain/time/timeText';
 import { useSetting } from '@/hooks/useSetting';
 import { useTime } from '@/hooks/useTime';
 

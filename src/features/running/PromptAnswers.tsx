@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Wrap } from '@/components/Wrap';
-import type { LiveBlock } from '@/domain/block';
-import { cueAgainLabel } from '@/domain/blockCues';
-import { plannedEnd } from '@/domain/blockTime';
-import type { Prompt } from '@/domain/runningOver';
-import { timeOfDayText } from '@/domain/timeText';
+import type { LiveBlock } from '@/domain/block/block';
+import { cueAgainLabel } from '@/domain/block/blockCues';
+import { plannedEnd } from '@/domain/block/blockTime';
+import type { Prompt } from '@/domain/block/runningOver';
+import { timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 

@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/components/theme';
-import type { LiveBlock } from '@/domain/block';
-import { nextPromptChange, promptFor } from '@/domain/runningOver';
-import type { Instant } from '@/domain/time';
+import type { LiveBlock } from '@/domain/block/block';
+import { nextPromptChange, promptFor } from '@/domain/block/runningOver';
+import type { Instant } from '@/domain/time/time';
 import { CuesOffNotice } from '@/features/cues/CuesOffNotice';
 import { useSetting } from '@/hooks/useSetting';
 import { useTime } from '@/hooks/useTime';

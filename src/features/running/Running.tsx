@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { RingRoom } from '@/components/RingRoom';
 import { Text } from '@/components/Text';
 import { PINNED_TEXT_SCALE, space } from '@/components/theme';
-import type { LiveBlock } from '@/domain/block';
+import type { LiveBlock } from '@/domain/block/block';
 import { Body } from '@/features/frame/Body';
 import { useApp } from '@/hooks/useApp';
 import { ElapsedTime } from './ElapsedTime';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import type { LiveBlock } from '@/domain/block';
+import type { LiveBlock } from '@/domain/block/block';
 import { Body } from '@/features/frame/Body';
 import { useApp } from '@/hooks/useApp';
 import { useShortcut } from '@/hooks/useShortcut';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { PINNED_TEXT_SCALE } from '@/components/theme';
-import type { LiveBlock } from '@/domain/block';
-import { plannedEnd } from '@/domain/blockTime';
-import { MINUTE_MS, nextStepAfter, type Instant } from '@/domain/time';
-import { momentText, timeOfDayText } from '@/domain/timeText';
+import type { LiveBlock } from '@/domain/block/block';
+import { plannedEnd } from '@/domain/block/blockTime';
+import { MINUTE_MS, nextStepAfter, type Instant } from '@/domain/time/time';
+import { momentText, timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useTime } from '@/hooks/useTime';
 

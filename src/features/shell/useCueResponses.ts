@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { awaitsAnswer } from '@/domain/blockCues';
+import { awaitsAnswer } from '@/domain/block/blockCues';
 import { useApp } from '@/hooks/useApp';
 
 /** Hands a tap on a notification to what the cue was for, and brings that on screen. */

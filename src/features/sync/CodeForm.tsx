@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { parseInput } from '@/domain/input';
-import { codeSchema } from '@/domain/relayProtocol';
+import { parseInput } from '@/domain/text/input';
+import { codeSchema } from '@/domain/sync/relayProtocol';
 import { useApp } from '@/hooks/useApp';
 import { JoinForm } from './JoinForm';
 

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Text } from '@/components/Text';
-import type { Parsed } from '@/domain/input';
+import type { Parsed } from '@/domain/text/input';
 import { useTypedValue } from '@/hooks/useTypedValue';
 import { JoinProgress } from './JoinProgress';
 import { useJoinMessage } from './useJoinMessage';

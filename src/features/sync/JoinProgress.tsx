@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { Topic } from '@/components/Topic';
-import { timeOfDayText } from '@/domain/timeText';
+import { timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 
 interface JoinProgressProps {

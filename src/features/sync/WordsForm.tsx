@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { parseRecoveryWords } from '@/domain/recoveryWords';
+import { parseRecoveryWords } from '@/domain/sync/recoveryWords';
 import { useApp } from '@/hooks/useApp';
 import { JoinForm } from './JoinForm';
 

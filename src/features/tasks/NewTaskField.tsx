@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
-import { parseTitle } from '@/domain/task';
+import { parseTitle } from '@/domain/task/task';
 import { useApp } from '@/hooks/useApp';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useTypedValue } from '@/hooks/useTypedValue';

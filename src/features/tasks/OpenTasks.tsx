@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { space } from '@/components/theme';
-import type { Task } from '@/domain/task';
+import type { Task } from '@/domain/task/task';
 import { bodyPadding } from '@/features/frame/Body';
 import { useApp } from '@/hooks/useApp';
 import { NewTaskField } from './NewTaskField';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { MIN_TARGET, space } from '@/components/theme';
-import type { Task } from '@/domain/task';
+import type { Task } from '@/domain/task/task';
 import { useApp } from '@/hooks/useApp';
 
 const MOVES = [

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { parseFirstMove, parseTitle, type Task } from '@/domain/task';
+import { parseFirstMove, parseTitle, type Task } from '@/domain/task/task';
 import { Body } from '@/features/frame/Body';
 import { CloseSheet } from '@/features/frame/CloseSheet';
 import { useApp } from '@/hooks/useApp';

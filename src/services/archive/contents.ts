@@ -7,8 +7,8 @@ import { savedTimersTable } from '@/data/savedTimers';
 import { settingsTable } from '@/data/settings';
 import type { Sql } from '@/data/sql';
 import { taskOrderTable, tasksTable } from '@/data/tasks';
-import * as format from '@/domain/archiveFormat';
-import type { StoredRecord } from '@/domain/record';
+import * as format from '@/domain/archive/exportFormat';
+import type { StoredRecord } from '@/domain/record/record';
 import { mergeInto, mergeNotes, mergeTimers, type MergeContext } from './merging';
 
 /** One array in a file. */

@@ -4,7 +4,7 @@ import {
   MANIFEST_NAME,
   manifestSchema,
   type FileContent,
-} from '@/domain/archiveFormat';
+} from '@/domain/archive/exportFormat';
 import type { Services } from '../services';
 import type { FileToSave } from './archiveFiles';
 import { inBatches, type ReportProgress } from './batches';

@@ -1,5 +1,5 @@
 import type { Database } from '@/data/database';
-import { MANIFEST_NAME } from '@/domain/archiveFormat';
+import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
 import type { Services } from '../services';
 import type { PickedFile } from './archiveFiles';
 import { inBatches, type ReportProgress } from './batches';

@@ -1,14 +1,14 @@
-// Stores a batch of imported records by the rules in domain/importMerge.ts.
+// Stores a batch of imported records by the rules in domain/archive/importMerge.ts.
 
 import { notesTable } from '@/data/notes';
 import { listSavedTimers, savedTimersTable } from '@/data/savedTimers';
 import type { Sql } from '@/data/sql';
 import { pairWithStored, type Table } from '@/data/table';
-import { fitTimers, mergeImported } from '@/domain/importMerge';
-import { rescueText, type Note } from '@/domain/note';
-import type { StoredRecord } from '@/domain/record';
-import type { Instant } from '@/domain/time';
-import type { SavedTimer } from '@/domain/timer';
+import { fitTimers, mergeImported } from '@/domain/archive/importMerge';
+import { rescueText, type Note } from '@/domain/note/note';
+import type { StoredRecord } from '@/domain/record/record';
+import type { Instant } from '@/domain/time/time';
+import type { SavedTimer } from '@/domain/countdown/timer';
 
 export interface MergeContext {
   sql: Sql;

@@ -4,8 +4,8 @@ import {
   FORMAT_VERSION,
   manifestSchema,
   type FileContent,
-} from '@/domain/archiveFormat';
-import type { StoredRecord } from '@/domain/record';
+} from '@/domain/archive/exportFormat';
+import type { StoredRecord } from '@/domain/record/record';
 import type { ArchiveFiles, PickedFile } from './archiveFiles';
 import { inBatches, type ReportProgress } from './batches';
 import { FILE_KINDS, type FileKind, type RecordList } from './contents';

@@ -1,6 +1,6 @@
 import { AndroidImportance, setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { CueSound } from '@/domain/cue';
+import type { CueSound } from '@/domain/cue/cue';
 import { SOUNDS } from './sounds';
 
 /** Android fixes a channel's sound and vibration when it is made. Raise this to change either. */

@@ -1,7 +1,7 @@
 import { requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { LEVEL_SOUNDS } from '@/domain/cue';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { LEVEL_SOUNDS } from '@/domain/cue/cue';
 import { systemAlarms } from '../../../modules/system-alarms';
 import { ensureChannel } from './channels';
 

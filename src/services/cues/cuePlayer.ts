@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import type { CueSound } from '@/domain/cue';
+import type { CueSound } from '@/domain/cue/cue';
 import { SOUNDS } from './sounds';
 
 /** Sounds a cue from inside the open app. */

@@ -4,7 +4,7 @@ import {
   getLastNotificationResponse,
   type NotificationResponse,
 } from 'expo-notifications';
-import { cueAnswerSchema, type CueAnswer } from '@/domain/cue';
+import { cueAnswerSchema, type CueAnswer } from '@/domain/cue/cue';
 import type { Unsubscribe } from '../subscription';
 
 export interface CueResponse {

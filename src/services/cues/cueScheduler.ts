@@ -1,5 +1,5 @@
-import type { CueLevel, CueMessage, CueSound } from '@/domain/cue';
-import type { Instant } from '@/domain/time';
+import type { CueLevel, CueMessage, CueSound } from '@/domain/cue/cue';
+import type { Instant } from '@/domain/time/time';
 
 export type CuePermission = 'granted' | 'denied' | 'undetermined';
 

@@ -1,5 +1,5 @@
-import type { CueSound } from '@/domain/cue';
-import { SECOND_MS, type Instant } from '@/domain/time';
+import type { CueSound } from '@/domain/cue/cue';
+import { SECOND_MS, type Instant } from '@/domain/time/time';
 import { runAt, type Clock } from '../clock';
 import type { Unsubscribe } from '../subscription';
 import type { CuePlayer } from './cuePlayer';

@@ -4,7 +4,7 @@ import {
   type NotificationRequestInput,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Cue, CueMessage, CueSound } from '@/domain/cue';
+import type { Cue, CueMessage, CueSound } from '@/domain/cue/cue';
 import { ensureChannel } from './channels';
 import { SOUNDS } from './sounds';
 

@@ -6,7 +6,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time/time';
 import { systemAlarms } from '../../../modules/system-alarms';
 import type { Clock } from '../clock';
 import type { CuePlayer } from './cuePlayer';

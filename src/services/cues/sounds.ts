@@ -1,4 +1,4 @@
-import type { CueSound } from '@/domain/cue';
+import type { CueSound } from '@/domain/cue/cue';
 import clearChime from '../../../assets/sounds/clear_chime.wav';
 import softTone from '../../../assets/sounds/soft_tone.wav';
 

@@ -12,7 +12,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { LockScreenBlock } from '@/domain/lockScreenBlock';
+import type { LockScreenBlock } from '@/domain/block/lockScreenBlock';
 
 /** Runs in the widget extension, where nothing exists but its arguments and the views above. */
 export function BlockActivity(

@@ -1,4 +1,4 @@
-import type { LockScreenBlock } from '@/domain/lockScreenBlock';
+import type { LockScreenBlock } from '@/domain/block/lockScreenBlock';
 
 export interface LockScreen {
   /** Shows the block in place of whatever was shown. */

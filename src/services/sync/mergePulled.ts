@@ -3,9 +3,9 @@ import { mark, unmark } from '@/data/outbox';
 import type { Sql } from '@/data/sql';
 import { SYNCED, type TypedRecord } from '@/data/syncedTypes';
 import { pairWithStored } from '@/data/table';
-import { noteSchema } from '@/domain/note';
-import type { StoredRecord } from '@/domain/record';
-import { compareVersions, resolveNoteConflict } from '@/domain/syncMerge';
+import { noteSchema } from '@/domain/note/note';
+import type { StoredRecord } from '@/domain/record/record';
+import { compareVersions, resolveNoteConflict } from '@/domain/sync/syncMerge';
 import type { Services } from '../services';
 import type { SyncRecord } from './sealing';
 

@@ -5,7 +5,7 @@
 import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { RelayRefusal, type Mailbox } from '@/domain/relayProtocol';
+import { RelayRefusal, type Mailbox } from '@/domain/sync/relayProtocol';
 import { openBlob, sealBlob, type RandomBytes } from './blob';
 import { deriveKey } from './keys';
 import type { Relay } from './relayClient';

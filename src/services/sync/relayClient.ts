@@ -1,6 +1,6 @@
 import type { z } from 'zod';
-import * as protocol from '@/domain/relayProtocol';
-import { MINUTE_MS } from '@/domain/time';
+import * as protocol from '@/domain/sync/relayProtocol';
+import { MINUTE_MS } from '@/domain/time/time';
 
 /** A call rejects with a `RelayRefusal` if the relay said no, and with another error if it never answered. */
 export interface Relay {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, nextStepAfter, SECOND_MS, type Instant } from '@/domain/time';
+import { MINUTE_MS, nextStepAfter, SECOND_MS, type Instant } from '@/domain/time/time';
 import { runAt, type Clock } from '../clock';
 import type { Unsubscribe } from '../subscription';
 

@@ -8,7 +8,7 @@ import {
   MAX_BLOB_BYTES,
   RelayRefusal,
   takeBatch,
-} from '@/domain/relayProtocol';
+} from '@/domain/sync/relayProtocol';
 import type { Services } from '../services';
 import { RECORD_FORMAT } from './blob';
 import type { SyncKeys } from './keys';

@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { SYNCED, SYNCED_TYPES, type TypedRecord } from '@/data/syncedTypes';
-import type { SealedRecord } from '@/domain/relayProtocol';
+import type { SealedRecord } from '@/domain/sync/relayProtocol';
 import { openBlob, sealBlob, type RandomBytes } from './blob';
 import type { SyncKeys } from './keys';
 

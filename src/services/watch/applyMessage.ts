@@ -3,10 +3,14 @@ import { countdownsTable } from '@/data/countdowns';
 import type { Sql } from '@/data/sql';
 import { updateById } from '@/data/table';
 import { claimWatchCommand } from '@/data/watchCommands';
-import { dismissCountdown, startCountdown } from '@/domain/countdown';
-import type { Instant } from '@/domain/time';
-import { applyBlockCommand } from '@/domain/watchBlock';
-import { watchCommandSchema, watchMessageSchema, type WatchCommand } from '@/domain/watchProtocol';
+import { dismissCountdown, startCountdown } from '@/domain/countdown/countdown';
+import type { Instant } from '@/domain/time/time';
+import { applyBlockCommand } from '@/domain/watch/watchBlock';
+import {
+  watchCommandSchema,
+  watchMessageSchema,
+  type WatchCommand,
+} from '@/domain/watch/watchProtocol';
 
 /** Carries out those commands of a message that have not been seen before. */
 export async function applyWatchMessage(sql: Sql, text: string, now: Instant): Promise<void> {

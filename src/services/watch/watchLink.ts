@@ -1,4 +1,4 @@
-import type { WatchSnapshot } from '@/domain/watchProtocol';
+import type { WatchSnapshot } from '@/domain/watch/watchProtocol';
 import { watchSession } from '../../../modules/watch-session';
 import { folderInbox, type Inbox } from '../inbox';
 import type { Unsubscribe } from '../subscription';

@@ -1,8 +1,8 @@
 import { FakeCueScheduler } from '@test/fakes/cueScheduler';
 import { aRunningBlock } from '@test/samples';
 import { at } from '@test/time';
-import { blockCues } from '@/domain/blockCues';
-import { countdownCue, startCountdown } from '@/domain/countdown';
+import { blockCues } from '@/domain/block/blockCues';
+import { countdownCue, startCountdown } from '@/domain/countdown/countdown';
 import { withSystemAlarms } from '../alarmScheduler';
 
 const mockAlarms = { set: jest.fn(), cancel: jest.fn() };

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { FakeForeground } from '@test/fakes/screen';
 import { aRunningBlock } from '@test/samples';
 import { at } from '@test/time';
-import { blockCues } from '@/domain/blockCues';
+import { blockCues } from '@/domain/block/blockCues';
 import { createClock } from '../../clock';
 import { createNotificationScheduler } from '../notificationScheduler';
 

@@ -3,7 +3,7 @@ import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { runInNewContext } from 'node:vm';
 import { aRunningBlock } from '@test/samples';
 import { at, nextDay } from '@test/time';
-import { toLockScreenBlock } from '@/domain/lockScreenBlock';
+import { toLockScreenBlock } from '@/domain/block/lockScreenBlock';
 import { BlockActivity } from '../BlockActivity';
 
 const block = toLockScreenBlock(aRunningBlock(), at('10:00:00'));

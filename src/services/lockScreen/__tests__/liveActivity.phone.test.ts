@@ -1,7 +1,7 @@
 import { muteWarnings } from '@test/quiet';
 import { aRunningBlock } from '@test/samples';
 import { at } from '@test/time';
-import { toLockScreenBlock } from '@/domain/lockScreenBlock';
+import { toLockScreenBlock } from '@/domain/block/lockScreenBlock';
 import { createLiveActivityLockScreen } from '../liveActivity';
 
 const mockActivities = { start: jest.fn(), getInstances: jest.fn() };

@@ -1,0 +1,69 @@
+// What the files of an export hold. docs/export-format.md describes them.
+
+import { z } from 'zod';
+import { endedBlockSchema } from '../block/block';
+import { linksIn } from '../note/links';
+import { noteSchema } from '../note/note';
+import { settingRecordSchema, type SettingName } from '../settings/settings';
+import { taskOrderSchema, taskSchema } from '../task/task';
+import { instantSchema } from '../time/time';
+import { savedTimerSchema } from '../countdown/timer';
+
+export const FORMAT_VERSION = 1;
+
+export const MANIFEST_NAME = 'manifest.json';
+
+export const EXPORTED_SETTINGS = [
+  'cueCeiling',
+  'ringAgainMin',
+  'runway',
+  'showSeconds',
+  'theme',
+] satisfies SettingName[];
+
+/** People read these files, so instants are written as dates. */
+const date = z.codec(z.iso.datetime({ offset: true }), instantSchema, {
+  decode: (text) => Date.parse(text),
+  encode: (instant) => new Date(instant).toISOString(),
+});
+
+/** How every file begins, in this version of the format and in any later one. */
+export const fileHeadSchema = z.looseObject({ kind: z.string(), formatVersion: z.int().min(1) });
+
+export type FileContent = z.infer<typeof fileHeadSchema>;
+
+export const manifestSchema = z.object({
+  kind: z.literal('manifest'),
+  formatVersion: z.literal(FORMAT_VERSION),
+  exportedAt: date,
+  files: z.array(z.object({ name: z.string(), sha256: z.hash('sha256').toLowerCase() })),
+});
+
+export const exportedTask = taskSchema.extend({ createdAt: date, updatedAt: date });
+
+export const exportedTaskOrder = taskOrderSchema.extend({ updatedAt: date });
+
+export const exportedBlock = endedBlockSchema.extend({
+  startedAt: date,
+  endedAt: date,
+  undoGaps: z.array(endedBlockSchema.shape.undoGaps.element.extend({ from: date })),
+  deletedAt: z.null(),
+  updatedAt: date,
+});
+
+export const exportedTimer = savedTimerSchema.extend({
+  lastUsedAt: date,
+  deletedAt: z.null(),
+  updatedAt: date,
+});
+
+export const exportedNote = z.codec(
+  noteSchema.extend({ updatedAt: date, links: z.array(z.string()) }),
+  noteSchema,
+  {
+    decode: ({ links, ...note }) => note,
+    encode: (note) => ({ ...note, links: linksIn(note.body) }),
+  },
+);
+
+export const exportedSetting = settingRecordSchema(EXPORTED_SETTINGS, date);

@@ -1,0 +1,42 @@
+import type { BlockBase, LiveBlock } from './block';
+import { nextStepAfter, SECOND_MS, type Instant } from '../time/time';
+
+/** When the block would have started, had its work up to `until` been done in one stretch. */
+export function countsFrom(block: BlockBase, until: Instant): Instant {
+  return block.undoGaps.reduce(
+    (start, gap) => start + Math.min(gap.lengthMs, Math.max(0, until - gap.from)),
+    block.startedAt,
+  );
+}
+
+export function workedSec(block: BlockBase, until: Instant): number {
+  return Math.max(0, Math.floor((until - countsFrom(block, until)) / SECOND_MS));
+}
+
+export function elapsedSec(block: LiveBlock, now: Instant): number {
+  if (block.state === 'runway') return 0;
+  return workedSec(block, block.state === 'stopping' ? block.endedAt : now);
+}
+
+/** When the planned length has been worked. Only an Undo before that moment moves it. */
+export function plannedEnd(block: BlockBase): Instant {
+  return block.undoGaps.reduce(
+    (end, gap) => (gap.from < end ? end + gap.lengthMs : end),
+    block.startedAt + block.plannedSec * SECOND_MS,
+  );
+}
+
+export function overSec(block: LiveBlock, now: Instant): number {
+  return Math.max(0, elapsedSec(block, now) - block.plannedSec);
+}
+
+/** How much of the ring is left, from 1 down to 0, where it stays. */
+export function remainingShare(block: LiveBlock, now: Instant): number {
+  return Math.max(0, 1 - elapsedSec(block, now) / block.plannedSec);
+}
+
+/** When the elapsed time next reaches a multiple of `stepSec`, or null while it stands still. */
+export function nextElapsedStep(block: LiveBlock, now: Instant, stepSec: number): Instant | null {
+  if (block.state !== 'running') return null;
+  return nextStepAfter(now, countsFrom(block, now), stepSec * SECOND_MS);
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { cueSoundSchema } from '../cue/cue';
+import { parseInput, textUpTo, toOneLine, toWholeNumber, type Parsed } from '../text/input';
+import { instantSchema } from '../time/time';
+
+export const MAX_SAVED_TIMERS = 12;
+export const NO_ROOM_FOR_TIMER = `You can keep ${MAX_SAVED_TIMERS} timers. Remove one first.`;
+
+const MAX_LENGTH_SEC = 24 * 60 * 60;
+
+/** What a countdown is started from, and what a saved timer keeps. */
+export const timerSchema = z.object({
+  name: textUpTo(60).min(1, 'Give it a name, such as Pasta.'),
+  lengthSec: z
+    .number()
+    .min(1, 'Choose a length of at least one second.')
+    .max(MAX_LENGTH_SEC, 'Choose a length of 24 hours or less.')
+    .int(),
+  sound: cueSoundSchema,
+});
+
+export type Timer = z.infer<typeof timerSchema>;
+
+export const savedTimerSchema = z.object({
+  id: z.uuid(),
+  ...timerSchema.shape,
+  lastUsedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+  updatedAt: instantSchema,
+});
+
+export type SavedTimer = z.infer<typeof savedTimerSchema>;
+
+export interface TypedLength {
+  hours: string;
+  minutes: string;
+  seconds: string;
+}
+
+export function parseTimerName(typed: string): Parsed<string> {
+  return parseInput(timerSchema.shape.name, toOneLine(typed));
+}
+
+/** An empty part counts as none, and a part may overflow: 90 minutes is fine. */
+export function parseTimerLength(typed: TypedLength): Parsed<number> {
+  const read = (part: string): number | null => (part.trim() === '' ? 0 : toWholeNumber(part));
+  const [hours, minutes, seconds] = [read(typed.hours), read(typed.minutes), read(typed.seconds)];
+  if (hours === null || minutes === null || seconds === null) {
+    return { ok: false, message: 'Use whole numbers for the hours, minutes and seconds.' };
+  }
+  return parseInput(timerSchema.shape.lengthSec, hours * 3600 + minutes * 60 + seconds);
+}
+
+export function isSameTimer(a: Timer, b: Timer): boolean {
+  return a.name === b.name && a.lengthSec === b.lengthSec && a.sound === b.sound;
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { countText } from '../text/countText';
+import { countCharacters, textUpTo } from '../text/input';
+import { instantSchema, type Instant } from '../time/time';
+
+export const MAX_NOTE_LENGTH = 20_000;
+
+export const noteSchema = z.object({
+  id: z.uuid(),
+  /** Empty once the note is deleted, so that deleted words stay nowhere. */
+  body: textUpTo(MAX_NOTE_LENGTH),
+  updatedAt: instantSchema,
+});
+
+export type Note = z.infer<typeof noteSchema>;
+
+/** Why this text does not fit in a note, or null if it does. */
+export function overflowMessage(body: string): string | null {
+  if (noteSchema.shape.body.safeParse(body).success) return null;
+  const excess = countText(countCharacters(body) - MAX_NOTE_LENGTH, 'character');
+  return `That was not added: it is ${excess} more than a note holds. Try a second note.`;
+}
+
+/** The first line serves as the note's title. */
+export function previewOf({ body }: Note): { title: string; rest: string } {
+  const [title = '', ...rest] = body.trim().slice(0, 300).split('\n');
+  return { title, rest: rest.join(' ').trim() };
+}
+
+/** A second note for text that another version is about to replace, unless nothing would be lost. */
+export function rescueText(
+  losing: Note,
+  winning: Pick<Note, 'body'>,
+  newId: () => string,
+  now: Instant,
+): Note[] {
+  return winning.body.includes(losing.body)
+    ? []
+    : [{ id: newId(), body: losing.body, updatedAt: now }];
+}

@@ -1,0 +1,20 @@
+import type { Instant } from '../time/time';
+
+/** What everything in the archive has, so that two copies of it can be merged. */
+export interface StoredRecord {
+  id: string;
+  updatedAt: Instant;
+}
+
+/** An edit is always later than what it replaces, so a slow clock cannot lose it in a merge. */
+export function nextUpdatedAt(previous: Instant, now: Instant): Instant {
+  return Math.max(now, previous + 1);
+}
+
+export function editRecord<T extends StoredRecord>(
+  record: T,
+  changes: Partial<T>,
+  now: Instant,
+): T {
+  return { ...record, ...changes, updatedAt: nextUpdatedAt(record.updatedAt, now) };
+}

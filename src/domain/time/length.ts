@@ -1,0 +1,12 @@
+import { toWholeNumber, type Parsed } from '../text/input';
+
+export const MAX_LENGTH_MIN = 240;
+export const DOOR_LENGTH_MIN = 2;
+
+export function parseLengthMin(typed: string): Parsed<number> {
+  const minutes = toWholeNumber(typed);
+  if (minutes !== null && minutes >= 1 && minutes <= MAX_LENGTH_MIN) {
+    return { ok: true, value: minutes };
+  }
+  return { ok: false, message: `Choose whole minutes, from 1 to ${MAX_LENGTH_MIN}.` };
+}
