@@ -16,7 +16,7 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpPhone.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${REACT_NATIVE}|${ES_MODULES})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -27,13 +27,13 @@ function phone(platform) {
       // The source, as on a phone. The worklets of its CommonJS build capture all of React Native.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       // expo-router's test helper forces this mock, under which the sheet and the list break.
-      '^react-native-reanimated/mock$': '<rootDir>/test/realReanimated.ts',
+      '^react-native-reanimated/mock$': '<rootDir>/test/support/realReanimated.ts',
     },
   };
 }
 
 module.exports = {
-  globalTeardown: '<rootDir>/test/reportLeftOut.js',
+  globalTeardown: '<rootDir>/test/support/reportLeftOut.js',
   testTimeout: 120_000,
   projects: [
     {

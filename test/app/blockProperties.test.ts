@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { elapsedSec, plannedEnd } from '@/domain/block/blockTime';
-import { idle, launch, passTo } from '../headless';
-import { aTask } from '../samples';
-import { at } from '../time';
+import { idle, launch, passTo } from '../support/headless';
+import { aTask } from '../support/samples';
+import { at } from '../support/time';
 
 const seconds = fc.oneof(
   fc.integer({ min: 0, max: 12 }),

@@ -1,7 +1,7 @@
-import { idle, launch, launchWithBlock, passTo } from '../headless';
-import { muteWarnings } from '../quiet';
-import { aTask } from '../samples';
-import { at, nextDay } from '../time';
+import { idle, launch, launchWithBlock, passTo } from '../support/headless';
+import { muteWarnings } from '../support/quiet';
+import { aTask } from '../support/samples';
+import { at, nextDay } from '../support/time';
 
 const stopTokenOn = (lockScreen) => new URL(lockScreen.shown.stopUrl).searchParams.get('stop');
 

@@ -1,6 +1,6 @@
-import { idle, launch, launchWithBlock, passTo } from '../headless';
-import { aSavedTimer } from '../samples';
-import { at } from '../time';
+import { idle, launch, launchWithBlock, passTo } from '../support/headless';
+import { aSavedTimer } from '../support/samples';
+import { at } from '../support/time';
 
 const pasta = aSavedTimer({ name: 'Pasta', lengthSec: 60 });
 

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
-import { createDevice } from '../device';
+import { createDevice } from '../support/device';
 
 jest.mock('@/registerApp', () => ({ registerApp: jest.fn() }));
-jest.mock('expo-notifications', () => jest.requireActual('../fakes/expoNotifications'));
+jest.mock('expo-notifications', () => jest.requireActual('../support/fakes/expoNotifications'));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-widgets', () => ({ createLiveActivity: () => ({}) }));
 jest.mock('../../modules/block-notification', () => ({ blockNotification: () => ({}) }));

@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import * as fc from 'fast-check';
-import { archiveOf, deviceWith, generatedArchive } from '../archives';
-import { launch, launchWithBlock } from '../headless';
-import { muteWarnings } from '../quiet';
-import { anEndedBlock, aNote, aSavedTimer, aTask } from '../samples';
-import { exportOf, fileNamed, importInto, textOf } from '../transfers';
+import { archiveOf, deviceWith, generatedArchive } from '../support/archives';
+import { launch, launchWithBlock } from '../support/headless';
+import { muteWarnings } from '../support/quiet';
+import { anEndedBlock, aNote, aSavedTimer, aTask } from '../support/samples';
+import { exportOf, fileNamed, importInto, textOf } from '../support/transfers';
 
 test('an export is one file for each kind of record, and the manifest last', async () => {
   const files = await exportOf({});

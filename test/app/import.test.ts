@@ -1,9 +1,9 @@
-import { archiveOf, deviceWith, generatedArchive } from '../archives';
-import { launch } from '../headless';
-import { muteWarnings } from '../quiet';
-import { anEndedBlock, aNote, aSavedTimer, aTask } from '../samples';
-import { at } from '../time';
-import { exportOf, fileNamed, importInto, withEdit, withListedEdit } from '../transfers';
+import { archiveOf, deviceWith, generatedArchive } from '../support/archives';
+import { launch } from '../support/headless';
+import { muteWarnings } from '../support/quiet';
+import { anEndedBlock, aNote, aSavedTimer, aTask } from '../support/samples';
+import { at } from '../support/time';
+import { exportOf, fileNamed, importInto, withEdit, withListedEdit } from '../support/transfers';
 
 const launchWith = async (archive) => launch(await deviceWith(archive));
 

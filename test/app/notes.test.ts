@@ -1,5 +1,5 @@
-import { deviceWith, generatedArchive } from '../archives';
-import { launch } from '../headless';
+import { deviceWith, generatedArchive } from '../support/archives';
+import { launch } from '../support/headless';
 
 test('reloading the list of notes keeps it at the one page that was opened', async () => {
   const { app } = await launch(await deviceWith(generatedArchive(3000)));

@@ -1,7 +1,7 @@
-import { deviceWith } from '../archives';
-import { idle, launch } from '../headless';
-import { muteWarnings } from '../quiet';
-import { aTask } from '../samples';
+import { deviceWith } from '../support/archives';
+import { idle, launch } from '../support/headless';
+import { muteWarnings } from '../support/quiet';
+import { aTask } from '../support/samples';
 
 const laundry = aTask({ title: 'Laundry' });
 

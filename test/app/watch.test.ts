@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { deviceWith } from '../archives';
-import { idle, launch, launchWithBlock, passTo } from '../headless';
-import { aSavedTimer, aTask } from '../samples';
-import { at } from '../time';
+import { deviceWith } from '../support/archives';
+import { idle, launch, launchWithBlock, passTo } from '../support/headless';
+import { aSavedTimer, aTask } from '../support/samples';
+import { at } from '../support/time';
 
 const timer = { name: 'Pasta', lengthSec: 540, sound: 'softTone' };
 

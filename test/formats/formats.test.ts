@@ -2,9 +2,9 @@
 // changes, and never edit one: what users have stored must open in every later release.
 
 import { readdirSync, readFileSync } from 'node:fs';
-import { createDevice } from '../device';
-import { launch } from '../headless';
-import { importInto } from '../transfers';
+import { createDevice } from '../support/device';
+import { launch } from '../support/headless';
+import { importInto } from '../support/transfers';
 
 const FOLDERS = ['test/formats/1'];
 

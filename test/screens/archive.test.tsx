@@ -1,6 +1,6 @@
-import { aNote, aTask } from '../samples';
-import { exportOf, withEdit } from '../transfers';
-import { openLeeway, screen, tap } from '../user';
+import { aNote, aTask } from '../support/samples';
+import { exportOf, withEdit } from '../support/transfers';
+import { openLeeway, screen, tap } from '../support/user';
 
 let device;
 let files;

@@ -1,8 +1,8 @@
-import { deviceWith } from '../archives';
-import { aSavedTimer } from '../samples';
-import { at } from '../time';
+import { deviceWith } from '../support/archives';
+import { aSavedTimer } from '../support/samples';
+import { at } from '../support/time';
 import {
-  happen,
+  actAndSettle,
   killAndReopenAt,
   leaveUntil,
   openLeeway,
@@ -11,7 +11,7 @@ import {
   tap,
   type,
   watchUntil,
-} from '../user';
+} from '../support/user';
 
 async function openSheet(savedNames = []) {
   const saved = savedNames.map((name, index) =>
@@ -129,7 +129,7 @@ test('"Again" on the notification rings again after the gap', async () => {
   await tap('Close');
   await leaveUntil(device, at('10:02:00'));
 
-  await happen(() =>
+  await actAndSettle(() =>
     device.cueResponses.emit({ cueId: device.cues.fireDue()[0].id, answer: 'again' }),
   );
 

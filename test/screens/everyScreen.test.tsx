@@ -1,11 +1,11 @@
 // What must hold on every screen, checked on each in turn.
 
 import { isHiddenFromAccessibility } from '@testing-library/react-native';
-import { deviceWith } from '../archives';
-import { createDevice } from '../device';
-import { anEndedBlock, aNote, aSavedTimer, aTask } from '../samples';
-import { at } from '../time';
-import { leaveUntil, openLeeway, screen, tap, type } from '../user';
+import { deviceWith } from '../support/archives';
+import { createDevice } from '../support/device';
+import { anEndedBlock, aNote, aSavedTimer, aTask } from '../support/samples';
+import { at } from '../support/time';
+import { leaveUntil, openLeeway, screen, tap, type } from '../support/user';
 
 const SYNC_ON = ['Settings', 'Sync', 'Turn on sync', 'I have written them down'];
 

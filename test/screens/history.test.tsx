@@ -1,9 +1,17 @@
 import { fireEvent } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
-import { deviceWith } from '../archives';
-import { anEndedBlock } from '../samples';
-import { at, nextDay } from '../time';
-import { enter, happen, openLeeway, screen, startFirstBlock, tap, watchUntil } from '../user';
+import { deviceWith } from '../support/archives';
+import { anEndedBlock } from '../support/samples';
+import { at, nextDay } from '../support/time';
+import {
+  enter,
+  actAndSettle,
+  openLeeway,
+  screen,
+  startFirstBlock,
+  tap,
+  watchUntil,
+} from '../support/user';
 
 /** Opens History at 09:00 on the day after the sample blocks. */
 async function openHistory(blocks) {
@@ -78,7 +86,7 @@ test('History is read a page at a time, as the list nears its end', async () => 
   const list = () => screen.UNSAFE_getByType(SectionList);
   expect(list().props.sections[0].data).toHaveLength(30);
 
-  await happen(() => fireEvent(list(), 'endReached'));
+  await actAndSettle(() => fireEvent(list(), 'endReached'));
 
   expect(list().props.sections[0].data).toHaveLength(60);
 });

@@ -1,6 +1,6 @@
-import { createDevice } from '../device';
-import { muteWarnings } from '../quiet';
-import { at } from '../time';
+import { createDevice } from '../support/device';
+import { muteWarnings } from '../support/quiet';
+import { at } from '../support/time';
 import {
   changeSetting,
   enter,
@@ -11,7 +11,7 @@ import {
   tap,
   type,
   watchUntil,
-} from '../user';
+} from '../support/user';
 
 test('a fresh install asks for one thing, and has no demo tasks', async () => {
   const { storage } = await openLeeway();

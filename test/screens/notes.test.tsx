@@ -1,8 +1,8 @@
-import { deviceWith } from '../archives';
-import { muteWarnings } from '../quiet';
-import { aNote } from '../samples';
-import { at } from '../time';
-import { killAndReopenAt, openLeeway, screen, tap, type } from '../user';
+import { deviceWith } from '../support/archives';
+import { muteWarnings } from '../support/quiet';
+import { aNote } from '../support/samples';
+import { at } from '../support/time';
+import { killAndReopenAt, openLeeway, screen, tap, type } from '../support/user';
 
 let device;
 

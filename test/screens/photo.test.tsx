@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { COLORS } from '@/components/theme';
-import { openLeeway, screen, tap } from '../user';
+import { openLeeway, screen, tap } from '../support/user';
 
 let photos;
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { at } from '../time';
+import { at } from '../support/time';
 import {
-  happen,
+  actAndSettle,
   killAndReopenAt,
   openLeeway,
   screen,
@@ -9,7 +9,7 @@ import {
   tap,
   type,
   watchUntil,
-} from '../user';
+} from '../support/user';
 
 let device;
 
@@ -55,7 +55,7 @@ test('killed just after Start and opened at 10:07, Running shows 7:00', async ()
 });
 
 test('Back minimises the block to a pill that counts on', async () => {
-  await happen(router.back);
+  await actAndSettle(router.back);
   await watchUntil(at('10:00:42'));
 
   expect(screen.getByLabelText('Back to Write the report')).toHaveTextContent(/0:42/);
@@ -76,10 +76,10 @@ test("the lock screen's Stop launches a dead app into the undo bar", async () =>
 });
 
 test("the lock screen's Stop does not open Running a second time", async () => {
-  await happen(() => router.navigate(stopLink()));
+  await actAndSettle(() => router.navigate(stopLink()));
   await tap('Undo');
 
-  await happen(router.back);
+  await actAndSettle(router.back);
 
   expect(screen.getByLabelText('Back to your block')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('a block opened over a sheet with unsaved text goes back to that sheet when
   await tap(/Add a first move/);
   await type('Task', '');
 
-  await happen(() => router.navigate(stopLink()));
+  await actAndSettle(() => router.navigate(stopLink()));
   await watchUntil(at('10:00:10'));
 
   expect(screen.getByLabelText('Task')).toHaveDisplayValue('');

@@ -1,10 +1,10 @@
 import { Path } from 'react-native-svg';
 import { COLORS } from '@/components/theme';
-import { at, nextDay } from '../time';
+import { at, nextDay } from '../support/time';
 import {
   changeSetting,
   enter,
-  happen,
+  actAndSettle,
   killAndReopenAt,
   leaveUntil,
   openLeeway,
@@ -12,7 +12,7 @@ import {
   startFirstBlock,
   tap,
   watchUntil,
-} from '../user';
+} from '../support/user';
 
 /** A 25-minute block that was started at 10:00 and left alone until `instant`. */
 async function returnAt(instant) {
@@ -117,7 +117,7 @@ describe('"Cue me in 5 min"', () => {
     const { cues, cueResponses } = await returnAt(at('10:31:00'));
     await tap('Minimise');
 
-    await happen(() => cueResponses.emit({ cueId: cues.fireDue()[0].id, answer: 'again' }));
+    await actAndSettle(() => cueResponses.emit({ cueId: cues.fireDue()[0].id, answer: 'again' }));
 
     expect(screen.getByText('Next cue 10:36')).toBeOnTheScreen();
   });

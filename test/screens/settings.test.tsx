@@ -1,6 +1,6 @@
 import { COLORS } from '@/components/theme';
-import { createDevice } from '../device';
-import { at } from '../time';
+import { createDevice } from '../support/device';
+import { at } from '../support/time';
 import {
   changeSetting,
   leaveUntil,
@@ -9,7 +9,7 @@ import {
   startFirstBlock,
   tap,
   watchUntil,
-} from '../user';
+} from '../support/user';
 
 const CUES_OFF = 'Cues are off in system settings';
 

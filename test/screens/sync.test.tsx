@@ -1,6 +1,6 @@
 import { RelayRefusal } from '@/domain/sync/relayProtocol';
-import { createDevice } from '../device';
-import { enter, openLeeway, screen, tap, watchUntil } from '../user';
+import { createDevice } from '../support/device';
+import { enter, openLeeway, screen, tap, watchUntil } from '../support/user';
 
 let relay;
 

@@ -1,12 +1,20 @@
 import { fireEvent } from '@testing-library/react-native';
-import { deviceWith } from '../archives';
-import { hardwareKeys } from '../fakes/expoKeyEvent';
-import { aTask } from '../samples';
-import { happen, openLeeway, resizeWindow, screen, tap, type, watchUntil } from '../user';
+import { deviceWith } from '../support/archives';
+import { hardwareKeys } from '../support/fakes/expoKeyEvent';
+import { aTask } from '../support/samples';
+import {
+  actAndSettle,
+  openLeeway,
+  resizeWindow,
+  screen,
+  tap,
+  type,
+  watchUntil,
+} from '../support/user';
 
 async function press(key, modifiers = { altKey: true }) {
   await watchUntil(Date.now() + 1000);
-  await happen(() => hardwareKeys.emit({ key, ...modifiers }));
+  await actAndSettle(() => hardwareKeys.emit({ key, ...modifiers }));
 }
 
 beforeEach(async () => {
@@ -87,11 +95,11 @@ describe('shortcuts', () => {
   });
 
   test('rest while a field is typed in, and come back afterwards', async () => {
-    await happen(() => fireEvent(screen.getByLabelText('New task'), 'focus'));
+    await actAndSettle(() => fireEvent(screen.getByLabelText('New task'), 'focus'));
     await press('Digit2');
     expect(screen.getByRole('heading', { name: 'Now' })).toBeOnTheScreen();
 
-    await happen(() => fireEvent(screen.getByLabelText('New task'), 'blur'));
+    await actAndSettle(() => fireEvent(screen.getByLabelText('New task'), 'blur'));
     await press('Digit2');
     expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
   });

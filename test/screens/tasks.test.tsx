@@ -1,8 +1,17 @@
 import { fireEvent } from '@testing-library/react-native';
-import { deviceWith } from '../archives';
-import { aTask } from '../samples';
-import { at } from '../time';
-import { enter, happen, killAndReopenAt, openLeeway, screen, tap, type, watchUntil } from '../user';
+import { deviceWith } from '../support/archives';
+import { aTask } from '../support/samples';
+import { at } from '../support/time';
+import {
+  enter,
+  actAndSettle,
+  killAndReopenAt,
+  openLeeway,
+  screen,
+  tap,
+  type,
+  watchUntil,
+} from '../support/user';
 
 async function openWithTasks(titles = ['Laundry', 'Email', 'Dishes']) {
   return openLeeway(
@@ -86,7 +95,7 @@ test('"Put in front" makes a task the current one, also after a restart', async 
 test('a screen reader can move a task without dragging', async () => {
   await openTasks();
 
-  await happen(() =>
+  await actAndSettle(() =>
     fireEvent(screen.getByLabelText('Edit Laundry'), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveDown' },
     }),
@@ -107,7 +116,7 @@ test('a long list is shown thirty at a time', async () => {
 test("the launcher's shortcut opens the field, ready for dictation", async () => {
   const { addTaskShortcut } = await openWithTasks();
 
-  await happen(() => addTaskShortcut.emit());
+  await actAndSettle(() => addTaskShortcut.emit());
 
   expect(screen.getByLabelText('New task')).toHaveProp('autoFocus', true);
 });

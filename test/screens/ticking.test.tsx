@@ -4,18 +4,18 @@ import { Text } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { countdownsTable } from '@/data/countdowns';
 import { startCountdown } from '@/domain/countdown/countdown';
-import { createDevice } from '../device';
-import { aSavedTimer } from '../samples';
-import { at } from '../time';
+import { createDevice } from '../support/device';
+import { aSavedTimer } from '../support/samples';
+import { at } from '../support/time';
 import {
   changeSetting,
-  happen,
+  actAndSettle,
   leaveUntil,
   openLeeway,
   startFirstBlock,
   tap,
   watchUntil,
-} from '../user';
+} from '../support/user';
 
 const ringDraws = jest.spyOn(CircularProgress.prototype, 'render');
 const textDraws = jest.spyOn(Text.prototype, 'render');
@@ -77,7 +77,7 @@ test('nothing ticks in the background', async () => {
   const device = await openLeeway();
   await startFirstBlock(25);
 
-  await happen(() => device.foreground.setVisible(false));
+  await actAndSettle(() => device.foreground.setVisible(false));
 
   expect(await costOf(10, device)).toEqual({ wakeUps: 0, rings: 0, texts: 0, queries: 0 });
 });

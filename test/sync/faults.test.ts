@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStore } from '../../dev/relay/memoryStore';
-import { archiveOf, generatedArchive } from '../archives';
-import { aNote, aTask } from '../samples';
+import { archiveOf, generatedArchive } from '../support/archives';
+import { aNote, aTask } from '../support/samples';
 import { createNetwork, eventually, losingPushReplies, syncInTurn, tampering } from './network';
 
 const laundry = aTask({ title: 'Laundry', createdAt: 1, updatedAt: 1 });

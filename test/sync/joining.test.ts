@@ -1,6 +1,6 @@
 import { parseRecoveryWords } from '@/domain/sync/recoveryWords';
-import { archiveOf, generatedArchive } from '../archives';
-import { aTask } from '../samples';
+import { archiveOf, generatedArchive } from '../support/archives';
+import { aTask } from '../support/samples';
 import { createNetwork, eventually, offline, syncInTurn, tampering } from './network';
 
 let network;

@@ -1,5 +1,5 @@
-import { archiveOf } from '../archives';
-import { aNote, aTask } from '../samples';
+import { archiveOf } from '../support/archives';
+import { aNote, aTask } from '../support/samples';
 import { createNetwork, eventually, syncInTurn } from './network';
 
 const [laundry, email] = [

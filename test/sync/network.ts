@@ -5,8 +5,8 @@ import { createRelayClient } from '@/services/sync/relayClient';
 import { openApp } from '@/state/app';
 import { createMemoryStore } from '../../dev/relay/memoryStore';
 import { createStandInRelay } from '../../dev/relay/standIn';
-import { deviceWith, type Archive } from '../archives';
-import { createDevice } from '../device';
+import { deviceWith, type Archive } from '../support/archives';
+import { createDevice } from '../support/device';
 
 let cleanUps = [];
 

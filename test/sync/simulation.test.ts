@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createMemoryStore } from '../../dev/relay/memoryStore';
-import { archiveOf } from '../archives';
-import { aNote, aTask } from '../samples';
+import { archiveOf } from '../support/archives';
+import { aNote, aTask } from '../support/samples';
 import { createNetwork, losingPushReplies, offline, syncInTurn } from './network';
 
 const tasks = [1, 2, 3].map((createdAt) => aTask({ createdAt, updatedAt: 1 }));

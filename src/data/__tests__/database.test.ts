@@ -1,5 +1,5 @@
-import { Storage } from '@test/fakes/storage';
-import { aRunningBlock, aTask } from '@test/samples';
+import { Storage } from '@test/support/fakes/storage';
+import { aRunningBlock, aTask } from '@test/support/samples';
 import { blocksTable } from '../blocks';
 import { NewerDatabaseError, openDatabase } from '../database';
 import { listOpenTasks, tasksTable } from '../tasks';

@@ -1,4 +1,4 @@
-import { FakeForeground } from '@test/fakes/screen';
+import { FakeForeground } from '@test/support/fakes/screen';
 import { createClock, runAt } from '../clock';
 
 let foreground;

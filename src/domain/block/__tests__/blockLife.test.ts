@@ -1,5 +1,5 @@
-import { anEndedBlock, aRunningBlock, aTask } from '@test/samples';
-import { at, nextDay } from '@test/time';
+import { anEndedBlock, aRunningBlock, aTask } from '@test/support/samples';
+import { at, nextDay } from '@test/support/time';
 import {
   beginRunning,
   changeEnd,

@@ -1,5 +1,5 @@
-import { aTask } from '@test/samples';
-import { at } from '@test/time';
+import { aTask } from '@test/support/samples';
+import { at } from '@test/support/time';
 import { editRecord } from '../../record/record';
 import { createTask, parseFirstMove, parseTitle, sortTasks } from '../task';
 

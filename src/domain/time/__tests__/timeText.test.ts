@@ -1,4 +1,4 @@
-import { at, nextDay } from '@test/time';
+import { at, nextDay } from '@test/support/time';
 import {
   dayText,
   digitsText,

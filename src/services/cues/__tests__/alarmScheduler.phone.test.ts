@@ -1,6 +1,6 @@
-import { FakeCueScheduler } from '@test/fakes/cueScheduler';
-import { aRunningBlock } from '@test/samples';
-import { at } from '@test/time';
+import { FakeCueScheduler } from '@test/support/fakes/cueScheduler';
+import { aRunningBlock } from '@test/support/samples';
+import { at } from '@test/support/time';
 import { blockCues } from '@/domain/block/blockCues';
 import { countdownCue, startCountdown } from '@/domain/countdown/countdown';
 import { withSystemAlarms } from '../alarmScheduler';

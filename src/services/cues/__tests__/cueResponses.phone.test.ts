@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { notificationResponses } from '../cueResponses';
 
-jest.mock('expo-notifications', () => jest.requireActual('@test/fakes/expoNotifications'));
+jest.mock('expo-notifications', () => jest.requireActual('@test/support/fakes/expoNotifications'));
 
 const tapOn = (actionIdentifier) => ({
   actionIdentifier,

@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { FakeForeground } from '@test/fakes/screen';
-import { aRunningBlock } from '@test/samples';
-import { at } from '@test/time';
+import { FakeForeground } from '@test/support/fakes/screen';
+import { aRunningBlock } from '@test/support/samples';
+import { at } from '@test/support/time';
 import { blockCues } from '@/domain/block/blockCues';
 import { createClock } from '../../clock';
 import { createNotificationScheduler } from '../notificationScheduler';
@@ -11,7 +11,7 @@ const mockMakeExact = jest.fn();
 jest.mock('../../../../modules/system-alarms', () => ({
   systemAlarms: () => ({ makeExact: mockMakeExact }),
 }));
-jest.mock('expo-notifications', () => jest.requireActual('@test/fakes/expoNotifications'));
+jest.mock('expo-notifications', () => jest.requireActual('@test/support/fakes/expoNotifications'));
 
 let foreground;
 let player;

@@ -1,8 +1,8 @@
 import * as views from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { runInNewContext } from 'node:vm';
-import { aRunningBlock } from '@test/samples';
-import { at, nextDay } from '@test/time';
+import { aRunningBlock } from '@test/support/samples';
+import { at, nextDay } from '@test/support/time';
 import { toLockScreenBlock } from '@/domain/block/lockScreenBlock';
 import { BlockActivity } from '../BlockActivity';
 

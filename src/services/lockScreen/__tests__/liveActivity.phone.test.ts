@@ -1,6 +1,6 @@
-import { muteWarnings } from '@test/quiet';
-import { aRunningBlock } from '@test/samples';
-import { at } from '@test/time';
+import { muteWarnings } from '@test/support/quiet';
+import { aRunningBlock } from '@test/support/samples';
+import { at } from '@test/support/time';
 import { toLockScreenBlock } from '@/domain/block/lockScreenBlock';
 import { createLiveActivityLockScreen } from '../liveActivity';
 

@@ -1,5 +1,5 @@
-import { FakeForeground } from '@test/fakes/screen';
-import { at } from '@test/time';
+import { FakeForeground } from '@test/support/fakes/screen';
+import { at } from '@test/support/time';
 import { createClock } from '../../clock';
 import { createRhythm } from '../rhythm';
 

@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 /** Does something to the app, and lets it finish what that sets off. */
-export async function happen(event: () => unknown = () => {}) {
+export async function actAndSettle(event: () => unknown = () => {}) {
   await act(async () => void (await event()));
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
@@ -24,13 +24,13 @@ export async function openLeeway(device = createDevice(), initialUrl = '/') {
     initialUrl,
     wrapper: ({ children }) => <AppProvider services={device.services}>{children}</AppProvider>,
   });
-  await happen();
+  await actAndSettle();
   return device;
 }
 
 export async function killAndReopenAt(device: Device, instant: number, initialUrl?: string) {
   screen.unmount();
-  await happen(() => device.storage.disconnect());
+  await actAndSettle(() => device.storage.disconnect());
   jest.setSystemTime(instant);
   await openLeeway(device, initialUrl);
 }
@@ -38,31 +38,31 @@ export async function killAndReopenAt(device: Device, instant: number, initialUr
 /** Time passes with the app on screen. */
 export async function watchUntil(instant: number) {
   await act(() => jest.advanceTimersByTimeAsync(instant - Date.now()));
-  await happen();
+  await actAndSettle();
 }
 
 /** Time passes with the app suspended. */
 export async function leaveUntil(device: Device, instant: number) {
-  await happen(() => device.foreground.setVisible(false));
+  await actAndSettle(() => device.foreground.setVisible(false));
   jest.setSystemTime(instant);
-  await happen(() => device.foreground.setVisible(true));
+  await actAndSettle(() => device.foreground.setVisible(true));
 }
 
 export function resizeWindow(size: { width: number; height: number; fontScale?: number }) {
-  return happen(() => Dimensions.set({ window: { scale: 3, fontScale: 1, ...size } }));
+  return actAndSettle(() => Dimensions.set({ window: { scale: 3, fontScale: 1, ...size } }));
 }
 
 export function tap(name: string | RegExp) {
-  return happen(() => fireEvent.press(screen.getByLabelText(name)));
+  return actAndSettle(() => fireEvent.press(screen.getByLabelText(name)));
 }
 
 export function type(label: string, text: string) {
-  return happen(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  return actAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function enter(label: string, text: string) {
   await type(label, text);
-  await happen(() => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+  await actAndSettle(() => fireEvent(screen.getByLabelText(label), 'submitEditing'));
 }
 
 /** From the empty Launchpad, adds "Write the report" and starts it. */
