@@ -3,26 +3,26 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
-import { phoneArchiveFiles } from '@/services/archive/archiveFiles';
-import { createClock } from '@/services/clock';
+import { phoneExportFiles } from '@/services/archive/exportFiles';
+import { createClock } from '@/services/device/clock';
 import { withSystemAlarms } from '@/services/cues/alarmScheduler';
 import { phoneCueConsent } from '@/services/cues/cueConsent';
 import { createCuePlayer } from '@/services/cues/cuePlayer';
 import { notificationResponses } from '@/services/cues/cueResponses';
 import { createNotificationScheduler } from '@/services/cues/notificationScheduler';
-import { phoneDisplay } from '@/services/display';
-import { appForeground } from '@/services/foreground';
-import { deviceHourCycle } from '@/services/hourCycle';
-import { folderInbox } from '@/services/inbox';
-import { createLauncherShortcut } from '@/services/launcher';
+import { phoneDisplay } from '@/services/device/display';
+import { appForeground } from '@/services/device/foreground';
+import { deviceHourCycle } from '@/services/device/hourCycle';
+import { folderInbox } from '@/services/device/inbox';
+import { createLauncherShortcut } from '@/services/device/launcher';
 import { createLiveActivityLockScreen } from '@/services/lockScreen/liveActivity';
-import { phonePhotos } from '@/services/photos';
-import { randomBytes } from '@/services/randomBytes';
+import { phonePhotos } from '@/services/device/photos';
+import { randomBytes } from '@/services/device/randomBytes';
 import { relayAddress } from '@/services/sync/relayAddress';
 import { createRelayClient } from '@/services/sync/relayClient';
 import { phoneSecretStore } from '@/services/sync/secretStore';
 import { createAppleWatchLink } from '@/services/watch/watchLink';
-import { yieldToScreen } from '@/services/yieldToScreen';
+import { yieldToScreen } from '@/services/device/yieldToScreen';
 import { blockNotification } from './modules/block-notification';
 
 const clock = createClock(Date.now, appForeground);
@@ -49,7 +49,7 @@ registerApp({
   relay: address === null ? null : createRelayClient(address),
   secretStore: phoneSecretStore,
   photos: phonePhotos,
-  archiveFiles: phoneArchiveFiles,
+  exportFiles: phoneExportFiles,
   openInBrowser: openBrowserAsync,
   watch: Platform.OS === 'ios' ? createAppleWatchLink() : null,
   voiceInbox: folderInbox('from-voice'),

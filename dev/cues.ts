@@ -1,10 +1,10 @@
 import type { CueSound } from '@/domain/cue/cue';
 import type { Instant } from '@/domain/time/time';
-import { createClock, runAt } from '@/services/clock';
+import { createClock, runAt } from '@/services/device/clock';
 import type { CuePlayer } from '@/services/cues/cuePlayer';
 import type { CuePermission } from '@/services/cues/cueScheduler';
 import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/device/subscription';
 import { addControl } from './controls';
 import type { TimeTravel } from './timeTravel';
 

@@ -1,4 +1,4 @@
-import type { Display } from '@/services/display';
+import type { Display } from '@/services/device/display';
 import type { LockScreen } from '@/services/lockScreen/lockScreen';
 
 export const previewDisplay: Display = {

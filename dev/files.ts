@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
-import type { ArchiveFiles, FileToSave } from '@/services/archive/archiveFiles';
-import type { Photos } from '@/services/photos';
+import type { ExportFiles, FileToSave } from '@/services/archive/exportFiles';
+import type { Photos } from '@/services/device/photos';
 
 function askForFiles(options: Pick<HTMLInputElement, 'accept' | 'multiple'>): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
@@ -18,7 +18,7 @@ function download({ name, bytes }: FileToSave): Promise<void> {
 }
 
 /** There is no folder to pick here. Share downloads the file. */
-export const previewArchiveFiles: ArchiveFiles = {
+export const previewExportFiles: ExportFiles = {
   pickFolder: () =>
     Promise.resolve({
       saveInNewFolder: (_name, files) =>

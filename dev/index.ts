@@ -4,13 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
 import { registerApp } from '@/registerApp';
 import { createCuePlayer } from '@/services/cues/cuePlayer';
-import { deviceHourCycle } from '@/services/hourCycle';
-import { randomBytes } from '@/services/randomBytes';
-import { yieldToScreen } from '@/services/yieldToScreen';
+import { deviceHourCycle } from '@/services/device/hourCycle';
+import { randomBytes } from '@/services/device/randomBytes';
+import { yieldToScreen } from '@/services/device/yieldToScreen';
 import { createPreviewCues } from './cues';
 import { connectToPreviewDatabase } from './database';
 import { previewDisplay, tabTitleLockScreen } from './display';
-import { previewArchiveFiles, previewPhotos } from './files';
+import { previewExportFiles, previewPhotos } from './files';
 import { offerLargeText } from './largeText';
 import { createPreviewSync } from './sync';
 import { createTimeTravel } from './timeTravel';
@@ -34,7 +34,7 @@ registerApp({
   lockScreen: tabTitleLockScreen,
   ...createPreviewSync(),
   photos: previewPhotos,
-  archiveFiles: previewArchiveFiles,
+  exportFiles: previewExportFiles,
   openInBrowser: openBrowserAsync,
   // A browser has no watch, assistant or launcher.
   watch: null,

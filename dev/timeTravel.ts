@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/time';
-import { createClock, type Clock } from '@/services/clock';
-import { appForeground, type Foreground } from '@/services/foreground';
+import { createClock, type Clock } from '@/services/device/clock';
+import { appForeground, type Foreground } from '@/services/device/foreground';
 import { addControl } from './controls';
 
 const AHEAD_KEY = 'preview.clockAheadMs';

@@ -46,3 +46,10 @@ export function listHistory(
     [last?.startedAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? '', limit],
   );
 }
+
+export function listAllHistory(sql: Sql): Promise<EndedBlock[]> {
+  return endedBlocksTable.select(
+    sql,
+    "WHERE state = 'ended' AND deletedAt IS NULL ORDER BY startedAt, id",
+  );
+}

@@ -25,3 +25,7 @@ export function findUnsentNotes(sql: Sql, ids: string[]): Promise<Note[]> {
     [JSON.stringify(ids)],
   );
 }
+
+export function listAllNotes(sql: Sql): Promise<Note[]> {
+  return notesTable.select(sql, "WHERE body <> '' ORDER BY updatedAt, id");
+}

@@ -10,3 +10,7 @@ export const savedTimersTable = defineTable<SavedTimer>({
 export function listSavedTimers(sql: Sql): Promise<SavedTimer[]> {
   return savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY lastUsedAt DESC, id');
 }
+
+export function listSavedTimersByName(sql: Sql): Promise<SavedTimer[]> {
+  return savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY name, id');
+}

@@ -42,3 +42,11 @@ export async function saveTaskOrder(sql: Sql, taskIds: string[], now: Instant): 
   const updatedAt = nextUpdatedAt(previous?.updatedAt ?? 0, now);
   await taskOrderTable.save(sql, [{ id: 'open', taskIds, updatedAt }]);
 }
+
+export function listAllTasks(sql: Sql): Promise<Task[]> {
+  return tasksTable.select(sql, 'ORDER BY createdAt, id');
+}
+
+export function listTaskOrders(sql: Sql): Promise<TaskOrder[]> {
+  return taskOrderTable.select(sql, '');
+}

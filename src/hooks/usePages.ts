@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { PagedList } from '@/state/pagedList';
+import type { PagedList } from '@/state/stores/pagedList';
 
 interface Pages<T> {
   items: T[];

@@ -1,17 +1,17 @@
 import type { Sql } from '@/data/sql';
 import type { HourCycle } from '@/domain/time/time';
-import type { ArchiveFiles } from './archive/archiveFiles';
-import type { Clock } from './clock';
+import type { ExportFiles } from './archive/exportFiles';
+import type { Clock } from './device/clock';
 import type { CueConsent } from './cues/cueConsent';
 import type { CuePlayer } from './cues/cuePlayer';
 import type { CueResponses } from './cues/cueResponses';
 import type { CueScheduler } from './cues/cueScheduler';
-import type { Display } from './display';
-import type { Foreground } from './foreground';
-import type { Inbox } from './inbox';
-import type { AddTaskShortcut } from './launcher';
+import type { Display } from './device/display';
+import type { Foreground } from './device/foreground';
+import type { Inbox } from './device/inbox';
+import type { AddTaskShortcut } from './device/launcher';
 import type { LockScreen } from './lockScreen/lockScreen';
-import type { Photos } from './photos';
+import type { Photos } from './device/photos';
 import type { RandomBytes } from './sync/blob';
 import type { Relay } from './sync/relayClient';
 import type { SecretStore } from './sync/secretStore';
@@ -40,6 +40,6 @@ export interface Services {
   watch: WatchLink | null;
   voiceInbox: Inbox;
   addTaskShortcut: AddTaskShortcut | null;
-  archiveFiles: ArchiveFiles;
+  exportFiles: ExportFiles;
   openInBrowser: (url: string) => Promise<unknown>;
 }

@@ -1,12 +1,12 @@
 import { openDatabase } from '@/data/database';
 import type { Services } from '@/services/services';
-import { allOf } from '@/services/subscription';
-import { createNoticeStore } from './noticeStore';
-import { createSave } from './save';
-import { loadStores, type Stores } from './stores';
-import { startUpkeep } from './upkeep';
-import { startVoiceEntry } from './voiceEntry';
-import { startWatchCompanion } from './watchCompanion';
+import { unsubscribeAll } from '@/services/device/subscription';
+import { createNoticeStore } from './stores/noticeStore';
+import { createSave } from './stores/save';
+import { loadStores, type Stores } from './stores/loadStores';
+import { startUpkeep } from './upkeep/upkeep';
+import { startVoiceEntry } from './upkeep/voiceEntry';
+import { startWatchCompanion } from './upkeep/watchCompanion';
 
 /** The whole app but for its screens. */
 export interface App extends Stores {
@@ -23,7 +23,7 @@ export async function openApp(services: Services): Promise<App> {
   if (stores.block.getState().live?.state === 'stopping') await stores.block.settle();
 
   // The watch goes first, so that no cue is scheduled for a block that was stopped on it.
-  const close = allOf([
+  const close = unsubscribeAll([
     ...(services.watch ? [await startWatchCompanion(context, stores, services.watch)] : []),
     await startVoiceEntry(context, stores),
     startUpkeep(context, stores),

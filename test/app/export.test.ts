@@ -43,19 +43,19 @@ test('a note is exported with a readable date and its links', async () => {
 });
 
 test('the live block and the photo are never exported', async () => {
-  const { app, archiveFiles } = await launchWithBlock({ bgPhotoName: 'garden.jpg' });
+  const { app, exportFiles } = await launchWithBlock({ bgPhotoName: 'garden.jpg' });
 
-  await app.archive.exportToFolder();
+  await app.transfers.exportToFolder();
 
-  expect(archiveFiles.saved.map(textOf).join()).not.toMatch(/Write the report|garden/);
+  expect(exportFiles.saved.map(textOf).join()).not.toMatch(/Write the report|garden/);
 });
 
 test('a folder that cannot be written gets a message', async () => {
   muteWarnings();
-  const { app, archiveFiles } = await launch();
-  jest.spyOn(archiveFiles, 'pickFolder').mockRejectedValue(new Error('read-only'));
+  const { app, exportFiles } = await launch();
+  jest.spyOn(exportFiles, 'pickFolder').mockRejectedValue(new Error('read-only'));
 
-  await app.archive.exportToFolder();
+  await app.transfers.exportToFolder();
 
   expect(app.notices.getState().notice.text).toBe(
     'The export could not be written there. Try another folder.',
@@ -117,7 +117,7 @@ test('a ten-year archive comes through whole, and reports its progress on the wa
   const files = await exportOf(generatedArchive(30_000));
   const fresh = await launch();
   const steps = [];
-  fresh.app.archive.subscribe(({ transfer }) => steps.push(transfer));
+  fresh.app.transfers.subscribe(({ transfer }) => steps.push(transfer));
 
   const { imported } = await importInto(fresh, files);
 

@@ -183,15 +183,15 @@ describe('a file is rejected by name, with the archive left as it was, when it i
 });
 
 test('a file over 64 MB is refused unread', async () => {
-  const { app, archiveFiles } = await launch();
+  const { app, exportFiles } = await launch();
   const read = jest.fn();
   jest
-    .spyOn(archiveFiles, 'pickFiles')
+    .spyOn(exportFiles, 'pickFiles')
     .mockResolvedValue([{ name: 'film.mp4', size: 65 * 1024 * 1024, read }]);
 
-  await app.archive.importFromFiles();
+  await app.transfers.importFromFiles();
 
-  expect(app.archive.getState().transfer.result.rejected).toEqual([
+  expect(app.transfers.getState().transfer.result.rejected).toEqual([
     { name: 'film.mp4', reason: 'It is larger than 64 MB.' },
   ]);
   expect(read).not.toHaveBeenCalled();

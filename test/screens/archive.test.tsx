@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function importFiles(picked) {
-  device.archiveFiles.toPick = picked;
+  device.exportFiles.toPick = picked;
   await tap('Import files');
 }
 
@@ -31,7 +31,7 @@ test('each exported file can be shared', async () => {
 
   await tap('Share notes.json');
 
-  expect(device.archiveFiles.shared).toEqual(['notes.json']);
+  expect(device.exportFiles.shared).toEqual(['notes.json']);
 });
 
 test('one file edited by hand is rejected by name, and the others come in', async () => {
@@ -62,7 +62,7 @@ test('without the manifest nothing is imported, and the message asks for it', as
 test.each(['Export to a folder', 'Import files'])(
   'cancelling the picker of "%s" leaves the sheet as it was',
   async (button) => {
-    device.archiveFiles.picksFolder = false;
+    device.exportFiles.picksFolder = false;
 
     await tap(button);
 

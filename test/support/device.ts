@@ -1,12 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { openDatabase, type Work } from '@/data/database';
-import { createClock } from '@/services/clock';
+import { createClock } from '@/services/device/clock';
 import type { CueResponse } from '@/services/cues/cueResponses';
 import type { Services } from '@/services/services';
 import { FakeInbox, FakeWatch } from './fakes/companions';
 import { FakeCueScheduler } from './fakes/cueScheduler';
 import { Emitter } from './fakes/emitter';
-import { FakeArchiveFiles, FakePhotos } from './fakes/files';
+import { FakeExportFiles, FakePhotos } from './fakes/files';
 import { FakeCuePlayer, FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
 import { FakeSecretStore, Storage } from './fakes/storage';
 
@@ -24,7 +24,7 @@ export function createDevice({ now = () => Date.now(), relay = null as Services[
     watch: new FakeWatch(),
     addTaskShortcut: new Emitter<void>(),
     photos: new FakePhotos(),
-    archiveFiles: new FakeArchiveFiles(),
+    exportFiles: new FakeExportFiles(),
   };
   const voice = new FakeInbox();
   const openedLinks: string[] = [];

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { FileToSave } from '@/services/archive/archiveFiles';
+import type { FileToSave } from '@/services/archive/exportFiles';
 import { openApp } from '@/state/app';
 import { deviceWith, type Archive } from './archives';
 
@@ -12,9 +12,9 @@ export const fileNamed = (files: FileToSave[], name: string) =>
 export async function exportOf(archive: Archive) {
   const device = await deviceWith(archive);
   const app = await openApp(device.services);
-  await app.archive.exportToFolder();
+  await app.transfers.exportToFolder();
   app.close();
-  return device.archiveFiles.saved;
+  return device.exportFiles.saved;
 }
 
 export function withEdit(files: FileToSave[], name: string, edit: (text: string) => string) {
@@ -33,8 +33,8 @@ export function withListedEdit(files: FileToSave[], name: string, edit: (text: s
   );
 }
 
-export async function importInto({ app, archiveFiles }, files: FileToSave[]) {
-  archiveFiles.toPick = files;
-  await app.archive.importFromFiles();
-  return app.archive.getState().transfer.result;
+export async function importInto({ app, exportFiles }, files: FileToSave[]) {
+  exportFiles.toPick = files;
+  await app.transfers.importFromFiles();
+  return app.transfers.getState().transfer.result;
 }

@@ -12,8 +12,8 @@ import { ImportReport } from './ImportReport';
 import { Progress } from './Progress';
 
 export function ArchiveSheet(): ReactElement {
-  const { archive } = useApp();
-  const { transfer } = useStore(archive);
+  const { transfers } = useApp();
+  const { transfer } = useStore(transfers);
   return (
     <SheetFrame title="Your archive">
       <Body>
@@ -28,14 +28,14 @@ export function ArchiveSheet(): ReactElement {
                 label="Export"
                 detail="Tasks, History, saved timers, notes and settings, as ordinary files in a folder that you pick."
               />
-              <Button label="Export to a folder" kind="soft" onPress={archive.exportToFolder} />
+              <Button label="Export to a folder" kind="soft" onPress={transfers.exportToFolder} />
             </Card>
             <Card>
               <RowText
                 label="Import"
                 detail={`Pick the files of an export, with its ${MANIFEST_NAME}. Nothing that is here is erased.`}
               />
-              <Button label="Import files" kind="soft" onPress={archive.importFromFiles} />
+              <Button label="Import files" kind="soft" onPress={transfers.importFromFiles} />
             </Card>
           </>
         )}

@@ -6,7 +6,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Wrap } from '@/components/Wrap';
 import { useApp } from '@/hooks/useApp';
-import type { SavedFile } from '@/services/archive/archiveFiles';
+import type { SavedFile } from '@/services/archive/exportFiles';
 
 export function ExportedFiles({
   folderName,

@@ -6,7 +6,7 @@ import { overflowMessage } from '@/domain/note/note';
 import { Body } from '@/features/frame/Body';
 import { CloseSheet } from '@/features/frame/CloseSheet';
 import { useHoldOpen } from '@/features/frame/useHoldOpen';
-import type { OpenNote } from '@/state/noteStore';
+import type { OpenNote } from '@/state/stores/noteStore';
 import { NoteLinks } from './NoteLinks';
 
 const STILL_UNSAVED = 'The last changes are not saved yet. Copy the text if you need to leave now.';

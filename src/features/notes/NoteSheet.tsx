@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SheetFrame } from '@/features/frame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
-import type { OpenNote } from '@/state/noteStore';
+import type { OpenNote } from '@/state/stores/noteStore';
 import { NoteEditor } from './NoteEditor';
 
 export function NoteSheet(): ReactElement {

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
-import { runAt } from '@/services/clock';
+import { runAt } from '@/services/device/clock';
 
 const TABLET_SHORT_SIDE = 600;
 

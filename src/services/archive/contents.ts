@@ -1,12 +1,12 @@
 // Which records go in which file of an export.
 
 import type { z } from 'zod';
-import { endedBlocksTable } from '@/data/blocks';
-import { notesTable } from '@/data/notes';
-import { savedTimersTable } from '@/data/savedTimers';
+import { endedBlocksTable, listAllHistory } from '@/data/blocks';
+import { listAllNotes } from '@/data/notes';
+import { listSavedTimersByName } from '@/data/savedTimers';
 import { settingsTable } from '@/data/settings';
 import type { Sql } from '@/data/sql';
-import { taskOrderTable, tasksTable } from '@/data/tasks';
+import { listAllTasks, listTaskOrders, taskOrderTable, tasksTable } from '@/data/tasks';
 import * as format from '@/domain/archive/exportFormat';
 import type { StoredRecord } from '@/domain/record/record';
 import { mergeInto, mergeNotes, mergeTimers, type MergeContext } from './merging';
@@ -37,13 +37,13 @@ export const FILE_KINDS: FileKind[] = [
       {
         key: 'tasks',
         codec: format.exportedTask,
-        read: (sql) => tasksTable.select(sql, 'ORDER BY createdAt, id'),
+        read: listAllTasks,
         merge: mergeInto(tasksTable, (task) => task.status === 'archived'),
       },
       {
         key: 'order',
         codec: format.exportedTaskOrder,
-        read: (sql) => taskOrderTable.select(sql, ''),
+        read: listTaskOrders,
         merge: mergeInto(taskOrderTable),
       },
     ],
@@ -56,11 +56,7 @@ export const FILE_KINDS: FileKind[] = [
       {
         key: 'blocks',
         codec: format.exportedBlock,
-        read: (sql) =>
-          endedBlocksTable.select(
-            sql,
-            "WHERE state = 'ended' AND deletedAt IS NULL ORDER BY startedAt, id",
-          ),
+        read: listAllHistory,
         merge: mergeInto(endedBlocksTable, (block) => block.deletedAt !== null),
       },
     ],
@@ -73,7 +69,7 @@ export const FILE_KINDS: FileKind[] = [
       {
         key: 'savedTimers',
         codec: format.exportedTimer,
-        read: (sql) => savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY name, id'),
+        read: listSavedTimersByName,
         merge: mergeTimers,
       },
     ],
@@ -86,7 +82,7 @@ export const FILE_KINDS: FileKind[] = [
       {
         key: 'notes',
         codec: format.exportedNote,
-        read: (sql) => notesTable.select(sql, "WHERE body <> '' ORDER BY updatedAt, id"),
+        read: listAllNotes,
         merge: mergeNotes,
       },
     ],

@@ -6,7 +6,7 @@ import {
   type FileContent,
 } from '@/domain/archive/exportFormat';
 import type { Services } from '../services';
-import type { FileToSave } from './archiveFiles';
+import type { FileToSave } from './exportFiles';
 import { inBatches, type ReportProgress } from './batches';
 import { FILE_KINDS, type FileKind } from './contents';
 
@@ -22,7 +22,7 @@ export async function exportArchive(
   const checksums = await Promise.all(
     files.map(async ({ name, bytes }) => ({
       name,
-      sha256: await services.archiveFiles.sha256(bytes),
+      sha256: await services.exportFiles.sha256(bytes),
     })),
   );
   const manifest = manifestSchema.encode({

@@ -1,7 +1,7 @@
 import type { Database } from '@/data/database';
 import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
 import type { Services } from '../services';
-import type { PickedFile } from './archiveFiles';
+import type { PickedFile } from './exportFiles';
 import { inBatches, type ReportProgress } from './batches';
 import type { FileKind } from './contents';
 import type { MergeContext } from './merging';
@@ -51,7 +51,7 @@ export async function importArchive(
   for (const [index, pickedFile] of picked.entries()) {
     await report('Reading the files', index / picked.length);
     await attempt(pickedFile.name, async () => {
-      const file = await readFile(pickedFile, services.archiveFiles);
+      const file = await readFile(pickedFile, services.exportFiles);
       if (file.fileKind) files.push({ ...file, fileKind: file.fileKind });
       else checksums.push(...readChecksums(file));
     });

@@ -6,7 +6,7 @@ import {
   type FileContent,
 } from '@/domain/archive/exportFormat';
 import type { StoredRecord } from '@/domain/record/record';
-import type { ArchiveFiles, PickedFile } from './archiveFiles';
+import type { ExportFiles, PickedFile } from './exportFiles';
 import { inBatches, type ReportProgress } from './batches';
 import { FILE_KINDS, type FileKind, type RecordList } from './contents';
 
@@ -25,7 +25,7 @@ export interface ReadFile {
   fileKind: FileKind | undefined;
 }
 
-export async function readFile(picked: PickedFile, { sha256 }: ArchiveFiles): Promise<ReadFile> {
+export async function readFile(picked: PickedFile, { sha256 }: ExportFiles): Promise<ReadFile> {
   if (picked.size > MAX_FILE_MB * 1024 * 1024)
     throw new Rejection(`It is larger than ${MAX_FILE_MB} MB.`);
   const bytes = await picked.read();

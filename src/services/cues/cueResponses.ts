@@ -5,7 +5,7 @@ import {
   type NotificationResponse,
 } from 'expo-notifications';
 import { cueAnswerSchema, type CueAnswer } from '@/domain/cue/cue';
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../device/subscription';
 
 export interface CueResponse {
   cueId: string;

@@ -1,7 +1,7 @@
 import type { CueSound } from '@/domain/cue/cue';
 import { SECOND_MS, type Instant } from '@/domain/time/time';
-import { runAt, type Clock } from '../clock';
-import type { Unsubscribe } from '../subscription';
+import { runAt, type Clock } from '../device/clock';
+import type { Unsubscribe } from '../device/subscription';
 import type { CuePlayer } from './cuePlayer';
 
 /** A cue that came due while the app was away would only startle someone who has just opened it. */

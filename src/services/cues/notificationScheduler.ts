@@ -8,7 +8,7 @@ import {
 import { Platform } from 'react-native';
 import { SECOND_MS } from '@/domain/time/time';
 import { systemAlarms } from '../../../modules/system-alarms';
-import type { Clock } from '../clock';
+import type { Clock } from '../device/clock';
 import type { CuePlayer } from './cuePlayer';
 import type { CuePermission, CueScheduler } from './cueScheduler';
 import { createInAppCues } from './inAppCues';

@@ -1,7 +1,7 @@
 import type { WatchSnapshot } from '@/domain/watch/watchProtocol';
 import { watchSession } from '../../../modules/watch-session';
-import { folderInbox, type Inbox } from '../inbox';
-import type { Unsubscribe } from '../subscription';
+import { folderInbox, type Inbox } from '../device/inbox';
+import type { Unsubscribe } from '../device/subscription';
 
 export interface WatchLink {
   /** Only the newest snapshot is delivered, whenever the watch is next in reach. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { WatchSnapshot } from '@/domain/watch/watchProtocol';
-import type { Arrival } from '@/services/inbox';
+import type { Arrival } from '@/services/device/inbox';
 import type { WatchLink } from '@/services/watch/watchLink';
 import { Emitter } from './emitter';
 

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import type { ArchiveFiles, FileToSave } from '@/services/archive/archiveFiles';
-import type { Photos } from '@/services/photos';
+import type { ExportFiles, FileToSave } from '@/services/archive/exportFiles';
+import type { Photos } from '@/services/device/photos';
 
-export class FakeArchiveFiles implements ArchiveFiles {
+export class FakeExportFiles implements ExportFiles {
   picksFolder = true;
   /** What the user will pick to import. */
   toPick: FileToSave[] = [];

@@ -1,7 +1,7 @@
 import type { LockScreenBlock } from '@/domain/block/lockScreenBlock';
 import type { CuePlayer } from '@/services/cues/cuePlayer';
-import type { Display } from '@/services/display';
-import type { Foreground } from '@/services/foreground';
+import type { Display } from '@/services/device/display';
+import type { Foreground } from '@/services/device/foreground';
 import type { LockScreen } from '@/services/lockScreen/lockScreen';
 import { Emitter } from './emitter';
 

@@ -4,7 +4,7 @@ import { FakeForeground } from '@test/support/fakes/screen';
 import { aRunningBlock } from '@test/support/samples';
 import { at } from '@test/support/time';
 import { blockCues } from '@/domain/block/blockCues';
-import { createClock } from '../../clock';
+import { createClock } from '../../device/clock';
 import { createNotificationScheduler } from '../notificationScheduler';
 
 const mockMakeExact = jest.fn();

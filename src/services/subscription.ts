@@ -1,5 +1,0 @@
-export type Unsubscribe = () => void;
-
-export function allOf(subscriptions: Unsubscribe[]): Unsubscribe {
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}

@@ -1,0 +1,80 @@
+import { createStore } from 'zustand';
+import { countdownsTable, listActiveCountdowns } from '@/data/countdowns';
+import { updateById } from '@/data/table';
+import {
+  dismissCountdown,
+  ringAgain,
+  ringsAsAlarm,
+  startCountdown,
+  type Countdown,
+} from '@/domain/countdown/countdown';
+import type { Timer } from '@/domain/countdown/timer';
+import type { CueResponse } from '@/services/cues/cueResponses';
+import type { CueStore } from './cueStore';
+import type { SettingsStore } from './settingsStore';
+import type { StoreContext } from './context';
+import type { Readable } from './readable';
+import { bindToDatabase } from './bindToDatabase';
+
+interface CountdownsState {
+  /** Running or finished, soonest end first. */
+  active: Countdown[];
+}
+
+export interface CountdownStore extends Readable<CountdownsState> {
+  reload(): Promise<void>;
+  start(timer: Timer): Promise<boolean>;
+  ringAgain(id: string): Promise<boolean>;
+  /** Ends a countdown, whether or not it has finished. */
+  dismiss(id: string): Promise<boolean>;
+  answerCue(response: CueResponse): Promise<void>;
+}
+
+export function createCountdownStore(
+  context: StoreContext,
+  settings: SettingsStore,
+  cues: CueStore,
+): CountdownStore {
+  const { clock, newId } = context.services;
+  const store = createStore<CountdownsState>(() => ({ active: [] }));
+  const { reload, change } = bindToDatabase(context, listActiveCountdowns, (active) =>
+    store.setState({ active }),
+  );
+
+  function update(id: string, rule: (countdown: Countdown) => Countdown): Promise<boolean> {
+    return change((sql) => updateById(sql, countdownsTable, id, rule));
+  }
+
+  function again(id: string): Promise<boolean> {
+    return update(id, (countdown) =>
+      ringAgain(countdown, settings.getState().ringAgainMin, clock.now()),
+    );
+  }
+
+  function dismiss(id: string): Promise<boolean> {
+    return update(id, (countdown) => dismissCountdown(countdown, clock.now()));
+  }
+
+  async function askToRing(timer: Timer): Promise<void> {
+    await cues.askPermission();
+    if (ringsAsAlarm(timer)) await cues.askForAlarms();
+  }
+
+  return {
+    ...store,
+    reload,
+    async start(timer) {
+      const countdown = startCountdown(newId(), timer, clock.now());
+      const saved = await change((sql) => countdownsTable.save(sql, [countdown]));
+      // It is counting already, so the system's prompts hold nothing up.
+      if (saved) void askToRing(timer);
+      return saved;
+    },
+    ringAgain: again,
+    dismiss,
+    async answerCue({ cueId, answer }) {
+      if (answer === 'again') await again(cueId);
+      if (answer === 'acknowledge') await dismiss(cueId);
+    },
+  };
+}

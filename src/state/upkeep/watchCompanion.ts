@@ -1,0 +1,60 @@
+import { lastWatchCommandId } from '@/data/watchCommands';
+import { toWatchSnapshot } from '@/domain/watch/watchProtocol';
+import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
+import { applyWatchMessage } from '@/services/watch/applyMessage';
+import type { WatchLink } from '@/services/watch/watchLink';
+import { drainInbox } from './drainInbox';
+import type { StoreContext } from '../stores/context';
+import type { Stores } from '../stores/loadStores';
+
+/** Keeps the watch told of what is stored, and takes in what was tapped on it. */
+export async function startWatchCompanion(
+  context: StoreContext,
+  stores: Stores,
+  watch: WatchLink,
+): Promise<Unsubscribe> {
+  const { clock, foreground } = context.services;
+  const { block, countdowns, history, savedTimers, settings, tasks } = stores;
+  let lastCommandId = await context.db.read(lastWatchCommandId);
+  let published = '';
+
+  function publish(): void {
+    const phone = {
+      lastCommandId,
+      task: tasks.getState().open[0],
+      live: block.getState().live,
+      timers: savedTimers.getState().saved,
+      countdowns: countdowns.getState().active,
+      settings: settings.getState(),
+    };
+    const snapshot = toWatchSnapshot(phone, clock.now());
+    const text = JSON.stringify(snapshot);
+    if (text !== published) watch.publish(snapshot);
+    published = text;
+  }
+
+  async function showAndConfirm(): Promise<void> {
+    // Settling also reloads, and a Stop that came too late to undo never flashes its bar.
+    await block.settle();
+    await Promise.all([countdowns.reload(), history.reload()]);
+    lastCommandId = await context.db.read(lastWatchCommandId);
+    publish();
+  }
+
+  function receive(): Promise<void> {
+    return drainInbox(
+      context,
+      watch.inbox,
+      (sql, { text }) => applyWatchMessage(sql, text, clock.now()),
+      showAndConfirm,
+    );
+  }
+
+  await receive();
+  publish();
+  return unsubscribeAll([
+    watch.onArrival(() => void receive()),
+    foreground.subscribe(() => void receive()),
+    ...[block, countdowns, savedTimers, settings, tasks].map((store) => store.subscribe(publish)),
+  ]);
+}
