@@ -44,7 +44,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush.ts',
     './plugins/withExactAlarms.ts',
     ['expo-router', { sitemap: false }],
-    './plugins/withArchiveBackup.ts',
+    './plugins/withDeviceBackup.ts',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-image-picker',

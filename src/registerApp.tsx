@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { AppProvider } from '@/features/shell/AppProvider';
+import { AppProvider } from '@/features/startup/AppProvider';
 import type { Services } from '@/services/services';
 
 /** Starts Leeway on the services that an entry point hands in. */

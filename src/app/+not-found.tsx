@@ -1,1 +1,1 @@
-export { BackToLaunchpad as default } from '@/features/frame/BackToLaunchpad';
+export { BackToLaunchpad as default } from '@/features/screenFrame/BackToLaunchpad';

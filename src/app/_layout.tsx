@@ -4,15 +4,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useColors } from '@/components/themed';
-import { HardwareKeys } from '@/features/shell/HardwareKeys';
-import { Themed } from '@/features/shell/Themed';
-import { useAddTaskShortcut } from '@/features/shell/useAddTaskShortcut';
-import { useAppShortcuts } from '@/features/shell/useAppShortcuts';
-import { useBlockNavigation } from '@/features/shell/useBlockNavigation';
-import { useCueResponses } from '@/features/shell/useCueResponses';
+import { useColors } from '@/components/useColors';
+import { HardwareKeys } from '@/features/navigation/HardwareKeys';
+import { AppearanceProvider } from '@/features/startup/AppearanceProvider';
+import { useAddTaskShortcut } from '@/features/navigation/useAddTaskShortcut';
+import { useAppShortcuts } from '@/features/navigation/useAppShortcuts';
+import { useBlockNavigation } from '@/features/navigation/useBlockNavigation';
+import { useCueResponses } from '@/features/navigation/useCueResponses';
 
-export { CannotOpen as ErrorBoundary } from '@/features/shell/CannotOpen';
+export { CannotOpen as ErrorBoundary } from '@/features/startup/CannotOpen';
 
 // A screen opened by a link has the tabs beneath it to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -21,10 +21,10 @@ export default function AppLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <Themed>
+        <AppearanceProvider>
           <Screens />
           <HardwareKeys />
-        </Themed>
+        </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { TasksSheet } from '@/features/tasks/TasksSheet';
+import { TaskListSheet } from '@/features/tasks/TaskListSheet';
 
 export default function AddTaskRoute(): ReactElement {
-  return <TasksSheet autoFocus />;
+  return <TaskListSheet autoFocus />;
 }

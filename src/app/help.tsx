@@ -1,1 +1,1 @@
-export { HelpSheet as default } from '@/features/pages/HelpSheet';
+export { HelpSheet as default } from '@/features/about/HelpSheet';

@@ -1,1 +1,1 @@
-export { PrivacySheet as default } from '@/features/pages/PrivacySheet';
+export { PrivacySheet as default } from '@/features/about/PrivacySheet';

@@ -1,1 +1,1 @@
-export { TasksSheet as default } from '@/features/tasks/TasksSheet';
+export { TaskListSheet as default } from '@/features/tasks/TaskListSheet';

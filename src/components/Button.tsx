@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { CONTROL_HEIGHT, corner, space } from './theme';
-import { themedStyles } from './themed';
+import { createStylesHook } from './useColors';
 
 interface ButtonProps {
   label: string;
@@ -40,7 +40,7 @@ export function Button({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { corner, space } from './theme';
-import { themedStyles } from './themed';
+import { createStylesHook } from './useColors';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View style={[useStyles().card, style]} {...props} />;
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   card: {
     gap: space.md,
     padding: space.lg,

@@ -3,7 +3,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { corner, space } from './theme';
-import { themedStyles } from './themed';
+import { createStylesHook } from './useColors';
 
 interface ChipProps {
   label: string;
@@ -38,7 +38,7 @@ export function Chip({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

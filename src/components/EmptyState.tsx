@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { corner, space } from './theme';
-import { themedStyles } from './themed';
+import { createStylesHook } from './useColors';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, detail }: EmptyStateProps): ReactEleme
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   empty: {
     alignItems: 'center',
     gap: space.sm,

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import type { TextColor } from './Text';
-import { useColors } from './themed';
+import { useColors } from './useColors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

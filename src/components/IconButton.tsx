@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { corner } from './theme';
-import { themedStyles } from './themed';
+import { createStylesHook } from './useColors';
 
 interface IconButtonProps {
   label: string;
@@ -19,7 +19,7 @@ export function IconButton({ label, icon, onPress }: IconButtonProps): ReactElem
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',

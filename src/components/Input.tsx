@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
 import { corner } from './theme';
-import { themedStyles, useColors } from './themed';
+import { createStylesHook, useColors } from './useColors';
 
 export interface InputProps extends TextInputProps {
   /** A bottom sheet needs its own kind of input, to keep clear of the keyboard. */
@@ -33,7 +33,7 @@ export function Input({ as: Box = TextInput, style, ...props }: InputProps): Rea
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   box: {
     borderRadius: corner.md,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
-import { useColors } from './themed';
+import { useColors } from './useColors';
 
 const STROKE_SHARE = 12 / 270;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { rowStyle, RowText } from './RowText';
 import { Tappable } from './Tappable';
-import { useColors } from './themed';
+import { useColors } from './useColors';
 
 interface SwitchRowProps {
   label: string;

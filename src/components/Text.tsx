@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_STYLES } from './theme';
-import { useColors } from './themed';
+import { useColors } from './useColors';
 
 export type TextColor = 'text' | 'mutedText' | 'accentText' | 'onAccent' | 'onBar';
 

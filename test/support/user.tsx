@@ -2,7 +2,7 @@
 
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
-import { AppProvider } from '@/features/shell/AppProvider';
+import { AppProvider } from '@/features/startup/AppProvider';
 import { createDevice, type Device } from './device';
 import { at } from './time';
 

@@ -1,1 +1,1 @@
-export { SectionTabs as default } from '@/features/shell/SectionTabs';
+export { SectionTabs as default } from '@/features/navigation/SectionTabs';

@@ -1,1 +1,1 @@
-export { TaskSheet as default } from '@/features/tasks/TaskSheet';
+export { EditTaskSheet as default } from '@/features/tasks/EditTaskSheet';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { HeaderButton } from '@/features/frame/HeaderButton';
+import { HeaderButton } from '@/features/screenFrame/HeaderButton';
 import { useApp } from '@/hooks/useApp';
 
 const LABEL = 'Keep an eye on';

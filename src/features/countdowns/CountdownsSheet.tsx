@@ -5,10 +5,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { column, corner, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
-import { bodyPadding } from '@/features/frame/Body';
-import { NoticeBar } from '@/features/frame/NoticeBar';
-import { TitleRow } from '@/features/frame/TitleRow';
+import { createStylesHook } from '@/components/useColors';
+import { bodyPadding } from '@/features/screenFrame/Body';
+import { NoticeBar } from '@/features/screenFrame/NoticeBar';
+import { TitleRow } from '@/features/screenFrame/TitleRow';
 import { CountdownList } from './CountdownList';
 import { NewCountdownForm } from './NewCountdownForm';
 
@@ -64,7 +64,7 @@ export function CountdownsSheet(): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   column: { ...column, flex: 1, pointerEvents: 'box-none' },
   sheet: {

@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { RowText } from '@/components/RowText';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/themed';
+import { useColors } from '@/components/useColors';
 import { Wrap } from '@/components/Wrap';
 import {
   countdownState,

@@ -6,7 +6,7 @@ import { FieldMessage } from '@/components/FieldMessage';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { CueSound } from '@/domain/cue/cue';
 import { NO_ROOM_FOR_TIMER, parseTimerLength, parseTimerName } from '@/domain/countdown/timer';
-import { useHoldOpen } from '@/features/frame/useHoldOpen';
+import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
 import { useApp } from '@/hooks/useApp';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useTypedValue } from '@/hooks/useTypedValue';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { corner, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import { useApp } from '@/hooks/useApp';
 
 /** Draws nothing unless notifications are denied. */
@@ -28,7 +28,7 @@ export function CuesOffNotice(): ReactElement | null {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   notice: {
     alignItems: 'center',
     gap: space.sm,

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { FieldMessage } from '@/components/FieldMessage';
 import { Ring } from '@/components/Ring';
-import { RingRoom } from '@/components/RingRoom';
+import { FittedRing } from '@/components/FittedRing';
 import { space } from '@/components/theme';
 import { Wrap } from '@/components/Wrap';
 import { DOOR_LENGTH_MIN, parseLengthMin } from '@/domain/time/length';
@@ -36,7 +36,7 @@ export function StartForm({ task }: { task: Task }): ReactElement {
   return (
     <>
       <View style={styles.length}>
-        <RingRoom
+        <FittedRing
           fullSize={RING_SIZE}
           ring={(size) => <Ring size={size} share={parseLengthMin(value).ok ? 1 : 0} />}
           inside={(size) => (

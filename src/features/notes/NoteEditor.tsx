@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { overflowMessage } from '@/domain/note/note';
-import { Body } from '@/features/frame/Body';
-import { CloseSheet } from '@/features/frame/CloseSheet';
-import { useHoldOpen } from '@/features/frame/useHoldOpen';
+import { Body } from '@/features/screenFrame/Body';
+import { CloseSheet } from '@/features/screenFrame/CloseSheet';
+import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
 import type { OpenNote } from '@/state/stores/noteStore';
 import { NoteLinks } from './NoteLinks';
 

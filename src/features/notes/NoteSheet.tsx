@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { SheetFrame } from '@/features/frame/SheetFrame';
+import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
 import type { OpenNote } from '@/state/stores/noteStore';
 import { NoteEditor } from './NoteEditor';

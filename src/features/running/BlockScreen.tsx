@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { space } from '@/components/theme';
 import { CountdownsButton } from '@/features/countdowns/CountdownsButton';
-import { FinishedRow } from '@/features/countdowns/FinishedRow';
-import { BackToLaunchpad } from '@/features/frame/BackToLaunchpad';
-import { Frame } from '@/features/frame/Frame';
+import { FinishedCountdownRow } from '@/features/screenFrame/FinishedCountdownRow';
+import { BackToLaunchpad } from '@/features/screenFrame/BackToLaunchpad';
+import { Frame } from '@/features/screenFrame/Frame';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
 import { Running } from './Running';
 import { Runway } from './Runway';
@@ -21,7 +21,7 @@ export function BlockScreen(): ReactElement {
       <View style={styles.header}>
         <IconButton label="Minimise" icon="chevron-down" onPress={router.back} />
         {/* In place of the button, so that a countdown's finish moves nothing else. */}
-        <FinishedRow otherwise={<CountdownsButton />} style={styles.finished} />
+        <FinishedCountdownRow otherwise={<CountdownsButton />} style={styles.finished} />
       </View>
       {live.state === 'runway' ? <Runway block={live} /> : <Running block={live} />}
     </Frame>

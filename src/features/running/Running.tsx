@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { RingRoom } from '@/components/RingRoom';
+import { FittedRing } from '@/components/FittedRing';
 import { Text } from '@/components/Text';
 import { PINNED_TEXT_SCALE, space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
-import { Body } from '@/features/frame/Body';
+import { Body } from '@/features/screenFrame/Body';
 import { useApp } from '@/hooks/useApp';
 import { ElapsedTime } from './ElapsedTime';
 import { EmptyingRing } from './EmptyingRing';
@@ -41,7 +41,7 @@ export function Running({ block }: { block: LiveBlock }): ReactElement {
             </Text>
           )}
         </View>
-        <RingRoom
+        <FittedRing
           fullSize={RING_SIZE}
           ring={(size) => <EmptyingRing block={block} size={size} />}
           inside={(size) => <ElapsedTime block={block} ringSize={size} />}

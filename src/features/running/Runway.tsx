@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
-import { Body } from '@/features/frame/Body';
+import { Body } from '@/features/screenFrame/Body';
 import { useApp } from '@/hooks/useApp';
 import { useShortcut } from '@/hooks/useShortcut';
 

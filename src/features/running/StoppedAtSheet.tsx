@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Body } from '@/features/frame/Body';
-import { CloseSheet } from '@/features/frame/CloseSheet';
-import { SheetFrame } from '@/features/frame/SheetFrame';
+import { Body } from '@/features/screenFrame/Body';
+import { CloseSheet } from '@/features/screenFrame/CloseSheet';
+import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { EndTimeForm } from '@/features/history/EndTimeForm';
 import { useApp } from '@/hooks/useApp';
 import { useLiveBlock } from '@/hooks/useLiveBlock';

@@ -21,7 +21,7 @@ export function MoreSettings(): ReactElement {
           <LinkRow
             label="Export and import"
             icon="folder-open-outline"
-            onPress={() => router.navigate('/archive')}
+            onPress={() => router.navigate('/export-import')}
           />
         </Card>
       </Section>

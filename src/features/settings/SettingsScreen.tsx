@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CueSettings } from '@/features/cues/CueSettings';
-import { Body } from '@/features/frame/Body';
-import { TabFrame } from '@/features/frame/TabFrame';
+import { Body } from '@/features/screenFrame/Body';
+import { TabFrame } from '@/features/screenFrame/TabFrame';
 import { BlockSettings } from './BlockSettings';
 import { LookSettings } from './LookSettings';
 import { MoreSettings } from './MoreSettings';

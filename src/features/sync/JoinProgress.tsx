@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { Topic } from '@/components/Topic';
+import { TitledCard } from '@/components/TitledCard';
 import { timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 
@@ -22,42 +22,42 @@ export function JoinProgress({ onDone, children }: JoinProgressProps): ReactNode
       return children;
     case 'waiting':
       return (
-        <Topic title="One moment">
+        <TitledCard title="One moment">
           <Text color="mutedText">If you are pairing, keep Leeway open on both devices.</Text>
           <Button label="Cancel" kind="soft" onPress={onDone} />
-        </Topic>
+        </TitledCard>
       );
     case 'showingCode':
       return (
-        <Topic title="Your code">
+        <TitledCard title="Your code">
           <LargeCharacters text={step.code} />
           <Text color="mutedText">
             On your other device, open Sync and tap Enter a code. It works once, until{' '}
             {timeOfDayText(step.expiresAt, services.hourCycle())}.
           </Text>
           <Button label="Cancel" kind="soft" onPress={onDone} />
-        </Topic>
+        </TitledCard>
       );
     case 'comparing':
       return (
-        <Topic title="Do both devices show this?">
+        <TitledCard title="Do both devices show this?">
           <LargeCharacters text={step.digits} />
           <Button label="They match" onPress={step.confirm} />
           <Button label="They are different" kind="plain" onPress={onDone} />
-        </Topic>
+        </TitledCard>
       );
     case 'shared':
       return (
-        <Topic title="Nearly there">
+        <TitledCard title="Nearly there">
           <Text color="mutedText">
             The other device joins once you have tapped They match there too.
           </Text>
           <Button label="Done" onPress={onDone} />
-        </Topic>
+        </TitledCard>
       );
     case 'joined':
       return (
-        <Topic title="This device has joined">
+        <TitledCard title="This device has joined">
           {step.hadOtherWords && (
             <Text color="mutedText">
               The recovery words that it had before no longer apply. Keep those of the sync that it
@@ -65,7 +65,7 @@ export function JoinProgress({ onDone, children }: JoinProgressProps): ReactNode
             </Text>
           )}
           <Button label="Done" onPress={onDone} />
-        </Topic>
+        </TitledCard>
       );
   }
 }

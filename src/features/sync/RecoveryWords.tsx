@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { Topic } from '@/components/Topic';
-import { useHoldOpen } from '@/features/frame/useHoldOpen';
+import { TitledCard } from '@/components/TitledCard';
+import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
 
 export function RecoveryWords({
   words,
@@ -17,7 +17,7 @@ export function RecoveryWords({
 
   return (
     <>
-      <Topic title="Your recovery words">
+      <TitledCard title="Your recovery words">
         <Text color="mutedText">
           They are shown only this once. They bring your archive back if you lose your devices, and
           anyone who has them can read it.
@@ -29,7 +29,7 @@ export function RecoveryWords({
             </Text>
           ))}
         </View>
-      </Topic>
+      </TitledCard>
       <Button label="I have written them down" onPress={onDone} />
     </>
   );

@@ -5,7 +5,7 @@ import { Chip } from '@/components/Chip';
 import { Fact } from '@/components/Fact';
 import { FieldMessage } from '@/components/FieldMessage';
 import { Text } from '@/components/Text';
-import { Topic } from '@/components/Topic';
+import { TitledCard } from '@/components/TitledCard';
 import { Wrap } from '@/components/Wrap';
 import { countText } from '@/domain/text/countText';
 import type { Instant } from '@/domain/time/time';
@@ -23,18 +23,18 @@ export function SyncOn({ lastSyncedAt }: { lastSyncedAt: Instant | null }): Reac
 
   if (isTurningOff) {
     return (
-      <Topic title="Turn off sync?">
+      <TitledCard title="Turn off sync?">
         <Text color="mutedText">
           Everything stays on this device. To join again, you will need your words or a code from
           another device.
         </Text>
         <Button label="Turn off sync" onPress={sync.turnOff} />
         <Button label="Keep it on" kind="plain" onPress={() => setIsTurningOff(false)} />
-      </Topic>
+      </TitledCard>
     );
   }
   return (
-    <Topic title="Sync is on">
+    <TitledCard title="Sync is on">
       <Fact
         name="Last synced"
         value={
@@ -51,6 +51,6 @@ export function SyncOn({ lastSyncedAt }: { lastSyncedAt: Instant | null }): Reac
         <Chip label="Sync now" onPress={sync.syncNow} />
         <Chip label="Turn off" onPress={() => setIsTurningOff(true)} />
       </Wrap>
-    </Topic>
+    </TitledCard>
   );
 }

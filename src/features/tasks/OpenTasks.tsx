@@ -10,7 +10,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { space } from '@/components/theme';
 import type { Task } from '@/domain/task/task';
-import { bodyPadding } from '@/features/frame/Body';
+import { bodyPadding } from '@/features/screenFrame/Body';
 import { useApp } from '@/hooks/useApp';
 import { NewTaskField } from './NewTaskField';
 import { TaskCard } from './TaskCard';

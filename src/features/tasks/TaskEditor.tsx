@@ -5,8 +5,8 @@ import type { TextInputProps } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { parseFirstMove, parseTitle, type Task } from '@/domain/task/task';
-import { Body } from '@/features/frame/Body';
-import { CloseSheet } from '@/features/frame/CloseSheet';
+import { Body } from '@/features/screenFrame/Body';
+import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { useApp } from '@/hooks/useApp';
 import { useTypedValue } from '@/hooks/useTypedValue';
 

@@ -16,7 +16,7 @@ const RULES = {
 };
 
 /** expo-secure-store's own rules would leave the archive out of Android's backup and transfer. */
-const withArchiveBackup: ConfigPlugin = (config) => {
+const withDeviceBackup: ConfigPlugin = (config) => {
   const withRuleFiles = withDangerousMod(config, [
     'android',
     async (mod): Promise<typeof mod> => {
@@ -35,4 +35,4 @@ const withArchiveBackup: ConfigPlugin = (config) => {
   });
 };
 
-export default withArchiveBackup;
+export default withDeviceBackup;

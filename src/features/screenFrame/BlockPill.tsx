@@ -4,7 +4,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import type { LiveBlock } from '@/domain/block/block';
 import { elapsedText } from '@/domain/time/timeText';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
@@ -48,7 +48,7 @@ function PillTime({ block }: { block: LiveBlock }): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   pill: {
     maxWidth: '85%',
     alignSelf: 'center',

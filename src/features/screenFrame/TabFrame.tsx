@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { FinishedRow } from '@/features/countdowns/FinishedRow';
+import { FinishedCountdownRow } from './FinishedCountdownRow';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
 import { BlockPill } from './BlockPill';
 import { Frame } from './Frame';
@@ -18,7 +18,7 @@ export function TabFrame({ title, action, children }: TabFrameProps): ReactEleme
   return (
     <Frame edges={['top', 'left', 'right']}>
       <TitleRow title={title} action={action} />
-      <FinishedRow style={underTitle} />
+      <FinishedCountdownRow style={underTitle} />
       {children}
       {isFocused && live && live.state !== 'stopping' && <BlockPill block={live} />}
     </Frame>

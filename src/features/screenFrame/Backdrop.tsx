@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PHOTO_OVERLAY_OPACITY } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -26,7 +26,7 @@ export function Backdrop(): ReactElement | null {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   overlay: {
     position: 'absolute',
     inset: 0,

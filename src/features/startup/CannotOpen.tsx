@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { COLORS, column, space } from '@/components/theme';
-import { SchemeContext } from '@/components/themed';
+import { SchemeContext } from '@/components/useColors';
 import { NewerDatabaseError } from '@/data/database';
 
 interface CannotOpenProps {

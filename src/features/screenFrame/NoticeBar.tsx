@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { column, corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import { workedSec } from '@/domain/block/blockTime';
 import { spanText, spellOutUnits } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
@@ -81,7 +81,7 @@ function NoticeRow({ text, action, onPress }: NoticeRowProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   rows: { gap: space.sm, paddingHorizontal: space.lg },
   row: {
     ...column,

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
-import { Topic } from '@/components/Topic';
+import { TitledCard } from '@/components/TitledCard';
 import { REPEAT_CHAIN_MIN } from '@/domain/block/blockCues';
 import { SHORTCUTS } from '@/domain/settings/shortcuts';
-import { Body } from '@/features/frame/Body';
-import { SheetFrame } from '@/features/frame/SheetFrame';
+import { Body } from '@/features/screenFrame/Body';
+import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 
 export function HelpSheet(): ReactElement {
   const isApple = Platform.OS === 'ios';
   return (
     <SheetFrame title="Help">
       <Body>
-        <Topic title="Starting">
+        <TitledCard title="Starting">
           <Text>
             Pick one task and one length, then tap Start. If starting is the hard part, choose Two
             minutes. Stopping there is a real ending.
@@ -22,8 +22,8 @@ export function HelpSheet(): ReactElement {
             A first move is the smallest way in. With Runway on in Settings, it stays on screen
             until you are ready.
           </Text>
-        </Topic>
-        <Topic title="Running over">
+        </TitledCard>
+        <TitledCard title="Running over">
           <Text>
             At the planned end you get a cue, and the block carries on. Leeway never ends it for
             you. “Cue me” asks for another cue a little later.
@@ -33,31 +33,31 @@ export function HelpSheet(): ReactElement {
             If you forgot a block, Leeway asks “Still going?” and lets you say when you stopped. You
             can also change the end time in History.
           </Text>
-        </Topic>
-        <Topic title="Cues">
+        </TitledCard>
+        <TitledCard title="Cues">
           <Text>A block’s cue never goes above your ceiling, and never overrides silent mode.</Text>
           <Text>
             Level 4 repeats until you answer. While Leeway is not on screen, it repeats for up to{' '}
             {REPEAT_CHAIN_MIN} minutes.
           </Text>
-        </Topic>
-        <Topic title="Countdowns">
+        </TitledCard>
+        <TitledCard title="Countdowns">
           <Text>
             “Keep an eye on” is for cooking, washing and the like. A countdown with a sound rings as
             an alarm where your device allows it, even in silent mode.
           </Text>
           <Text>Stopping the alarm silences it. Its card stays until you tap “I’ve got it”.</Text>
-        </Topic>
-        <Topic title="By voice">
+        </TitledCard>
+        <TitledCard title="By voice">
           <Text>Use the microphone on your keyboard in any field.</Text>
           <Text>
             {isApple
               ? 'Or tell Siri “Add task in Leeway”.'
               : 'Or hold Leeway’s icon and choose Add task.'}
           </Text>
-        </Topic>
+        </TitledCard>
         {isApple && (
-          <Topic title="Lock screen and watch">
+          <TitledCard title="Lock screen and watch">
             <Text>
               A running block shows on the lock screen for up to eight hours at a stretch.
             </Text>
@@ -65,14 +65,14 @@ export function HelpSheet(): ReactElement {
               The watch app starts and stops your task and your saved timers. It rings by itself,
               with or without the phone.
             </Text>
-          </Topic>
+          </TitledCard>
         )}
-        <Topic title="Tablet keyboard">
+        <TitledCard title="Tablet keyboard">
           {SHORTCUTS.map(({ key, label }) => (
             <Fact key={key} name={label} value={`${isApple ? 'Option' : 'Alt'} + ${key}`} />
           ))}
           <Text color="mutedText">Shortcuts rest while you are typing.</Text>
-        </Topic>
+        </TitledCard>
       </Body>
     </SheetFrame>
   );

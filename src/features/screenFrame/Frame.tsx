@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 import { column } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import { Backdrop } from './Backdrop';
 import { NoticeBar } from './NoticeBar';
 
@@ -33,7 +33,7 @@ export function Frame({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   background: { flex: 1, backgroundColor: colors.background },
   content: { ...column, flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { corner } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 
 export function Progress({ step, share }: { step: string; share: number }): ReactElement {
   const percent = Math.round(share * 100);
@@ -25,7 +25,7 @@ export function Progress({ step, share }: { step: string; share: number }): Reac
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   track: { borderRadius: corner.sm, backgroundColor: colors.line },
   done: { height: 8, borderRadius: corner.sm, backgroundColor: colors.accent },
 }));

@@ -2,7 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card } from './Card';
 import { Text } from './Text';
 
-export function Topic({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function TitledCard({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <Card>
       <Text role="heading" variant="heading">

@@ -4,14 +4,14 @@ import { space } from './theme';
 
 const SMALLEST_SIZE = 128;
 
-interface RingRoomProps {
+interface FittedRingProps {
   fullSize: number;
   ring: (size: number) => ReactNode;
   inside: (size: number) => ReactNode;
 }
 
 /** Holds a ring and what is inside it, as large as the screen has room for. */
-export function RingRoom({ fullSize, ring, inside }: RingRoomProps): ReactElement {
+export function FittedRing({ fullSize, ring, inside }: FittedRingProps): ReactElement {
   const [size, setSize] = useState(fullSize);
   // The digits grow only with the ring, so it keeps more of its size for large text.
   const smallest = SMALLEST_SIZE * Math.min(1.5, Math.max(1, useWindowDimensions().fontScale));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { SheetFrame } from '@/features/frame/SheetFrame';
+import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { OpenTasks } from './OpenTasks';
 
-export function TasksSheet({ autoFocus }: { autoFocus?: boolean }): ReactElement {
+export function TaskListSheet({ autoFocus }: { autoFocus?: boolean }): ReactElement {
   return (
     <SheetFrame title="Tasks">
       <OpenTasks autoFocus={autoFocus} />

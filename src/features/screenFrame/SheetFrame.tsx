@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { corner, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
-import { FinishedRow } from '@/features/countdowns/FinishedRow';
+import { createStylesHook } from '@/components/useColors';
+import { FinishedCountdownRow } from './FinishedCountdownRow';
 import { Frame } from './Frame';
 import { TitleRow, underTitle } from './TitleRow';
 
@@ -22,13 +22,13 @@ export function SheetFrame({ title, children }: SheetFrameProps): ReactElement {
         title={title}
         action={<IconButton label="Close" icon="close" onPress={router.back} />}
       />
-      <FinishedRow style={underTitle} />
+      <FinishedCountdownRow style={underTitle} />
       {children}
     </Frame>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   grabBar: {
     width: 40,
     height: 5,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { TEXT_STYLES } from '@/components/theme';
-import { useColors } from '@/components/themed';
+import { useColors } from '@/components/useColors';
 import { useIsWide } from '@/hooks/useIsWide';
 import { SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';

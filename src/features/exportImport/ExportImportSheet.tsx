@@ -4,14 +4,14 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RowText } from '@/components/RowText';
 import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
-import { Body } from '@/features/frame/Body';
-import { SheetFrame } from '@/features/frame/SheetFrame';
+import { Body } from '@/features/screenFrame/Body';
+import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
 import { ExportedFiles } from './ExportedFiles';
 import { ImportReport } from './ImportReport';
 import { Progress } from './Progress';
 
-export function ArchiveSheet(): ReactElement {
+export function ExportImportSheet(): ReactElement {
   const { transfers } = useApp();
   const { transfer } = useStore(transfers);
   return (

@@ -6,7 +6,7 @@ import { rowStyle } from '@/components/RowText';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { corner, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import { OpenTasks } from '@/features/tasks/OpenTasks';
 import { SECTIONS, showSection } from './sections';
 
@@ -45,7 +45,7 @@ export function Sidebar({ openRoute }: { openRoute: string | undefined }): React
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   sidebar: {
     width: 330,
     borderRightWidth: 1,

@@ -5,17 +5,20 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { corner, PINNED_TEXT_SCALE, space } from '@/components/theme';
-import { themedStyles } from '@/components/themed';
+import { createStylesHook } from '@/components/useColors';
 import { useFinishedText } from './useFinishedText';
 
-interface FinishedRowProps {
+interface FinishedCountdownRowProps {
   style?: StyleProp<ViewStyle>;
   /** What to show while nothing has finished. */
   otherwise?: ReactElement;
 }
 
 /** One quiet row that names what has finished, and opens it. */
-export function FinishedRow({ style, otherwise }: FinishedRowProps): ReactElement | undefined {
+export function FinishedCountdownRow({
+  style,
+  otherwise,
+}: FinishedCountdownRowProps): ReactElement | undefined {
   const text = useFinishedText();
   const styles = useStyles();
   if (!text) return otherwise;
@@ -39,7 +42,7 @@ export function FinishedRow({ style, otherwise }: FinishedRowProps): ReactElemen
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,11 +9,11 @@ export function useColors(): Colors {
 }
 
 /** Returns a hook that gives the styles for the scheme in use. */
-export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
+export function createStylesHook<T extends StyleSheet.NamedStyles<T>>(
   build: (colors: Colors) => T,
 ): () => T {
   const built: Partial<Record<Scheme, T>> = {};
-  return function useThemedStyles() {
+  return function useSchemeStyles() {
     const scheme = use(SchemeContext);
     return (built[scheme] ??= StyleSheet.create(build(COLORS[scheme])));
   };

@@ -3,12 +3,12 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { COLORS } from '@/components/theme';
-import { SchemeContext } from '@/components/themed';
+import { SchemeContext } from '@/components/useColors';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 
 /** Applies the chosen theme to the screens below and to the system's parts around them. */
-export function Themed({ children }: { children: ReactNode }): ReactElement {
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const { display } = useApp().services;
   const theme = useSetting('theme');
   const hasPhoto = useSetting('bgPhotoName') !== null;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
-import { Topic } from '@/components/Topic';
-import { Body } from '@/features/frame/Body';
-import { SheetFrame } from '@/features/frame/SheetFrame';
+import { TitledCard } from '@/components/TitledCard';
+import { Body } from '@/features/screenFrame/Body';
+import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 
 export function PrivacySheet(): ReactElement {
   return (
     <SheetFrame title="Privacy">
       <Body>
-        <Topic title="It stays on your device">
+        <TitledCard title="It stays on your device">
           <Text>
             Leeway has no account, ads, analytics or tracking. With sync off, it sends nothing to
             us.
@@ -17,8 +17,8 @@ export function PrivacySheet(): ReactElement {
             It never asks for your camera, microphone, location or contacts. It sees only the one
             photo that you pick.
           </Text>
-        </Topic>
-        <Topic title="What others may see">
+        </TitledCard>
+        <TitledCard title="What others may see">
           <Text>
             The name of a running task or a countdown shows in notifications, on the lock screen and
             on a paired watch.
@@ -27,21 +27,21 @@ export function PrivacySheet(): ReactElement {
             Dictation and Siri belong to your device’s maker, and follow their privacy terms. A link
             in a note opens that website.
           </Text>
-        </Topic>
-        <Topic title="Device backups">
+        </TitledCard>
+        <TitledCard title="Device backups">
           <Text>
             If your device backs up to iCloud or Google, that backup holds your tasks, History,
             timers, notes, settings and background photo. Your sync key is not carried to another
             device.
           </Text>
-        </Topic>
-        <Topic title="Exports">
+        </TitledCard>
+        <TitledCard title="Exports">
           <Text>
             An export is ordinary, unencrypted files that anyone who has them can read. It never
             holds your recovery words, sync key or photo.
           </Text>
-        </Topic>
-        <Topic title="Sync">
+        </TitledCard>
+        <TitledCard title="Sync">
           <Text>
             Sync is off until you turn it on. Everything is then encrypted on your device before it
             leaves. The relay that passes it on cannot read it, and nobody can recover it without
@@ -51,14 +51,14 @@ export function PrivacySheet(): ReactElement {
             The relay does see your network address, how many records you have, their sizes and when
             they changed. The encrypted copy stays there after you turn sync off.
           </Text>
-        </Topic>
-        <Topic title="Deleting">
+        </TitledCard>
+        <TitledCard title="Deleting">
           <Text>
             Deleting a note erases its text. A deleted task, block or timer is hidden but stays in
             the archive, so that your other devices learn of it. Uninstalling Leeway removes the
             archive from this device.
           </Text>
-        </Topic>
+        </TitledCard>
       </Body>
     </SheetFrame>
   );

@@ -1,1 +1,0 @@
-export { ArchiveSheet as default } from '@/features/archive/ArchiveSheet';

@@ -1,0 +1,1 @@
+export { ExportImportSheet as default } from '@/features/exportImport/ExportImportSheet';
