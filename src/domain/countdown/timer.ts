@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { cueSoundSchema } from '../cue/cue';
-import { parseInput, textUpTo, toOneLine, toWholeNumber, type Parsed } from '../text/input';
+import { toWholeNumber } from '../text/digits';
+import { parseInput, textUpTo, toOneLine, type Parsed } from '../text/input';
 import { instantSchema } from '../time/time';
 
 export const MAX_SAVED_TIMERS = 12;

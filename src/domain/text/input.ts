@@ -28,12 +28,6 @@ export function toOneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** Digits alone, with any spaces around them. `Number` would also take "1e2" and "0x10". */
-export function toWholeNumber(typed: string): number | null {
-  const digits = typed.normalize('NFKC').trim();
-  return /^\d+$/.test(digits) ? Number(digits) : null;
-}
-
 /** For text that nobody is there to shorten. */
 export function shortenTo(limit: number, text: string): string {
   const characters = Array.from(text);

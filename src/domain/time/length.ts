@@ -1,4 +1,5 @@
-import { toWholeNumber, type Parsed } from '../text/input';
+import { toWholeNumber } from '../text/digits';
+import type { Parsed } from '../text/input';
 
 export const MAX_LENGTH_MIN = 240;
 export const DOOR_LENGTH_MIN = 2;

@@ -21,7 +21,7 @@ export function EndTimeForm({ block, onSubmit }: EndTimeFormProps): ReactElement
   const hourCycle = services.hourCycle();
   const { startedAt } = block;
   const endTime = useTypedValue((typed) =>
-    parseEndTime(typed, { startedAt, now: now(), hourCycle }),
+    parseEndTime(typed, { startedAt, nextStartedAt: null, now: now(), hourCycle }),
   );
 
   function submit(): void {
