@@ -7,13 +7,20 @@ import {
 import type { Sql } from './sql';
 import { defineTable } from './table';
 
-const ENDED_COLUMNS = Object.keys(endedBlockSchema.shape);
-const LIVE_COLUMNS = ['firstMove', 'cueAt', 'answeredAt', 'undoDeadline'];
+const ENDED_COLUMNS = endedBlockSchema.keyof().options;
+const LIVE_COLUMNS = [
+  'firstMove',
+  'cue',
+  'cuedUpToSec',
+  'answeredAt',
+  'stopTappedAt',
+  'undoDeadline',
+] as const;
 
 export const blocksTable = defineTable<Block>({
   name: 'blocks',
   columns: [...ENDED_COLUMNS, ...LIVE_COLUMNS],
-  jsonColumns: ['undoGaps'],
+  jsonColumns: ['undoGaps', 'cue'],
 });
 
 /** The same rows without the columns that only a live block uses. Select with `state = 'ended'`. */
@@ -26,6 +33,18 @@ export const endedBlocksTable = defineTable<EndedBlock>({
 export async function findLiveBlock(sql: Sql): Promise<LiveBlock | null> {
   const blocks = await blocksTable.select(sql, "WHERE state <> 'ended'");
   return blocks.find((block) => block.state !== 'ended') ?? null;
+}
+
+/** Stores what `rule` makes of the live block, and returns that. Null if no block is live. */
+export async function updateLiveBlock(
+  sql: Sql,
+  rule: (live: LiveBlock) => Block,
+): Promise<Block | null> {
+  const live = await findLiveBlock(sql);
+  if (!live) return null;
+  const next = rule(live);
+  if (next !== live) await blocksTable.save(sql, [next]);
+  return next;
 }
 
 export async function deleteRunwayBlock(sql: Sql): Promise<void> {

@@ -4,7 +4,7 @@ import { defineTable } from './table';
 
 export const notesTable = defineTable<Note>({
   name: 'notes',
-  columns: Object.keys(noteSchema.shape),
+  columns: noteSchema.keyof().options,
 });
 
 /** A page of notes, last edited first, that carries on from `last`. */

@@ -4,7 +4,7 @@ import { defineTable } from './table';
 
 export const savedTimersTable = defineTable<SavedTimer>({
   name: 'savedTimers',
-  columns: Object.keys(savedTimerSchema.shape),
+  columns: savedTimerSchema.keyof().options,
 });
 
 export function listSavedTimers(sql: Sql): Promise<SavedTimer[]> {

@@ -1,5 +1,10 @@
 import { nextUpdatedAt } from '@/domain/record/record';
-import { settingsSchema, type SettingRecord, type Settings } from '@/domain/settings/settings';
+import {
+  settingsSchema,
+  type SettingName,
+  type SettingRecord,
+  type Settings,
+} from '@/domain/settings/settings';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
@@ -27,4 +32,15 @@ export async function saveSettings(
     return [{ id, value, updatedAt: nextUpdatedAt(previous?.updatedAt ?? 0, now) }];
   });
   await settingsTable.save(sql, records);
+}
+
+export async function updateSetting<Name extends SettingName>(
+  sql: Sql,
+  name: Name,
+  rule: (value: Settings[Name]) => Settings[Name],
+  now: Instant,
+): Promise<void> {
+  const before = (await readSettings(sql))[name];
+  const after = rule(before);
+  if (after !== before) await saveSettings(sql, { [name]: after }, now);
 }

@@ -10,15 +10,17 @@ export interface Table<T> {
   save(sql: Sql, records: T[]): Promise<void>;
 }
 
-interface TableDefinition {
+/** The name of a field of `T`, or of any of its variants. */
+type Column<T> = T extends unknown ? keyof T & string : never;
+
+interface TableDefinition<T> {
   name: string;
-  /** Named as the record's fields are. */
-  columns: string[];
+  columns: Column<T>[];
   /** Those of the columns that are stored as JSON text. */
-  jsonColumns?: string[];
+  jsonColumns?: Column<T>[];
 }
 
-export function defineTable<T extends { id: string }>(definition: TableDefinition): Table<T> {
+export function defineTable<T extends { id: string }>(definition: TableDefinition<T>): Table<T> {
   const { name, columns, jsonColumns = [] } = definition;
   const fields = columns.map(
     (column) => `value ${jsonColumns.includes(column) ? '->' : '->>'} '${column}'`,

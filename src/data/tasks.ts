@@ -13,13 +13,13 @@ import { defineTable } from './table';
 
 export const tasksTable = defineTable<Task>({
   name: 'tasks',
-  columns: Object.keys(taskSchema.shape),
+  columns: taskSchema.keyof().options,
 });
 
 /** Holds one row, and none until the user first changes the order. */
 export const taskOrderTable = defineTable<TaskOrder>({
   name: 'taskOrder',
-  columns: Object.keys(taskOrderSchema.shape),
+  columns: taskOrderSchema.keyof().options,
   jsonColumns: ['taskIds'],
 });
 

@@ -1,10 +1,11 @@
 import { openDatabase } from '@/data/database';
 import type { Services } from '@/services/services';
 import { unsubscribeAll } from '@/services/device/subscription';
+import type { StoreContext } from './stores/context';
 import { createNoticeStore } from './stores/noticeStore';
 import { createSave } from './stores/save';
-import { loadStores, type Stores } from './stores/loadStores';
-import { startUpkeep } from './upkeep/upkeep';
+import { createStores, reloadStores, type Stores } from './stores/allStores';
+import { createUpkeep } from './upkeep/upkeep';
 import { startVoiceEntry } from './upkeep/voiceEntry';
 import { startWatchCompanion } from './upkeep/watchCompanion';
 
@@ -17,16 +18,26 @@ export interface App extends Stores {
 export async function openApp(services: Services): Promise<App> {
   const db = await openDatabase(await services.connectToDatabase());
   const notices = createNoticeStore(services.clock);
-  const context = { services, db, notices, save: createSave(db, notices) };
+  const context: StoreContext = {
+    services,
+    db,
+    notices,
+    save: createSave(db, notices),
+    reloadStores: () => reloadStores(stores),
+    runUpkeep: () => upkeep.run(),
+  };
+  const stores = createStores(context);
+  const upkeep = createUpkeep(context, stores);
 
-  const stores = await loadStores(context);
-  if (stores.block.getState().live?.state === 'stopping') await stores.block.settle();
+  await reloadStores(stores);
+  await stores.consent.refresh();
+  if (stores.block.getState().live?.state === 'stopping') await stores.block.endIfUndoExpired();
 
   // The watch goes first, so that no cue is scheduled for a block that was stopped on it.
   const close = unsubscribeAll([
     ...(services.watch ? [await startWatchCompanion(context, stores, services.watch)] : []),
     await startVoiceEntry(context, stores),
-    startUpkeep(context, stores),
+    upkeep.start(),
     await stores.sync.start(),
     stores.join.reset,
     notices.dismiss,

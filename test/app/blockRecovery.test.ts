@@ -32,6 +32,7 @@ test('Undo tapped 11 s after Stop, in an app that was suspended, leaves the bloc
 
   jest.setSystemTime(at('10:00:11'));
   await app.block.undoStop();
+  await idle();
 
   expect(storage.rows('blocks')).toMatchObject([{ state: 'ended' }]);
 });
@@ -129,7 +130,7 @@ describe('the lock screen', () => {
 });
 
 describe('the screen', () => {
-  test('stays awake until "Still going?" appears', async () => {
+  test('stays awake until "Are you still working?" appears', async () => {
     const { display } = await launchWithBlock();
 
     await passTo(at('11:24:59'));
@@ -138,11 +139,11 @@ describe('the screen', () => {
     expect(display.isKeptAwake).toBe(false);
   });
 
-  test('stays awake again after "Still going"', async () => {
+  test('stays awake again after "Yes"', async () => {
     const { app, display } = await launchWithBlock();
     await passTo(at('12:00:00'));
 
-    await app.block.keepGoing();
+    await app.block.confirmStillWorking();
     await idle();
 
     expect(display.isKeptAwake).toBe(true);
@@ -162,7 +163,7 @@ test('a screen reader hears of the planned end once', async () => {
   const phone = await launchWithBlock();
 
   await passTo(at('10:31:00'));
-  await phone.app.block.cueAgain();
+  await phone.app.cues.cueAgain();
   phone.foreground.setVisible(true);
   await phone.reopenAt(at('10:40:00'));
 

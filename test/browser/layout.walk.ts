@@ -49,7 +49,7 @@ test('the ring does not move when prompts come and go', async () => {
 
   await preview.tap('+1 h');
   await preview.tap('+1 h');
-  await preview.see('Still going?');
+  await preview.see('Are you still working?');
 
   assert.deepEqual(await ring(), atStart);
 });

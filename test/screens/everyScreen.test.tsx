@@ -21,7 +21,7 @@ const SCREENS = {
   'Running, forgotten': ['Start', 120],
   'Running, stopping': ['Start', 'Stop'],
   'Running, minimised': ['Start', 'Minimise'],
-  'I stopped at': ['Start', 120, 'I stopped at…', 'Use this time'],
+  'I stopped at': ['Start', 120, 'No, I stopped…', 'Use this time'],
   Countdowns: ['Keep an eye on', /^Start Pasta/, 10, /^Start Pasta/],
   'a new countdown': ['Keep an eye on', 'New', 'Start countdown'],
   History: ['History'],

@@ -123,41 +123,42 @@ describe('"Cue me in 5 min"', () => {
   });
 });
 
-test('at ceiling 4, "Keep going" on screen ends the repeats', async () => {
+test('at ceiling 4, "Silence" on screen ends the repeats', async () => {
   const device = await openLeeway();
   await changeSetting(/Repeating chime/);
   await startFirstBlock(25);
   await leaveUntil(device, at('10:25:40'));
 
-  await tap('Keep going');
+  await tap('Silence');
 
   expect(device.cues.pendingTimes()).toEqual([]);
 });
 
 describe('a forgotten block', () => {
-  test('asks "Still going?" an hour after the planned end', async () => {
+  test('asks "Are you still working?" an hour after the planned end', async () => {
     await returnAt(at('11:24:59'));
-    expect(screen.queryByText('Still going?')).toBeNull();
+    expect(screen.queryByText('Are you still working?')).toBeNull();
 
     await watchUntil(at('11:25:00'));
 
-    expect(screen.getByText('Still going?')).toBeOnTheScreen();
+    expect(screen.getByText('Are you still working?')).toBeOnTheScreen();
   });
 
   test('asks again an hour after the last answer', async () => {
     const device = await returnAt(at('12:00:00'));
-    await tap('Still going');
+    await tap('Yes, I am still working');
 
     await leaveUntil(device, at('12:59:59'));
-    expect(screen.queryByText('Still going?')).toBeNull();
+    expect(screen.queryByText('Are you still working?')).toBeNull();
     await watchUntil(at('13:00:00'));
-    expect(screen.getByText('Still going?')).toBeOnTheScreen();
+    expect(screen.getByText('Are you still working?')).toBeOnTheScreen();
   });
 
-  test('is finished at 1500 s by "I stopped at the planned end"', async () => {
+  test('is finished at 1500 s by "At the planned end"', async () => {
     const { storage } = await returnAt(nextDay('08:00:00'));
 
-    await tap('I stopped at the planned end');
+    await tap('No, I stopped…');
+    await tap('Use the planned end');
     await watchUntil(nextDay('08:00:10'));
 
     expect(storage.rows('blocks')).toMatchObject([{ ending: 'finished', actualSec: 1500 }]);
@@ -174,7 +175,7 @@ describe('a forgotten block', () => {
 
   test('takes a typed end through the undo bar', async () => {
     await returnAt(at('12:00:00'));
-    await tap('I stopped at…');
+    await tap('No, I stopped…');
 
     await enter('End time', '10:40');
 
@@ -187,7 +188,7 @@ describe('a forgotten block', () => {
     ['12:30', /still to come/],
   ])('at 12:00 does not accept %s, and says why', async (time, why) => {
     const { storage } = await returnAt(at('12:00:00'));
-    await tap('I stopped at…');
+    await tap('No, I stopped…');
 
     await enter('End time', time);
 

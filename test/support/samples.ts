@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { EndedBlock } from '@/domain/block/block';
-import { settleBlock, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/block/blockLife';
+import { endIfUndoExpired, startBlock, stopBlock, UNDO_WINDOW_MS } from '@/domain/block/blockLife';
 import type { Note } from '@/domain/note/note';
 import type { Task } from '@/domain/task/task';
 import type { SavedTimer } from '@/domain/countdown/timer';
@@ -34,7 +34,7 @@ export function anEndedBlock({
 }: { workedSec?: number } & Parameters<typeof aRunningBlock>[0] = {}) {
   const running = aRunningBlock(plan);
   const stoppedAt = running.startedAt + workedSec * 1000;
-  return settleBlock(stopBlock(running, stoppedAt), stoppedAt + UNDO_WINDOW_MS) as EndedBlock;
+  return endIfUndoExpired(stopBlock(running, stoppedAt), stoppedAt + UNDO_WINDOW_MS) as EndedBlock;
 }
 
 export function aSavedTimer(fields: Partial<SavedTimer> = {}): SavedTimer {

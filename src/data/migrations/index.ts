@@ -3,6 +3,14 @@ import { countdowns } from './002-countdowns';
 import { notes } from './003-notes';
 import { sync } from './004-sync';
 import { watch } from './005-watch';
+import { runningOver } from './006-running-over';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [tasksAndBlocks, countdowns, notes, sync, watch];
+export const MIGRATIONS: readonly string[] = [
+  tasksAndBlocks,
+  countdowns,
+  notes,
+  sync,
+  watch,
+  runningOver,
+];

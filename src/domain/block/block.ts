@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RepeatableCue } from '../cue/repeatableCue';
 import { endingSchema } from './ending';
 import { MAX_LENGTH_MIN } from '../time/length';
 import { titleSchema } from '../task/task';
@@ -23,8 +24,10 @@ export type BlockBase = z.infer<typeof blockBaseSchema>;
 
 interface LiveBlockBase extends BlockBase {
   firstMove: string | null;
-  /** The cue that is still to come, or that has sounded and had no answer. */
-  cueAt: Instant | null;
+  /** The cue for the planned end, until "Cue me" replaces it. */
+  cue: RepeatableCue | null;
+  /** The work done when the early buzz or a regular cue last came due. None up to here comes again. */
+  cuedUpToSec: number;
   /** When the user last answered a prompt, and so was certainly still there. */
   answeredAt: Instant | null;
 }
@@ -35,6 +38,8 @@ export interface OpenBlock extends LiveBlockBase {
 
 export interface StoppingBlock extends LiveBlockBase {
   state: 'stopping';
+  stopTappedAt: Instant;
+  /** The time of the tap, unless the user has given an earlier one. */
   endedAt: Instant;
   undoDeadline: Instant;
 }

@@ -2,6 +2,7 @@
 // returns it unchanged, which makes a second tap or a late message harmless.
 
 import type { Block, BlockBase, EndedBlock, LiveBlock, OpenBlock, StoppingBlock } from './block';
+import { cueAt, silenceCue } from '../cue/repeatableCue';
 import { plannedEnd, workedSec } from './blockTime';
 import { endingFor } from './ending';
 import { editRecord, nextUpdatedAt } from '../record/record';
@@ -26,7 +27,8 @@ export function enterRunway({ id, task, plannedSec }: BlockPlan, now: Instant): 
     state: 'runway',
     startedAt: now,
     undoGaps: [],
-    cueAt: null,
+    cue: null,
+    cuedUpToSec: 0,
     answeredAt: null,
     updatedAt: now,
   };
@@ -34,28 +36,36 @@ export function enterRunway({ id, task, plannedSec }: BlockPlan, now: Instant): 
 
 export function beginRunning(block: LiveBlock, now: Instant): LiveBlock {
   if (block.state !== 'runway') return block;
-  return { ...block, state: 'running', startedAt: now, cueAt: now + block.plannedSec * SECOND_MS };
+  return {
+    ...block,
+    state: 'running',
+    startedAt: now,
+    cue: cueAt(now + block.plannedSec * SECOND_MS),
+  };
 }
 
 export function startBlock(plan: BlockPlan, now: Instant): LiveBlock {
   return beginRunning(enterRunway(plan, now), now);
 }
 
-/** Forgets a cue that has sounded, so that nothing can bring it or its repeats back. */
-export function dropSoundedCue(block: LiveBlock, now: Instant): LiveBlock {
-  return block.cueAt !== null && block.cueAt <= now ? { ...block, cueAt: null } : block;
-}
-
 export function stopBlock(block: LiveBlock, now: Instant): LiveBlock {
-  return stopBlockAt(block, now, now);
-}
-
-/** Stops a block whose work really ended at `endedAt`. The time to undo still runs from now. */
-export function stopBlockAt(block: LiveBlock, endedAt: Instant, now: Instant): LiveBlock {
   if (block.state !== 'running') return block;
   return {
-    ...dropSoundedCue(block, now),
+    ...block,
     state: 'stopping',
+    cue: silenceCue(block.cue, now),
+    stopTappedAt: now,
+    endedAt: Math.max(block.startedAt, now),
+    undoDeadline: now + UNDO_WINDOW_MS,
+  };
+}
+
+/** Says that the work really ended at `endedAt`. The time to undo runs from now. */
+export function stopBlockAt(block: LiveBlock, endedAt: Instant, now: Instant): LiveBlock {
+  const stopping = stopBlock(block, now);
+  if (stopping.state !== 'stopping') return block;
+  return {
+    ...stopping,
     endedAt: Math.max(block.startedAt, Math.min(endedAt, now)),
     undoDeadline: now + UNDO_WINDOW_MS,
   };
@@ -63,28 +73,36 @@ export function stopBlockAt(block: LiveBlock, endedAt: Instant, now: Instant): L
 
 export function undoStop(block: LiveBlock, now: Instant): LiveBlock {
   if (block.state !== 'stopping' || !canUndo(block, now)) return block;
-  const { endedAt, undoDeadline, ...resumed } = block;
-  const gap = { from: stopTappedAt(block), lengthMs: now - stopTappedAt(block) };
+  const { stopTappedAt, endedAt, undoDeadline, cue, ...resumed } = block;
+  const gap = { from: stopTappedAt, lengthMs: now - stopTappedAt };
   return {
     ...resumed,
     state: 'running',
     undoGaps: [...block.undoGaps, gap],
-    cueAt: block.cueAt === null ? null : block.cueAt + gap.lengthMs,
+    cue: cue && !cue.isFinished ? cueAt(cue.at + gap.lengthMs) : cue,
   };
 }
 
 /** A clock set back to before the tap closes the window too, or it would stay open for hours. */
 export function canUndo(block: StoppingBlock, now: Instant): boolean {
-  return stopTappedAt(block) <= now && now < block.undoDeadline;
+  return block.stopTappedAt <= now && now < block.undoDeadline;
 }
 
-/** Ends a stopping block once it can no longer be undone. */
-export function settleBlock(block: LiveBlock, now: Instant): Block {
+export function endIfUndoExpired(block: LiveBlock, now: Instant): Block {
   if (block.state !== 'stopping' || canUndo(block, now)) return block;
-  const { firstMove, cueAt, answeredAt, undoDeadline, ...kept } = block;
+  return endBlock(block, block.endedAt, now);
+}
+
+export function endBlock(block: LiveBlock, endedAt: Instant, now: Instant): EndedBlock {
+  const { id, taskId, taskTitle, plannedSec, startedAt, undoGaps } = block;
   return {
-    ...kept,
-    ...outcomeAt(block, block.endedAt),
+    id,
+    taskId,
+    taskTitle,
+    plannedSec,
+    startedAt,
+    undoGaps,
+    ...outcomeAt(block, endedAt),
     state: 'ended',
     deletedAt: null,
     updatedAt: nextUpdatedAt(block.updatedAt, now),
@@ -93,26 +111,22 @@ export function settleBlock(block: LiveBlock, now: Instant): Block {
 
 /** Undo for a block that ended while the tap, made in time, was on its way from the watch. */
 export function reopenBlock(block: EndedBlock, tappedAt: Instant): Block {
-  const { ending, actualSec, deletedAt, ...kept } = block;
-  const stopping: StoppingBlock = {
+  const { endedAt, ending, actualSec, deletedAt, ...kept } = block;
+  const running: OpenBlock = {
     ...kept,
-    state: 'stopping',
-    undoDeadline: block.endedAt + UNDO_WINDOW_MS,
+    state: 'running',
     firstMove: null,
-    cueAt: plannedEnd(block),
+    cue: cueAt(plannedEnd(block)),
+    cuedUpToSec: actualSec,
     answeredAt: null,
     updatedAt: block.updatedAt + 1,
   };
-  if (deletedAt !== null || !canUndo(stopping, tappedAt)) return block;
-  return undoStop(dropSoundedCue(stopping, block.endedAt), tappedAt);
+  const resumed = undoStop(stopBlock(running, endedAt), tappedAt);
+  return deletedAt === null && resumed.state === 'running' ? resumed : block;
 }
 
 export function changeEnd(block: EndedBlock, endedAt: Instant, now: Instant): EndedBlock {
   return editRecord<EndedBlock>(block, outcomeAt(block, endedAt), now);
-}
-
-function stopTappedAt(block: StoppingBlock): Instant {
-  return block.undoDeadline - UNDO_WINDOW_MS;
 }
 
 function outcomeAt(

@@ -18,12 +18,16 @@ export function elapsedSec(block: LiveBlock, now: Instant): number {
   return workedSec(block, block.state === 'stopping' ? block.endedAt : now);
 }
 
-/** When the planned length has been worked. Only an Undo before that moment moves it. */
-export function plannedEnd(block: BlockBase): Instant {
+/** When `sec` seconds of work have been done. Only an Undo before that moment moves it. */
+export function whenWorked(block: BlockBase, sec: number): Instant {
   return block.undoGaps.reduce(
-    (end, gap) => (gap.from < end ? end + gap.lengthMs : end),
-    block.startedAt + block.plannedSec * SECOND_MS,
+    (at, gap) => (gap.from < at ? at + gap.lengthMs : at),
+    block.startedAt + sec * SECOND_MS,
   );
+}
+
+export function plannedEnd(block: BlockBase): Instant {
+  return whenWorked(block, block.plannedSec);
 }
 
 export function overSec(block: LiveBlock, now: Instant): number {

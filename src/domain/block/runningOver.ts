@@ -1,48 +1,58 @@
+// What a block offers once its plan has passed, and what the user's answers do to it.
+
+import { cueAt, silenceCue } from '../cue/repeatableCue';
+import { DOOR_LENGTH_MIN } from '../time/length';
+import { HOUR_MS, MINUTE_MS, type Instant } from '../time/time';
 import type { LiveBlock } from './block';
 import { plannedEnd } from './blockTime';
-import { REPEATING_LEVEL, type CueLevel } from '../cue/cue';
-import { HOUR_MS, MINUTE_MS, soonestAfter, type Instant } from '../time/time';
 
-/** What the space above Stop offers once the plan has passed. */
-export type Prompt =
-  | { kind: 'offerCue' }
-  | { kind: 'nextCue'; at: Instant }
-  | { kind: 'keepGoing' }
-  | { kind: 'stillGoing' };
+/** What the reserved space on Running offers while no cue is repeating. */
+export type Prompt = 'question' | 'door' | 'cueMe' | 'stoppedEarlier';
 
-/** From when the block may have been forgotten. */
-export function stillGoingAt(block: LiveBlock): Instant {
-  return Math.max(plannedEnd(block), block.answeredAt ?? 0) + HOUR_MS;
+export function isOver(block: LiveBlock, now: Instant): boolean {
+  return block.state === 'running' && now >= plannedEnd(block);
 }
 
-export function promptFor(block: LiveBlock, ceiling: CueLevel, now: Instant): Prompt | null {
-  if (block.state !== 'running' || now < plannedEnd(block)) return null;
-  if (now >= stillGoingAt(block)) return { kind: 'stillGoing' };
-  if (block.cueAt === null) return { kind: 'offerCue' };
-  if (block.cueAt > now) return { kind: 'nextCue', at: block.cueAt };
-  return ceiling === REPEATING_LEVEL ? { kind: 'keepGoing' } : { kind: 'offerCue' };
+/** The planned end, or the last answer if that is later. */
+export function unansweredSince(block: LiveBlock): Instant {
+  return Math.max(plannedEnd(block), block.answeredAt ?? 0);
 }
 
-/** When the prompt next changes without the user doing anything, if it ever does. */
-export function nextPromptChange(block: LiveBlock, now: Instant): Instant | null {
-  if (block.state !== 'running') return null;
-  return soonestAfter(now, [plannedEnd(block), block.cueAt, stillGoingAt(block)]);
+/** When "Are you still working?" appears. */
+export function questionAt(block: LiveBlock): Instant {
+  return unansweredSince(block) + HOUR_MS;
 }
 
-export function keepsScreenAwake(block: LiveBlock | null, now: Instant): boolean {
-  return block?.state === 'running' && now < stillGoingAt(block);
+export function mayBeForgotten(block: LiveBlock, now: Instant): boolean {
+  return block.state === 'running' && now >= questionAt(block);
 }
 
-/** "Keep going", "Still going" and cancelling the next cue all say: I am here, and want no cue. */
-export function keepGoing(block: LiveBlock, now: Instant): LiveBlock {
-  return answer(block, null, now);
+export function promptFor(block: LiveBlock, now: Instant): Prompt | null {
+  if (block.state === 'stopping') {
+    const isPlainStop = block.endedAt === block.stopTappedAt;
+    return isPlainStop && block.endedAt > plannedEnd(block) + MINUTE_MS ? 'stoppedEarlier' : null;
+  }
+  if (!isOver(block, now)) return null;
+  if (mayBeForgotten(block, now)) return 'question';
+  return block.plannedSec === DOOR_LENGTH_MIN * 60 ? 'door' : 'cueMe';
 }
 
-export function cueAgain(block: LiveBlock, ringAgainMin: number, now: Instant): LiveBlock {
-  return answer(block, now + ringAgainMin * MINUTE_MS, now);
+export function confirmStillWorking(block: LiveBlock, now: Instant): LiveBlock {
+  return isOver(block, now) ? { ...block, answeredAt: now } : block;
 }
 
-function answer(block: LiveBlock, cueAt: Instant | null, now: Instant): LiveBlock {
-  if (block.state !== 'running' || now < plannedEnd(block)) return block;
-  return { ...block, cueAt, answeredAt: now };
+/** "Cue me in 5 min". It takes the place of the last cue, and so ends that one's repeats. */
+export function askForCue(block: LiveBlock, at: Instant, now: Instant): LiveBlock {
+  return isOver(block, now) ? { ...block, cue: cueAt(at), answeredAt: now } : block;
+}
+
+export function cancelNextCue(block: LiveBlock, now: Instant): LiveBlock {
+  return isOver(block, now) ? { ...block, cue: null, answeredAt: now } : block;
+}
+
+export function silenceBlock(block: LiveBlock, now: Instant): LiveBlock {
+  const cue = silenceCue(block.cue, now);
+  if (block.state !== 'running' || cue === block.cue) return block;
+  // Someone who silences a forgotten block has not said that they are still working.
+  return { ...block, cue, answeredAt: mayBeForgotten(block, now) ? block.answeredAt : now };
 }

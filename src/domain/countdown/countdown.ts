@@ -57,21 +57,27 @@ export function ringsAsAlarm({ sound }: Timer): boolean {
 }
 
 export function countdownCue(countdown: Countdown, ringAgainMin: number): Cue {
+  const { id, name, sound } = countdown;
   const isAlarm = ringsAsAlarm(countdown);
+  const body = 'This countdown has finished.';
+  const followUp = { id, afterMs: ringAgainMin * MINUTE_MS, body };
   return {
-    id: countdown.id,
+    id,
+    kind: 'countdown',
     at: ringsAt(countdown),
     level: isAlarm ? 3 : 1,
-    sound: countdown.sound,
+    sound,
     message: {
       form: isAlarm ? 'alarm' : 'notification',
-      title: countdown.name,
-      body: 'This countdown has finished.',
+      subjectId: id,
+      title: name,
+      body,
+      openUrl: 'leeway://countdowns',
       buttons: [
-        { answer: 'again', label: ringAgainLabel(ringAgainMin) },
-        { answer: 'acknowledge', label: "I've got it" },
+        { answer: 'again', label: ringAgainLabel(ringAgainMin), followUp },
+        { answer: 'dismiss', label: "I've got it" },
       ],
+      repeatNumber: 0,
     },
-    isRepeat: false,
   };
 }

@@ -18,47 +18,62 @@ export const LEVEL_SOUNDS: Record<CueLevel, CueSound> = {
   4: 'clearChime',
 };
 
-/** What the user can say to a cue's notification. `open` is a tap on the notification itself. */
-export const cueAnswerSchema = z.enum(['open', 'again', 'acknowledge']);
-
-export type CueAnswer = z.infer<typeof cueAnswerSchema>;
+/** A button on a cue's notification. */
+export type CueButton =
+  /** Ends the subject's repeats, and asks for one further cue, which is like this one otherwise. */
+  | { answer: 'again'; label: string; followUp: { id: string; afterMs: number; body: string } }
+  /** Ends the subject's repeats. */
+  | { answer: 'silence'; label: string }
+  /** Ends a countdown. */
+  | { answer: 'dismiss'; label: string }
+  /** Opens the app at a link that stops the block. */
+  | { answer: 'stop'; label: string; url: string };
 
 /** How a cue appears, and what it says and offers. */
 export interface CueMessage {
   /** An alarm rings through silent mode. Where the system has none, it becomes a notification. */
   form: 'notification' | 'alarm';
+  /** The same for all the cues of one block, one countdown or one "Cue me at". */
+  subjectId: string;
   title: string;
   body: string;
-  buttons: { answer: CueAnswer; label: string }[];
+  /** Where a tap on the notification leads. */
+  openUrl: string;
+  buttons: CueButton[];
+  /** Which of level 4's repeats this is, counted from 1. It is 0 for any other cue. */
+  repeatNumber: number;
 }
 
 export interface Cue {
   id: string;
+  kind: 'earlyBuzz' | 'end' | 'again' | 'regular' | 'timeOfDay' | 'countdown' | 'selfTest';
   at: Instant;
+  /** Level 4 only for a cue that repeats until it is answered. */
   level: CueLevel;
   sound: CueSound;
   message: CueMessage;
-  /** One of level 4's repeats, which give way when the system has too little room. */
-  isRepeat: boolean;
 }
 
-/** iOS keeps 64 pending notifications for an app, and does not say which it drops beyond that. */
-const MAX_PENDING_CUES = 64;
-
-/** The coming cues that the system has room for: repeats give way, then the soonest go first. */
-export function cuesThatFit(cues: Cue[], now: Instant): Cue[] {
-  return cues
-    .filter((cue) => cue.at > now)
-    .sort((a, b) => Number(a.isRepeat) - Number(b.isRepeat) || a.at - b.at)
-    .slice(0, MAX_PENDING_CUES);
+/** The level for a cue that sounds once whatever the ceiling. */
+export function singleCueLevel(ceiling: CueLevel): CueLevel {
+  return ceiling === REPEATING_LEVEL ? 3 : ceiling;
 }
 
-export function selfTestCue(level: CueLevel, at: Instant): Cue {
-  const message: CueMessage = {
-    form: 'notification',
-    title: 'This is your cue',
-    body: 'Did it reach you?',
-    buttons: [],
+export function selfTestCue(ceiling: CueLevel, at: Instant): Cue {
+  return {
+    id: 'self-test',
+    kind: 'selfTest',
+    at,
+    level: singleCueLevel(ceiling),
+    sound: LEVEL_SOUNDS[ceiling],
+    message: {
+      form: 'notification',
+      subjectId: 'self-test',
+      title: 'This is your cue',
+      body: 'Did it reach you?',
+      openUrl: 'leeway://settings',
+      buttons: [],
+      repeatNumber: 0,
+    },
   };
-  return { id: 'self-test', at, level, sound: LEVEL_SOUNDS[level], message, isRepeat: false };
 }

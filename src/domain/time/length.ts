@@ -11,3 +11,8 @@ export function parseLengthMin(typed: string): Parsed<number> {
   }
   return { ok: false, message: `Choose whole minutes, from 1 to ${MAX_LENGTH_MIN}.` };
 }
+
+/** The length for the Launchpad after a block has begun to run. The door is not a usual length. */
+export function lengthToRemember(ranMin: number, rememberedMin: number | null): number {
+  return ranMin === DOOR_LENGTH_MIN ? (rememberedMin ?? ranMin) : ranMin;
+}

@@ -1,7 +1,7 @@
 import type { Block, LiveBlock } from '../block/block';
 import {
   reopenBlock,
-  settleBlock,
+  endIfUndoExpired,
   startBlock,
   stopBlock,
   UNDO_WINDOW_MS,
@@ -24,11 +24,12 @@ export function applyBlockCommand(
   const next = afterTap(command, named);
   if (!other) return [next];
   if (other.state === 'stopping' && other.undoDeadline <= command.at) {
-    return [settleBlock(other, command.at), next];
+    return [endIfUndoExpired(other, command.at), next];
   }
 
   // Another block is live, and is never displaced. Work that was done is still recorded.
-  const outcome = next.state === 'ended' ? next : settleBlock(next, command.at + UNDO_WINDOW_MS);
+  const outcome =
+    next.state === 'ended' ? next : endIfUndoExpired(next, command.at + UNDO_WINDOW_MS);
   return outcome.state === 'ended' ? [outcome] : [];
 }
 

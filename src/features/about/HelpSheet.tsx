@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { TitledCard } from '@/components/TitledCard';
-import { REPEAT_CHAIN_MIN } from '@/domain/block/blockCues';
+import { REPEATS_AHEAD_MIN } from '@/domain/cue/repeatableCue';
 import { SHORTCUTS } from '@/domain/settings/shortcuts';
 import { Body } from '@/features/screenFrame/Body';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
@@ -38,7 +38,7 @@ export function HelpSheet(): ReactElement {
           <Text>A block’s cue never goes above your ceiling, and never overrides silent mode.</Text>
           <Text>
             Level 4 repeats until you answer. While Leeway is not on screen, it repeats for up to{' '}
-            {REPEAT_CHAIN_MIN} minutes.
+            {REPEATS_AHEAD_MIN} minutes.
           </Text>
         </TitledCard>
         <TitledCard title="Countdowns">

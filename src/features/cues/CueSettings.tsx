@@ -20,7 +20,7 @@ const LEVELS: { level: CueLevel; name: string; detail: string }[] = [
 const GAPS = RING_AGAIN_CHOICES_MIN.map((value) => ({ value, label: `${value} min` }));
 
 export function CueSettings(): ReactElement {
-  const { settings } = useApp();
+  const { cues, settings } = useApp();
   const ceiling = useSetting('cueCeiling');
   const ringAgainMin = useSetting('ringAgainMin');
   return (
@@ -33,7 +33,7 @@ export function CueSettings(): ReactElement {
             label={`${level} · ${name}`}
             detail={detail}
             checked={level === ceiling}
-            onPress={() => settings.change({ cueCeiling: level })}
+            onPress={() => cues.changeCeiling(level)}
           />
         ))}
         <SelfTest />

@@ -9,8 +9,8 @@ import { useApp } from '@/hooks/useApp';
 
 /** Draws nothing unless notifications are denied. */
 export function CuesOffNotice(): ReactElement | null {
-  const { cues, services } = useApp();
-  const isDenied = useStore(cues, (state) => state.permission === 'denied');
+  const { consent, services } = useApp();
+  const isDenied = useStore(consent, (state) => state.permission === 'denied');
   const styles = useStyles();
   if (!isDenied) return null;
   return (

@@ -15,7 +15,7 @@ const TIME_TO_LOCK_SEC = 10;
 
 export function SelfTest(): ReactElement {
   const { cues } = useApp();
-  const cueAt = useStore(cues, (state) => state.selfTest?.at);
+  const cueAt = useStore(cues, (state) => state.selfTestAt);
   const [lastAnswer, setLastAnswer] = useState<'yes' | 'no' | null>(null);
 
   function test(delaySec: number): void {
@@ -31,7 +31,7 @@ export function SelfTest(): ReactElement {
   return (
     <>
       <Button label="Test my cue" kind="soft" onPress={() => test(AT_ONCE_SEC)} />
-      {cueAt !== undefined && <Question cueAt={cueAt} onAnswer={answer} />}
+      {cueAt !== null && <Question cueAt={cueAt} onAnswer={answer} />}
       {lastAnswer === 'yes' && (
         <>
           <Text color="mutedText">

@@ -1,24 +1,26 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { awaitsAnswer } from '@/domain/block/blockCues';
 import { useApp } from '@/hooks/useApp';
 
 /** Hands a tap on a notification to what the cue was for, and brings that on screen. */
 export function useCueResponses(): void {
-  const { services, block, countdowns } = useApp();
+  const { services, block, countdowns, cues } = useApp();
 
   useEffect(
     () =>
-      services.cueResponses.subscribe((response) => {
+      services.cueResponses.subscribe(({ cueId, answer }) => {
         const { live } = block.getState();
-        if (live && awaitsAnswer(live, response.cueId)) {
-          void block.answerCue(response);
+        if (answer === 'silence') void cues.silence();
+        if (live && cueId.startsWith(live.id)) {
+          if (answer === 'again') void cues.cueAgain();
+          if (answer === 'stop') void block.stop();
           router.navigate('/block');
-        } else if (countdowns.getState().active.some(({ id }) => id === response.cueId)) {
-          void countdowns.answerCue(response);
+        } else if (countdowns.getState().active.some(({ id }) => id === cueId)) {
+          if (answer === 'again') void countdowns.ringAgain(cueId);
+          if (answer === 'dismiss') void countdowns.dismiss(cueId);
           router.navigate('/countdowns');
         }
       }),
-    [services, block, countdowns],
+    [services, block, countdowns, cues],
   );
 }

@@ -1,56 +1,61 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Wrap } from '@/components/Wrap';
 import type { LiveBlock } from '@/domain/block/block';
-import { cueAgainLabel } from '@/domain/block/blockCues';
 import { plannedEnd } from '@/domain/block/blockTime';
-import type { Prompt } from '@/domain/block/runningOver';
-import { timeOfDayText } from '@/domain/time/timeText';
+import { isOver, promptFor, questionAt } from '@/domain/block/runningOver';
 import { useApp } from '@/hooks/useApp';
-import { useSetting } from '@/hooks/useSetting';
+import { useIsRepeating } from '@/hooks/useIsRepeating';
+import { useTimeAt } from '@/hooks/useTimeAt';
+import { CueMe } from './CueMe';
 
-interface PromptAnswersProps {
-  block: LiveBlock;
-  prompt: Prompt;
+/** The first that applies of Silence, the question, the door and "Cue me". */
+export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | null {
+  const app = useApp();
+  const isRepeating = useIsRepeating();
+  const now = useTimeAt(plannedEnd(block), questionAt(block));
+  const askForEnd = (): void => router.navigate('/stopped-at');
+
+  if (isRepeating) {
+    return (
+      <Answers>
+        <Chip label="Silence" icon="volume-mute-outline" onPress={app.cues.silence} />
+        {isOver(block, now) && <CueMe block={block} />}
+      </Answers>
+    );
+  }
+  switch (promptFor(block, now)) {
+    case 'question':
+      return (
+        <Answers to="Are you still working?">
+          <Chip
+            label="Yes"
+            spokenLabel="Yes, I am still working"
+            onPress={app.block.confirmStillWorking}
+          />
+          <Chip label="No, I stopped…" onPress={askForEnd} />
+        </Answers>
+      );
+    case 'door':
+    case 'cueMe':
+      return (
+        <Answers>
+          <CueMe block={block} />
+        </Answers>
+      );
+    case 'stoppedEarlier':
+    case null:
+      return null;
+  }
 }
 
-export function PromptAnswers({ block, prompt }: PromptAnswersProps): ReactElement {
-  const app = useApp();
-  const { cueAgain, keepGoing, stopAt } = app.block;
-  const ringAgainMin = useSetting('ringAgainMin');
-
-  switch (prompt.kind) {
-    case 'offerCue':
-    case 'keepGoing':
-      return (
-        <Wrap centered>
-          {prompt.kind === 'keepGoing' && <Chip label="Keep going" onPress={keepGoing} />}
-          <Chip
-            label={cueAgainLabel(ringAgainMin)}
-            icon="notifications-outline"
-            onPress={cueAgain}
-          />
-        </Wrap>
-      );
-    case 'nextCue':
-      return (
-        <Wrap centered>
-          <Text>Next cue {timeOfDayText(prompt.at, app.services.hourCycle())}</Text>
-          <Chip label="Cancel" spokenLabel="Cancel the next cue" onPress={keepGoing} />
-        </Wrap>
-      );
-    case 'stillGoing':
-      return (
-        <>
-          <Text centered>Still going?</Text>
-          <Wrap centered>
-            <Chip label="Still going" onPress={keepGoing} />
-            <Chip label="I stopped at…" onPress={() => router.navigate('/stopped-at')} />
-            <Chip label="I stopped at the planned end" onPress={() => stopAt(plannedEnd(block))} />
-          </Wrap>
-        </>
-      );
-  }
+function Answers({ to, children }: { to?: string; children: ReactNode }): ReactElement {
+  return (
+    <>
+      {to !== undefined && <Text centered>{to}</Text>}
+      <Wrap centered>{children}</Wrap>
+    </>
+  );
 }

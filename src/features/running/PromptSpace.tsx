@@ -1,12 +1,11 @@
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
-import { nextPromptChange, promptFor } from '@/domain/block/runningOver';
-import type { Instant } from '@/domain/time/time';
+import { plannedEnd } from '@/domain/block/blockTime';
+import { isOver } from '@/domain/block/runningOver';
 import { CuesOffNotice } from '@/features/cues/CuesOffNotice';
-import { useSetting } from '@/hooks/useSetting';
-import { useTime } from '@/hooks/useTime';
+import { useTimeAt } from '@/hooks/useTimeAt';
 import { OverLine } from './OverLine';
 import { PromptAnswers } from './PromptAnswers';
 
@@ -14,14 +13,13 @@ import { PromptAnswers } from './PromptAnswers';
 const RESERVED_HEIGHT = 158;
 
 export function PromptSpace({ block }: { block: LiveBlock }): ReactElement {
-  const nextChange = useCallback((now: Instant) => nextPromptChange(block, now), [block]);
-  const prompt = promptFor(block, useSetting('cueCeiling'), useTime(nextChange));
+  const hasPlanPassed = isOver(block, useTimeAt(plannedEnd(block)));
   const minHeight = RESERVED_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   return (
     <View style={[styles.space, { minHeight }]}>
-      {prompt && <OverLine block={block} />}
-      {prompt && <PromptAnswers block={block} prompt={prompt} />}
-      {!prompt && block.state === 'running' && <CuesOffNotice />}
+      {hasPlanPassed && <OverLine block={block} />}
+      <PromptAnswers block={block} />
+      {!hasPlanPassed && block.state === 'running' && <CuesOffNotice />}
     </View>
   );
 }

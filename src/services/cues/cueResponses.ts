@@ -4,12 +4,12 @@ import {
   getLastNotificationResponse,
   type NotificationResponse,
 } from 'expo-notifications';
-import { cueAnswerSchema, type CueAnswer } from '@/domain/cue/cue';
 import type { Unsubscribe } from '../device/subscription';
 
 export interface CueResponse {
   cueId: string;
-  answer: CueAnswer;
+  /** The `answer` of the button that was tapped. Anything else is a tap on the notification. */
+  answer: string;
 }
 
 export interface CueResponses {
@@ -23,7 +23,7 @@ export const notificationResponses: CueResponses = {
       clearLastNotificationResponse();
       listener({
         cueId: notification.request.identifier,
-        answer: cueAnswerSchema.catch('open').parse(actionIdentifier),
+        answer: actionIdentifier,
       });
     }
 

@@ -14,6 +14,6 @@ export interface CueScheduler {
   ): Promise<void>;
   /** Also takes the notification of a cue that has sounded off the screen. */
   cancel(id: string): Promise<void>;
-  /** Never prompts. */
-  permission(): Promise<CuePermission>;
+  /** Whether the system would deliver a cue with this sound. Never prompts. */
+  permission(sound: CueSound): Promise<CuePermission>;
 }

@@ -19,7 +19,7 @@ export function createClock(now: () => Instant, foreground: Foreground): Clock {
   const followers = new Set<{ job: TimedJob; dueAt: Instant }>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function sleep(): void {
+  function setTimer(): void {
     clearTimeout(timer);
     const soonest = Math.min(...Array.from(followers, (follower) => follower.dueAt));
     if (soonest === Infinity || !foreground.isVisible()) return;
@@ -34,20 +34,20 @@ export function createClock(now: () => Instant, foreground: Foreground): Clock {
         follower.dueAt = follower.job(time) ?? Infinity;
       }
     }
-    sleep();
+    setTimer();
   }
 
-  foreground.subscribe((isVisible) => (isVisible ? wake(Infinity) : sleep()));
+  foreground.subscribe((isVisible) => (isVisible ? wake(Infinity) : setTimer()));
 
   return {
     now,
     follow(job) {
       const follower = { job, dueAt: job(now()) ?? Infinity };
       followers.add(follower);
-      sleep();
+      setTimer();
       return () => {
         followers.delete(follower);
-        sleep();
+        setTimer();
       };
     },
   };
@@ -65,8 +65,38 @@ export function runAt(clock: Clock, at: Instant, action: (now: Instant) => void)
   });
 }
 
-export async function sleepUntil(clock: Clock, at: Instant): Promise<void> {
-  let stopFollowing: Unsubscribe | undefined;
-  await new Promise((wake) => (stopFollowing = runAt(clock, at, wake)));
-  stopFollowing?.();
+/** As `runAt`, but a clock that is set back ends the wait, which could otherwise last for years. */
+export function runAfter(clock: Clock, delayMs: number, action: () => void): Unsubscribe {
+  const from = clock.now();
+  let hasRun = false;
+  return clock.follow((now) => {
+    if (hasRun) return null;
+    if (from <= now && now < from + delayMs) return from + delayMs;
+    hasRun = true;
+    action();
+    return null;
+  });
+}
+
+export async function sleep(clock: Clock, delayMs: number): Promise<void> {
+  let stopWaiting: Unsubscribe | undefined;
+  await new Promise<void>((wake) => (stopWaiting = runAfter(clock, delayMs, wake)));
+  stopWaiting?.();
+}
+
+/** One pending call of an action, which can be moved or cancelled. */
+export interface WakeUp {
+  after(delayMs: number): void;
+  cancel(): void;
+}
+
+export function createWakeUp(clock: Clock, action: () => void): WakeUp {
+  let stopWaiting: Unsubscribe | undefined;
+  return {
+    after(delayMs) {
+      stopWaiting?.();
+      stopWaiting = runAfter(clock, delayMs, action);
+    },
+    cancel: () => stopWaiting?.(),
+  };
 }

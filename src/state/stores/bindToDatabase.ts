@@ -4,14 +4,14 @@ import type { StoreContext } from './context';
 interface DatabaseBinding {
   reload(): Promise<void>;
   /** Saves `work`, then shows what is stored as a result. */
-  change(work: Work<void>): Promise<boolean>;
+  change(work: Work<unknown>): Promise<boolean>;
 }
 
 /** Keeps a store showing what `read` finds in the database, and never what it hoped to write. */
 export function bindToDatabase<T>(
   { db, save }: StoreContext,
   read: Work<T>,
-  show: (stored: T) => void,
+  show: (stored: T) => void | Promise<void>,
 ): DatabaseBinding {
   return {
     reload: async () => show(await db.read(read)),

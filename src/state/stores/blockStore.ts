@@ -1,116 +1,127 @@
 import { createStore } from 'zustand';
-import { blocksTable, deleteRunwayBlock, findLiveBlock } from '@/data/blocks';
-import { saveSettings } from '@/data/settings';
+import { blocksTable, deleteRunwayBlock, findLiveBlock, updateLiveBlock } from '@/data/blocks';
+import { updateSetting } from '@/data/settings';
+import type { Sql } from '@/data/sql';
 import type { Block, LiveBlock } from '@/domain/block/block';
-import { awaitsAnswer } from '@/domain/block/blockCues';
 import {
   beginRunning,
-  dropSoundedCue,
+  endIfUndoExpired,
   enterRunway,
-  settleBlock,
   startBlock,
   stopBlock,
   stopBlockAt,
   undoStop,
 } from '@/domain/block/blockLife';
-import { stopToken } from '@/domain/block/lockScreenBlock';
-import { cueAgain, keepGoing } from '@/domain/block/runningOver';
+import { stopToken } from '@/domain/block/blockLinks';
+import { canGoOn, changeLength, goOn } from '@/domain/block/replanning';
+import { cancelNextCue, confirmStillWorking } from '@/domain/block/runningOver';
 import type { Task } from '@/domain/task/task';
+import { lengthToRemember } from '@/domain/time/length';
 import type { Instant } from '@/domain/time/time';
-import type { CueResponse } from '@/services/cues/cueResponses';
-import type { HistoryStore } from './historyStore';
-import type { SettingsStore } from './settingsStore';
+import { bindToDatabase } from './bindToDatabase';
+import type { ConsentStore } from './consentStore';
 import type { StoreContext } from './context';
+import type { HistoryStore } from './historyStore';
 import type { Readable } from './readable';
+import type { SettingsStore } from './settingsStore';
 
 interface BlockState {
   live: LiveBlock | null;
 }
 
+/** Each action counts from when it is called, however long it then waits for the database. */
 export interface BlockStore extends Readable<BlockState> {
   reload(): Promise<void>;
   start(task: Task, lengthMin: number): Promise<boolean>;
   ready(): Promise<boolean>;
   leaveRunway(): Promise<boolean>;
+  changeLength(lengthMin: number): Promise<boolean>;
+  goOn(lengthMin: number): Promise<boolean>;
+  confirmStillWorking(): Promise<boolean>;
+  cancelNextCue(): Promise<boolean>;
   stop(): Promise<boolean>;
   stopAt(endedAt: Instant): Promise<boolean>;
   stopFromLockScreen(token: string): Promise<boolean>;
   undoStop(): Promise<boolean>;
-  /** Writes the outcome of a block whose time to undo has run out. */
-  settle(): Promise<boolean>;
-  keepGoing(): Promise<boolean>;
-  cueAgain(): Promise<boolean>;
-  answerCue(response: CueResponse): Promise<boolean>;
-  dropSoundedCue(): Promise<boolean>;
+  endIfUndoExpired(): Promise<boolean>;
 }
 
-type Rule = (block: LiveBlock, now: Instant) => LiveBlock;
+interface Neighbours {
+  settings: SettingsStore;
+  history: HistoryStore;
+  consent: ConsentStore;
+}
 
 export function createBlockStore(
-  { services, db, save }: StoreContext,
-  settings: SettingsStore,
-  history: HistoryStore,
+  context: StoreContext,
+  { settings, history, consent }: Neighbours,
 ): BlockStore {
-  const { clock, newId } = services;
+  const { clock, newId } = context.services;
   const store = createStore<BlockState>(() => ({ live: null }));
+  const { reload, change } = bindToDatabase(context, findLiveBlock, show);
 
-  async function show(block: Block | null): Promise<void> {
-    store.setState({ live: block?.state === 'ended' ? null : block });
-    if (block?.state === 'ended') await history.reload();
+  async function show(live: LiveBlock | null): Promise<void> {
+    const before = store.getState().live;
+    store.setState({ live });
+    context.runUpkeep();
+    if (before && before.id !== live?.id) await history.reload();
   }
 
   /** The rule gets the stored block, because the one on screen may not show the last change yet. */
-  function apply(rule: Rule): Promise<boolean> {
+  function apply(rule: (live: LiveBlock, now: Instant) => Block): Promise<boolean> {
     const now = clock.now();
-    return save(async (sql) => {
+    return change((sql) => updateLiveBlock(sql, (live) => rule(live, now)));
+  }
+
+  /** For a change that sets a length running. The Launchpad offers that length next time. */
+  async function run(work: (sql: Sql, now: Instant) => Promise<unknown>): Promise<boolean> {
+    const now = clock.now();
+    const saved = await change(async (sql) => {
+      await work(sql, now);
       const live = await findLiveBlock(sql);
-      if (!live) return null;
-      const next = settleBlock(rule(live, now), now);
-      if (next !== live) await blocksTable.save(sql, [next]);
-      return next;
-    }, show);
+      if (live?.state !== 'running') return;
+      await updateSetting(
+        sql,
+        'lastLengthMin',
+        (last) => lengthToRemember(live.plannedSec / 60, last),
+        now,
+      );
+    });
+    if (!saved) return false;
+    // The block is stored and counting by now, so the system's prompt holds nothing up.
+    if (store.getState().live?.state === 'running') void consent.askPermission();
+    await settings.reload();
+    return true;
   }
-
-  async function start(task: Task, lengthMin: number): Promise<boolean> {
-    const now = clock.now();
-    const plan = { id: newId(), task, plannedSec: lengthMin * 60 };
-    const block = settings.getState().runway ? enterRunway(plan, now) : startBlock(plan, now);
-    const saved = await save(async (sql) => {
-      const alreadyLive = await findLiveBlock(sql);
-      if (alreadyLive) return alreadyLive;
-      await blocksTable.save(sql, [block]);
-      await saveSettings(sql, { lastLengthMin: lengthMin }, now);
-      return block;
-    }, show);
-    if (saved) await settings.reload();
-    return saved;
-  }
-
-  const cueAfterGap: Rule = (block, now) => cueAgain(block, settings.getState().ringAgainMin, now);
 
   return {
     ...store,
-    reload: async () => show(await db.read(findLiveBlock)),
-    start,
-    ready: () => apply(beginRunning),
-    leaveRunway: () =>
-      save(async (sql) => {
-        await deleteRunwayBlock(sql);
-        return findLiveBlock(sql);
-      }, show),
-    stop: () => apply(stopBlock),
-    stopAt: (endedAt) => apply((block, now) => stopBlockAt(block, endedAt, now)),
-    stopFromLockScreen: (token) =>
-      apply((block, now) => (token === stopToken(block) ? stopBlock(block, now) : block)),
-    undoStop: () => apply(undoStop),
-    settle: () => apply((block) => block),
-    keepGoing: () => apply(keepGoing),
-    cueAgain: () => apply(cueAfterGap),
-    answerCue: ({ cueId, answer }) =>
-      apply((block, now) => {
-        if (answer === 'open' || !awaitsAnswer(block, cueId)) return block;
-        return answer === 'again' ? cueAfterGap(block, now) : keepGoing(block, now);
+    reload,
+    start: (task, lengthMin) =>
+      run(async (sql, now) => {
+        if (await findLiveBlock(sql)) return;
+        const begin = settings.getState().runway ? enterRunway : startBlock;
+        await blocksTable.save(sql, [
+          begin({ id: newId(), task, plannedSec: lengthMin * 60 }, now),
+        ]);
       }),
-    dropSoundedCue: () => apply(dropSoundedCue),
+    ready: () => run((sql, now) => updateLiveBlock(sql, (live) => beginRunning(live, now))),
+    leaveRunway: () => change(deleteRunwayBlock),
+    changeLength: (lengthMin) =>
+      run((sql, now) => updateLiveBlock(sql, (live) => changeLength(live, lengthMin, now))),
+    goOn: (lengthMin) =>
+      run(async (sql, now) => {
+        const live = await findLiveBlock(sql);
+        if (!live || !canGoOn(live, now)) return;
+        await blocksTable.save(sql, goOn(live, { id: newId(), plannedSec: lengthMin * 60 }, now));
+      }),
+    confirmStillWorking: () => apply(confirmStillWorking),
+    cancelNextCue: () => apply(cancelNextCue),
+    stop: () => apply(stopBlock),
+    stopAt: (endedAt) => apply((live, now) => stopBlockAt(live, endedAt, now)),
+    stopFromLockScreen: (token) =>
+      apply((live, now) => (token === stopToken(live) ? stopBlock(live, now) : live)),
+    undoStop: () => apply(undoStop),
+    endIfUndoExpired: () => apply(endIfUndoExpired),
   };
 }

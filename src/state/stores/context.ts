@@ -9,4 +9,8 @@ export interface StoreContext {
   db: Database;
   notices: NoticeStore;
   save: Save;
+  /** For a change that reaches beyond its own store, such as an import. */
+  reloadStores: () => Promise<void>;
+  /** Makes the system's cues and lock screen match the stores. A store calls it after a change. */
+  runUpkeep: () => void;
 }

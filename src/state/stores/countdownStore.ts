@@ -9,8 +9,7 @@ import {
   type Countdown,
 } from '@/domain/countdown/countdown';
 import type { Timer } from '@/domain/countdown/timer';
-import type { CueResponse } from '@/services/cues/cueResponses';
-import type { CueStore } from './cueStore';
+import type { ConsentStore } from './consentStore';
 import type { SettingsStore } from './settingsStore';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
@@ -27,19 +26,19 @@ export interface CountdownStore extends Readable<CountdownsState> {
   ringAgain(id: string): Promise<boolean>;
   /** Ends a countdown, whether or not it has finished. */
   dismiss(id: string): Promise<boolean>;
-  answerCue(response: CueResponse): Promise<void>;
 }
 
 export function createCountdownStore(
   context: StoreContext,
   settings: SettingsStore,
-  cues: CueStore,
+  consent: ConsentStore,
 ): CountdownStore {
   const { clock, newId } = context.services;
   const store = createStore<CountdownsState>(() => ({ active: [] }));
-  const { reload, change } = bindToDatabase(context, listActiveCountdowns, (active) =>
-    store.setState({ active }),
-  );
+  const { reload, change } = bindToDatabase(context, listActiveCountdowns, (active) => {
+    store.setState({ active });
+    context.runUpkeep();
+  });
 
   function update(id: string, rule: (countdown: Countdown) => Countdown): Promise<boolean> {
     return change((sql) => updateById(sql, countdownsTable, id, rule));
@@ -56,8 +55,8 @@ export function createCountdownStore(
   }
 
   async function askToRing(timer: Timer): Promise<void> {
-    await cues.askPermission();
-    if (ringsAsAlarm(timer)) await cues.askForAlarms();
+    await consent.askPermission();
+    if (ringsAsAlarm(timer)) await consent.askForAlarms();
   }
 
   return {
@@ -72,9 +71,5 @@ export function createCountdownStore(
     },
     ringAgain: again,
     dismiss,
-    async answerCue({ cueId, answer }) {
-      if (answer === 'again') await again(cueId);
-      if (answer === 'acknowledge') await dismiss(cueId);
-    },
   };
 }

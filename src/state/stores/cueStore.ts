@@ -1,66 +1,113 @@
 import { createStore } from 'zustand';
-import { selfTestCue, type Cue } from '@/domain/cue/cue';
-import { SECOND_MS } from '@/domain/time/time';
-import type { CuePermission } from '@/services/cues/cueScheduler';
-import type { SettingsStore } from './settingsStore';
+import { updateLiveBlock } from '@/data/blocks';
+import { readSettings, updateSetting } from '@/data/settings';
+import type { LiveBlock } from '@/domain/block/block';
+import { askForCue, silenceBlock } from '@/domain/block/runningOver';
+import type { CueLevel } from '@/domain/cue/cue';
+import { cueAt, finishIfSounded, silenceCue } from '@/domain/cue/repeatableCue';
+import { noteSoundedCues } from '@/domain/cuePlan/blockCues';
+import { MINUTE_MS, SECOND_MS, type Instant } from '@/domain/time/time';
+import type { BlockStore } from './blockStore';
+import type { ConsentStore } from './consentStore';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
+import type { SettingsStore } from './settingsStore';
 
-/** What the user has allowed, which decides how a cue is delivered. */
-export interface Consent {
-  permission: CuePermission;
-  /** Null until a countdown has needed to know. */
-  alarmsAllowed: boolean | null;
+interface CueState {
+  /** When the cue of an unanswered self-test sounds. */
+  selfTestAt: Instant | null;
 }
 
-interface CueState extends Consent {
-  /** The cue of a self-test that has not been answered yet. */
-  selfTest: Cue | null;
-}
-
+/** The cues that the user asks for, and their answers to them. */
 export interface CueStore extends Readable<CueState> {
-  refreshPermission(): Promise<void>;
-  /** Shows the system's prompt, unless the user has answered it before. */
-  askPermission(): Promise<void>;
-  askForAlarms(): Promise<void>;
+  changeCeiling(level: CueLevel): Promise<void>;
+  /** "Cue me in 5 min". */
+  cueAgain(): Promise<boolean>;
+  /** Ends level 4's repeats, and no cue that is still to come. */
+  silence(): Promise<boolean>;
+  /** "Cue me at". */
+  setTimeCue(at: Instant): Promise<boolean>;
+  cancelTimeCue(): Promise<boolean>;
+  /** Stores which cues have sounded, so that no change of ceiling or clock brings one back. */
+  noteSounded(): Promise<void>;
   startSelfTest(delaySec: number): Promise<void>;
   endSelfTest(): void;
 }
 
-export function createCueStore({ services }: StoreContext, settings: SettingsStore): CueStore {
-  const { clock, cueScheduler, cueConsent } = services;
-  const store = createStore<CueState>(() => ({
-    permission: 'undetermined',
-    alarmsAllowed: null,
-    selfTest: null,
-  }));
-  let hasAsked = false;
+interface Neighbours {
+  settings: SettingsStore;
+  block: BlockStore;
+  consent: ConsentStore;
+}
 
-  async function refreshPermission(): Promise<void> {
-    const permission = await cueScheduler.permission();
-    // After a first no, Android would let us ask again. That can wait for another launch.
-    store.setState({
-      permission: hasAsked && permission === 'undetermined' ? 'denied' : permission,
-    });
+export function createCueStore(
+  { services: { clock }, db, save, runUpkeep }: StoreContext,
+  { settings, block, consent }: Neighbours,
+): CueStore {
+  const store = createStore<CueState>(() => ({ selfTestAt: null }));
+
+  async function reloadCues(): Promise<void> {
+    await Promise.all([block.reload(), settings.reload()]);
   }
 
-  async function askPermission(): Promise<void> {
-    if (store.getState().permission !== 'undetermined') return;
-    await cueConsent.ask();
-    hasAsked = true;
-    await refreshPermission();
+  /** Either answer asks for quiet now, so it also ends the repeats of "Cue me at". */
+  function answer(rule: (live: LiveBlock, now: Instant) => LiveBlock): Promise<boolean> {
+    const now = clock.now();
+    return save(async (sql) => {
+      await updateLiveBlock(sql, (live) => rule(live, now));
+      await updateSetting(sql, 'timeCue', (cue) => silenceCue(cue, now), now);
+    }, reloadCues);
+  }
+
+  function hasNewlySounded(now: Instant): boolean {
+    const { live } = block.getState();
+    const { timeCue, cueCeiling } = settings.getState();
+    if (finishIfSounded(timeCue, cueCeiling, now) !== timeCue) return true;
+    return live !== null && noteSoundedCues(live, settings.getState(), now) !== live;
+  }
+
+  async function noteSounded(): Promise<void> {
+    const now = clock.now();
+    if (!hasNewlySounded(now)) return;
+    await db.write(async (sql) => {
+      const stored = await readSettings(sql);
+      await updateLiveBlock(sql, (live) => noteSoundedCues(live, stored, now));
+      await updateSetting(
+        sql,
+        'timeCue',
+        (cue) => finishIfSounded(cue, stored.cueCeiling, now),
+        now,
+      );
+    });
+    await reloadCues();
+  }
+
+  function showSelfTest(selfTestAt: Instant | null): void {
+    store.setState({ selfTestAt });
+    runUpkeep();
   }
 
   return {
     ...store,
-    refreshPermission,
-    askPermission,
-    askForAlarms: async () => store.setState({ alarmsAllowed: await cueConsent.askForAlarms() }),
-    async startSelfTest(delaySec) {
-      await askPermission();
-      const at = clock.now() + delaySec * SECOND_MS;
-      store.setState({ selfTest: selfTestCue(settings.getState().cueCeiling, at) });
+    async changeCeiling(cueCeiling) {
+      // Android lets the user turn off each sound by itself.
+      if (await settings.change({ cueCeiling })) await consent.refresh();
     },
-    endSelfTest: () => store.setState({ selfTest: null }),
+    cueAgain: () =>
+      answer((live, now) =>
+        askForCue(live, now + settings.getState().ringAgainMin * MINUTE_MS, now),
+      ),
+    silence: () => answer(silenceBlock),
+    setTimeCue(at) {
+      void consent.askPermission();
+      return settings.change({ timeCue: cueAt(at) });
+    },
+    cancelTimeCue: () => settings.change({ timeCue: null }),
+    noteSounded,
+    async startSelfTest(delaySec) {
+      await consent.askPermission();
+      showSelfTest(clock.now() + delaySec * SECOND_MS);
+    },
+    endSelfTest: () => showSelfTest(null),
   };
 }

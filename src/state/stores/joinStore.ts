@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { CODE_LIFE_MS } from '@/domain/sync/relayProtocol';
 import { SECOND_MS, type Instant } from '@/domain/time/time';
-import { sleepUntil } from '@/services/device/clock';
+import { sleep } from '@/services/device/clock';
 import { deriveSyncKeys } from '@/services/sync/keys';
 import { hostPairing, joinPairing, type PairingSteps } from '@/services/sync/pairing';
 import { joinMessage, NO_SUCH_SYNC } from './joinMessages';
@@ -50,7 +50,7 @@ export function createJoinStore({ services }: StoreContext, sync: SyncStore): Jo
     }
 
     async function pause(): Promise<void> {
-      await sleepUntil(clock, clock.now() + SECOND_MS);
+      await sleep(clock, SECOND_MS);
       ensureWanted();
     }
 

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { UNDO_WINDOW_MS } from '@/domain/block/blockLife';
 import { runAt, type Clock } from '@/services/device/clock';
+import { logError } from '@/services/device/log';
 import type { Unsubscribe } from '@/services/device/subscription';
 import type { Readable } from './readable';
 
@@ -34,7 +35,7 @@ export function createNoticeStore(clock: Clock): NoticeStore {
     ...store,
     tell: (text) => replace({ text }),
     explain(text, cause) {
-      console.warn(text, cause);
+      logError(text, cause);
       replace({ text });
     },
     offerUndo(text, undo) {

@@ -12,7 +12,10 @@ export interface SettingsStore extends Readable<Settings> {
 
 export function createSettingsStore(context: StoreContext): SettingsStore {
   const store = createStore<Settings>(() => DEFAULT_SETTINGS);
-  const { reload, change } = bindToDatabase(context, readSettings, store.setState);
+  const { reload, change } = bindToDatabase(context, readSettings, (settings) => {
+    store.setState(settings);
+    context.runUpkeep();
+  });
 
   return {
     ...store,

@@ -29,10 +29,7 @@ export interface SyncStore extends Readable<SyncStatus> {
   syncNow(): Promise<void>;
 }
 
-export function createSyncStore(
-  { services, db, notices }: StoreContext,
-  reloadStores: () => Promise<void>,
-): SyncStore {
+export function createSyncStore({ services, db, notices, reloadStores }: StoreContext): SyncStore {
   const { clock, foreground, relay, randomBytes } = services;
   const store = createStore<SyncStatus>(() => ({
     membership: null,

@@ -17,10 +17,12 @@ export interface TransferStore extends Readable<{ transfer: Transfer }> {
   importFromFiles(): Promise<void>;
 }
 
-export function createTransferStore(
-  { services, db, notices }: StoreContext,
-  reloadStores: () => Promise<void>,
-): TransferStore {
+export function createTransferStore({
+  services,
+  db,
+  notices,
+  reloadStores,
+}: StoreContext): TransferStore {
   const { exportFiles, clock, yieldToScreen } = services;
   const store = createStore<{ transfer: Transfer }>(() => ({ transfer: { stage: 'idle' } }));
 

@@ -1,51 +1,68 @@
 import pLimit from 'p-limit';
-import { blockCues } from '@/domain/block/blockCues';
-import { countdownCue } from '@/domain/countdown/countdown';
 import { toLockScreenBlock } from '@/domain/block/lockScreenBlock';
-import { keepsScreenAwake } from '@/domain/block/runningOver';
-import { createCueLedger } from './cueLedger';
+import { mayBeForgotten } from '@/domain/block/runningOver';
+import { isRepeat, type CuePlan } from '@/domain/cuePlan/cuePlan';
+import { SECOND_MS, type Instant } from '@/domain/time/time';
+import { createWakeUp } from '@/services/device/clock';
+import type { Stores } from '../stores/allStores';
+import { soundsOnlyInApp } from '../stores/consentStore';
 import type { StoreContext } from '../stores/context';
-import type { Stores } from '../stores/loadStores';
+import { createCueLedger } from './cueLedger';
+
+const RETRY_MS = 5 * SECOND_MS;
 
 const NOT_MIRRORED =
   'The system did not take a cue or lock screen update. Timers still run on screen.';
 
-/** Returns the one function that makes the system's cues and lock screen match what is stored. */
-export function createSystemMirror(
-  { services, db }: StoreContext,
-  stores: Stores,
-): () => Promise<void> {
-  const { clock, cueScheduler, display, lockScreen } = services;
-  const ledger = createCueLedger(db, cueScheduler);
+export interface SystemMirror {
+  /** Hands the system its cues, the lock screen's block and whether to stay awake. Never rejects. */
+  update(plan: CuePlan, now: Instant): Promise<void>;
+  stop(): void;
+}
+
+export function createSystemMirror(context: StoreContext, stores: Stores): SystemMirror {
+  const { clock, display, lockScreen } = context.services;
+  const { block, consent, notices } = stores;
+  const ledger = createCueLedger(context);
+  const retry = createWakeUp(clock, context.runUpkeep);
   const inTurn = pLimit(1);
+  let wasRefused = false;
 
-  async function mirror(): Promise<void> {
-    const now = clock.now();
-    const { live } = stores.block.getState();
-    const { selfTest, ...consent } = stores.cues.getState();
-    const settings = stores.settings.getState();
-    const cues = [
-      ...blockCues(live, settings, now),
-      ...stores.countdowns
-        .getState()
-        .active.map((active) => countdownCue(active, settings.ringAgainMin)),
-      ...(selfTest ? [selfTest] : []),
-    ];
+  function shouldStayAwake(plan: CuePlan, now: Instant): boolean {
+    const { live } = block.getState();
+    if (live?.state === 'running' && !mayBeForgotten(live, now)) return true;
+    return soundsOnlyInApp(consent.getState()) && plan.coming.some((cue) => !isRepeat(cue));
+  }
 
-    const results = await Promise.allSettled([
-      ledger.match(cues, consent, now),
+  async function updateScreens(plan: CuePlan, now: Instant): Promise<void> {
+    // A later update is waiting, and would replace this one at once.
+    if (inTurn.pendingCount > 0) return;
+    const { live } = block.getState();
+    await Promise.all([
       live?.state === 'running'
         ? lockScreen.show(toLockScreenBlock(live, now))
         : lockScreen.clear(),
-      keepsScreenAwake(live, now) ? display.stayAwake() : display.allowSleep(),
+      shouldStayAwake(plan, now) ? display.stayAwake() : display.allowSleep(),
     ]);
-    const refusal = results.find((result) => result.status === 'rejected');
-    if (refusal) stores.notices.explain(NOT_MIRRORED, refusal.reason);
-    else stores.notices.withdraw(NOT_MIRRORED);
   }
 
-  return async () => {
-    // A run that is still waiting for its turn will see this change as well.
-    if (inTurn.pendingCount === 0) await inTurn(mirror);
+  return {
+    async update(plan, now) {
+      const { permission, alarmsAllowed } = consent.getState();
+      try {
+        await Promise.all([
+          ledger.match(plan, { permission, alarmsAllowed }),
+          inTurn(() => updateScreens(plan, now)),
+        ]);
+        wasRefused = false;
+        notices.withdraw(NOT_MIRRORED);
+      } catch (error) {
+        // Said once, or each further try would bring back a message that the user has closed.
+        if (!wasRefused) notices.explain(NOT_MIRRORED, error);
+        wasRefused = true;
+        retry.after(RETRY_MS);
+      }
+    },
+    stop: retry.cancel,
   };
 }

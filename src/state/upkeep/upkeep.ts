@@ -1,51 +1,87 @@
-import { nextRing } from '@/domain/countdown/countdown';
-import { soonestAfter } from '@/domain/time/time';
-import type { TimedJob } from '@/services/device/clock';
+import type { LiveBlock } from '@/domain/block/block';
+import { canUndo, UNDO_WINDOW_MS } from '@/domain/block/blockLife';
+import { plannedEnd } from '@/domain/block/blockTime';
+import { questionAt } from '@/domain/block/runningOver';
+import { planCues, type CuePlan } from '@/domain/cuePlan/cuePlan';
+import { soonestAfter, type Instant } from '@/domain/time/time';
+import { createWakeUp } from '@/services/device/clock';
+import { logError } from '@/services/device/log';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
-import { announcePlannedEnd, nextMirrorAt, settleWhenDue } from './blockUpkeep';
+import type { Stores } from '../stores/allStores';
 import type { StoreContext } from '../stores/context';
-import type { Stores } from '../stores/loadStores';
+import { createPlannedEndAnnouncer } from './plannedEndAnnouncer';
 import { createSystemMirror } from './systemMirror';
 
-/** Runs the rules that need no screen: at launch, after each change, and as time passes. */
-export function startUpkeep(context: StoreContext, stores: Stores): Unsubscribe {
-  const { clock, display, foreground } = context.services;
-  const { block, countdowns, cues, settings } = stores;
-  const mirrorToSystem = createSystemMirror(context, stores);
-  let stopFollowing: Unsubscribe | undefined;
+/** While level 4 repeats, more repeats are scheduled after every so many. */
+const REPEATS_BETWEEN_RUNS = 10;
 
-  function currentJobs(): TimedJob[] {
+/** The rules that need no screen. */
+export interface Upkeep {
+  /** Runs now, on each return to the app, and whenever time alone changes something. */
+  start(): Unsubscribe;
+  /** Does nothing before `start`, when the stores may be only partly loaded. */
+  run(): void;
+}
+
+export function createUpkeep(context: StoreContext, stores: Stores): Upkeep {
+  const { clock, display, foreground, hourCycle } = context.services;
+  const { block, consent, countdowns, cues, settings } = stores;
+  const mirror = createSystemMirror(context, stores);
+  const announcePlannedEnd = createPlannedEndAnnouncer(display);
+  const nextRun = createWakeUp(clock, run);
+  let isStarted = false;
+
+  function run(): void {
+    if (!isStarted) return;
+    const now = clock.now();
     const { live } = block.getState();
-    const mirror: TimedJob = (now) => {
-      void mirrorToSystem();
-      // A countdown that rings makes room for one that the system could not hold.
-      const ringsAt = nextRing(countdowns.getState().active, now);
-      return soonestAfter(now, [ringsAt, nextMirrorAt(live, settings.getState().cueCeiling, now)]);
-    };
-    if (live?.state === 'running') return [mirror, announcePlannedEnd(live, display)];
-    if (live?.state === 'stopping') return [mirror, settleWhenDue(live, block)];
-    return [mirror];
+    const plan = planCues(
+      {
+        live,
+        countdowns: countdowns.getState().active,
+        settings: settings.getState(),
+        selfTestAt: cues.getState().selfTestAt,
+        hourCycle: hourCycle(),
+      },
+      now,
+    );
+
+    void mirror.update(plan, now);
+    cues.noteSounded().catch((error: unknown) => logError('A sounded cue was not noted.', error));
+    announcePlannedEnd(live, now);
+    if (live?.state === 'stopping' && !canUndo(live, now)) void block.endIfUndoExpired();
+
+    const nextAt = nextRunAt(live, plan, now);
+    if (nextAt === null) nextRun.cancel();
+    else nextRun.after(nextAt - now);
   }
 
-  function followCurrentJobs(): void {
-    stopFollowing?.();
-    stopFollowing = unsubscribeAll(currentJobs().map(clock.follow));
+  function start(): Unsubscribe {
+    isStarted = true;
+    run();
+    return unsubscribeAll([
+      () => (isStarted = false),
+      nextRun.cancel,
+      mirror.stop,
+      foreground.subscribe((isVisible) => {
+        // Also on leaving, so that the system holds as many repeats as it can while the app is away.
+        run();
+        if (isVisible) void consent.refresh();
+      }),
+    ]);
   }
 
-  followCurrentJobs();
-  return unsubscribeAll([
-    () => stopFollowing?.(),
-    ...[block, countdowns, cues, settings].map((store) => store.subscribe(followCurrentJobs)),
-    // The block is stored and counting by now, so the system's prompt holds nothing up.
-    block.subscribe(({ live }) => {
-      if (live?.state === 'running' && foreground.isVisible()) void cues.askPermission();
-    }),
-    // Otherwise a move up to level 4 would start to repeat a cue that sounded long ago.
-    settings.subscribe(({ cueCeiling }, before) => {
-      if (cueCeiling !== before.cueCeiling) void block.dropSoundedCue();
-    }),
-    foreground.subscribe((isVisible) => {
-      if (isVisible) void cues.refreshPermission();
-    }),
-  ]);
+  return { start, run };
+}
+
+function nextRunAt(live: LiveBlock | null, plan: CuePlan, now: Instant): Instant | null {
+  const cueTimes = plan.coming
+    .filter((cue) => cue.message.repeatNumber % REPEATS_BETWEEN_RUNS === 0)
+    .map((cue) => cue.at);
+  if (live?.state === 'running')
+    return soonestAfter(now, [...cueTimes, plannedEnd(live), questionAt(live)]);
+  // The second instant is another try, in case storage refuses the outcome.
+  if (live?.state === 'stopping')
+    return soonestAfter(now, [...cueTimes, live.undoDeadline, now + UNDO_WINDOW_MS]);
+  return soonestAfter(now, cueTimes);
 }

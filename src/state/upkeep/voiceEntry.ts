@@ -8,7 +8,7 @@ import type { Arrival } from '@/services/device/inbox';
 import type { Unsubscribe } from '@/services/device/subscription';
 import { drainInbox } from './drainInbox';
 import type { StoreContext } from '../stores/context';
-import type { Stores } from '../stores/loadStores';
+import type { Stores } from '../stores/allStores';
 
 /** Turns what was said to the voice assistant into tasks, at launch and on each return to the app. */
 export async function startVoiceEntry(

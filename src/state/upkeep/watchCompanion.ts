@@ -5,7 +5,7 @@ import { applyWatchMessage } from '@/services/watch/applyMessage';
 import type { WatchLink } from '@/services/watch/watchLink';
 import { drainInbox } from './drainInbox';
 import type { StoreContext } from '../stores/context';
-import type { Stores } from '../stores/loadStores';
+import type { Stores } from '../stores/allStores';
 
 /** Keeps the watch told of what is stored, and takes in what was tapped on it. */
 export async function startWatchCompanion(
@@ -34,8 +34,8 @@ export async function startWatchCompanion(
   }
 
   async function showAndConfirm(): Promise<void> {
-    // Settling also reloads, and a Stop that came too late to undo never flashes its bar.
-    await block.settle();
+    // This also reloads the block, without showing an undo bar for a Stop that is too old to undo.
+    await block.endIfUndoExpired();
     await Promise.all([countdowns.reload(), history.reload()]);
     lastCommandId = await context.db.read(lastWatchCommandId);
     publish();

@@ -8,12 +8,13 @@ export class Storage {
   /** How often the app has called in. On a phone, each call crosses into native code. */
   calls = 0;
   private connection = 0;
+  private lastCall = Infinity;
 
   connect(): Sql {
     const mine = ++this.connection;
     const call = async <T>(work: () => T): Promise<T> => {
       // A killed app's unfinished work never goes on.
-      if (mine !== this.connection) return new Promise(() => {});
+      if (mine !== this.connection || this.calls >= this.lastCall) return new Promise(() => {});
       this.calls += 1;
       return work();
     };
@@ -25,7 +26,13 @@ export class Storage {
     };
   }
 
+  /** The app is killed once it has made this many more calls. */
+  disconnectAfter(calls: number) {
+    this.lastCall = this.calls + calls;
+  }
+
   disconnect() {
+    this.lastCall = Infinity;
     this.connection += 1;
     if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
   }

@@ -1,7 +1,8 @@
 import { FakeCueScheduler } from '@test/support/fakes/cueScheduler';
 import { aRunningBlock } from '@test/support/samples';
 import { at } from '@test/support/time';
-import { blockCues } from '@/domain/block/blockCues';
+import { blockCues } from '@/domain/cuePlan/blockCues';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { countdownCue, startCountdown } from '@/domain/countdown/countdown';
 import { withSystemAlarms } from '../alarmScheduler';
 
@@ -59,7 +60,7 @@ test.each([
   ['"Buzz only"', pasta('buzz')],
   [
     "a block's loudest cue",
-    blockCues(aRunningBlock(), { cueCeiling: 4, ringAgainMin: 5 }, at('10:00:00'))[0],
+    blockCues(aRunningBlock(), { ...DEFAULT_SETTINGS, cueCeiling: 4 }, at('10:00:00'))[0],
   ],
 ])('%s is a notification, never an alarm', async (_, cue) => {
   await schedule(cue);

@@ -17,12 +17,14 @@ test('the button that launched the app is reported', () => {
   expect(listener.mock.calls).toEqual([[{ cueId: 'cue', answer: 'again' }]]);
 });
 
-test('a tap on the notification itself is "open"', () => {
+test('a tap on the notification itself is reported', () => {
   const listener = jest.fn();
   notificationResponses.subscribe(listener);
 
   const [report] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
   report(tapOn('expo.modules.notifications.actions.DEFAULT'));
 
-  expect(listener.mock.calls).toEqual([[{ cueId: 'cue', answer: 'open' }]]);
+  expect(listener.mock.calls).toEqual([
+    [{ cueId: 'cue', answer: 'expo.modules.notifications.actions.DEFAULT' }],
+  ]);
 });

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import { FakeForeground } from '@test/support/fakes/screen';
 import { aRunningBlock } from '@test/support/samples';
 import { at } from '@test/support/time';
-import { blockCues } from '@/domain/block/blockCues';
+import { blockCues } from '@/domain/cuePlan/blockCues';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { createClock } from '../../device/clock';
 import { createNotificationScheduler } from '../notificationScheduler';
 
@@ -36,7 +37,7 @@ const deny = () =>
 async function schedule({ level = 2, cueAt = at('10:25:00') } = {}) {
   const [{ sound, message }] = blockCues(
     aRunningBlock(),
-    { cueCeiling: level, ringAgainMin: 5 },
+    { ...DEFAULT_SETTINGS, cueCeiling: level },
     Date.now(),
   );
   await scheduler.schedule('cue', cueAt, level, sound, message);
@@ -56,8 +57,8 @@ test('a cue that is less than a second away is moved to where the system accepts
 });
 
 test.each([
-  [2, ['Cue me in 5 min']],
-  [4, ['Keep going', 'Cue me in 5 min']],
+  [2, ['Cue me in 5 min', 'Stop']],
+  [4, ['Silence', 'Cue me in 5 min', 'Stop']],
 ])('level %i offers %j, and each opens the app', async (level, titles) => {
   const { content } = await schedule({ level });
 

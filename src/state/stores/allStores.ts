@@ -1,5 +1,6 @@
 import { createTransferStore, type TransferStore } from './transferStore';
 import { createBlockStore, type BlockStore } from './blockStore';
+import { createConsentStore, type ConsentStore } from './consentStore';
 import { createCountdownStore, type CountdownStore } from './countdownStore';
 import { createCueStore, type CueStore } from './cueStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
@@ -20,6 +21,7 @@ export interface Stores {
   tasks: TaskStore;
   history: HistoryStore;
   block: BlockStore;
+  consent: ConsentStore;
   cues: CueStore;
   countdowns: CountdownStore;
   savedTimers: SavedTimerStore;
@@ -31,36 +33,37 @@ export interface Stores {
   keyboard: KeyboardStore;
 }
 
-export async function loadStores(context: StoreContext): Promise<Stores> {
+export function createStores(context: StoreContext): Stores {
   const settings = createSettingsStore(context);
+  const consent = createConsentStore(context, settings);
   const history = createHistoryStore(context);
-  const block = createBlockStore(context, settings, history);
-  const cues = createCueStore(context, settings);
-  const countdowns = createCountdownStore(context, settings, cues);
-  const stored = {
+  const block = createBlockStore(context, { settings, history, consent });
+  const countdowns = createCountdownStore(context, settings, consent);
+  const sync = createSyncStore(context);
+  return {
+    notices: context.notices,
     settings,
+    tasks: createTaskStore(context),
     history,
     block,
-    tasks: createTaskStore(context),
+    consent,
+    cues: createCueStore(context, { settings, block, consent }),
     countdowns,
     savedTimers: createSavedTimerStore(context, countdowns),
     notes: createNoteStore(context),
-  };
-
-  async function reloadStores(): Promise<void> {
-    await Promise.all(Object.values(stored).map((store) => store.reload()));
-  }
-
-  const sync = createSyncStore(context, reloadStores);
-  await Promise.all([reloadStores(), cues.refreshPermission()]);
-  return {
-    ...stored,
-    cues,
-    notices: context.notices,
     photo: createPhotoActions(context, settings),
-    transfers: createTransferStore(context, reloadStores),
+    transfers: createTransferStore(context),
     sync,
     join: createJoinStore(context, sync),
     keyboard: createKeyboardStore(),
   };
+}
+
+export async function reloadStores(stores: Stores): Promise<void> {
+  const { settings, tasks, history, block, countdowns, savedTimers, notes } = stores;
+  await Promise.all(
+    [settings, tasks, history, block, countdowns, savedTimers, notes].map((store) =>
+      store.reload(),
+    ),
+  );
 }
