@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { countPress } from './doubleTap';
 import { MIN_TARGET, PRESSED_OPACITY } from './theme';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -11,7 +12,10 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 const target = { minHeight: MIN_TARGET, minWidth: MIN_TARGET };
 
-/** The base of every control: it has a name, is large enough for a thumb and shows its press. */
+/**
+ * The base of every control: it has a name, is large enough for a thumb, shows its press and takes
+ * a double tap as one tap.
+ */
 export function Tappable({
   onPress,
   style,
@@ -21,7 +25,9 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      onPress={() => void onPress()}
+      onPress={(event) => {
+        if (countPress(event)) void onPress();
+      }}
       style={({ pressed }) => [target, style, pressed && { opacity: PRESSED_OPACITY }]}
       {...props}
     />

@@ -60,6 +60,7 @@ export const corner = { sm: 8, md: 14, lg: 20, xl: 28 } as const;
 
 export const MIN_TARGET = 44;
 export const CONTROL_HEIGHT = 50;
+export const TAB_BAR_HEIGHT = 56;
 export const PRESSED_OPACITY = 0.7;
 
 /** How far large text goes in headers, in bars and around the ring, where it would crowd out the rest. */

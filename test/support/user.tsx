@@ -52,8 +52,9 @@ export function resizeWindow(size: { width: number; height: number; fontScale?: 
   return actAndSettle(() => Dimensions.set({ window: { scale: 3, fontScale: 1, ...size } }));
 }
 
-export function tap(name: string | RegExp) {
-  return actAndSettle(() => fireEvent.press(screen.getByLabelText(name)));
+/** With no `touch`, it is a press that has no place, and so is never part of a double tap. */
+export function tap(name: string | RegExp, touch = {}) {
+  return actAndSettle(() => fireEvent.press(screen.getByLabelText(name), { nativeEvent: touch }));
 }
 
 export function type(label: string, text: string) {

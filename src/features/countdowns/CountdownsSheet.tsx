@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
+import { Tappable } from '@/components/Tappable';
 import { column, corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
 import { bodyPadding } from '@/features/screenFrame/Body';
@@ -23,7 +24,8 @@ export function CountdownsSheet(): ReactElement {
   // While the form is open, a stray tap or swipe does not close the sheet on what was typed.
   return (
     <View style={styles.scrim}>
-      <Pressable
+      <Tappable
+        aria-label="Close"
         aria-hidden
         disabled={isCreating}
         onPress={router.back}

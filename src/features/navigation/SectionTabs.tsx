@@ -1,56 +1,20 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/Icon';
-import { TEXT_STYLES } from '@/components/theme';
-import { useColors } from '@/components/useColors';
 import { useIsWide } from '@/hooks/useIsWide';
 import { SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';
-
-const TAB_BAR_HEIGHT = 56;
+import { TabBar } from './TabBar';
 
 export function SectionTabs(): ReactElement {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const Bar = isWide ? Sidebar : TabBar;
   return (
     <Tabs
-      tabBar={
-        isWide
-          ? ({ state }): ReactElement => <Sidebar openRoute={state.routeNames[state.index]} />
-          : undefined
-      }
-      screenOptions={{
-        tabBarPosition: isWide ? 'left' : 'bottom',
-        headerShown: false,
-        tabBarActiveTintColor: colors.accentText,
-        tabBarInactiveTintColor: colors.mutedText,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: TEXT_STYLES.label.fontFamily, fontSize: 12 },
-        tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
-          borderColor: colors.line,
-          backgroundColor: colors.card,
-        },
-      }}
+      tabBar={({ state }) => <Bar openRoute={state.routeNames[state.index]} />}
+      screenOptions={{ tabBarPosition: isWide ? 'left' : 'bottom', headerShown: false }}
     >
-      {SECTIONS.map(({ route, title, icon, openIcon }) => (
-        <Tabs.Screen
-          key={route}
-          name={route}
-          options={{
-            title,
-            tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => (
-              <Icon
-                name={focused ? openIcon : icon}
-                color={focused ? 'accentText' : 'mutedText'}
-                size={24}
-              />
-            ),
-          }}
-        />
+      {SECTIONS.map(({ route, title }) => (
+        <Tabs.Screen key={route} name={route} options={{ title }} />
       ))}
     </Tabs>
   );

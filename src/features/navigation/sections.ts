@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { IconName } from '@/components/Icon';
 
-interface AppSection {
+export interface AppSection {
   route: string;
   path: string;
   title: string;

@@ -8,7 +8,6 @@ import {
   type Timer,
 } from '@/domain/countdown/timer';
 import type { CountdownStore } from './countdownStore';
-import { createDoubleTapCheck } from './doubleTap';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
 import { bindToDatabase } from './bindToDatabase';
@@ -35,7 +34,6 @@ export function createSavedTimerStore(
   const { reload, change } = bindToDatabase(context, listSavedTimers, (saved) =>
     store.setState({ saved }),
   );
-  const isDoubleTap = createDoubleTapCheck(clock);
 
   function edit(id: string, changes: Partial<SavedTimer>): Promise<boolean> {
     return change((sql) => editById(sql, savedTimersTable, id, changes, clock.now()));
@@ -62,7 +60,6 @@ export function createSavedTimerStore(
       return isStored ? 'kept' : 'notSaved';
     },
     async start(timer) {
-      if (isDoubleTap()) return;
       if (await countdowns.start(timer)) await markUsed(timer.id);
     },
     async remove(id) {

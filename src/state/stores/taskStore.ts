@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { editById } from '@/data/table';
 import { appendTask, listOpenTasks, saveTaskOrder, tasksTable } from '@/data/tasks';
 import { moveTask, type Task } from '@/domain/task/task';
-import { createDoubleTapCheck } from './doubleTap';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
 import { bindToDatabase } from './bindToDatabase';
@@ -30,7 +29,6 @@ export function createTaskStore(context: StoreContext): TaskStore {
   const { reload, change } = bindToDatabase(context, listOpenTasks, (open) =>
     store.setState({ open }),
   );
-  const isDoubleTap = createDoubleTapCheck(clock);
 
   function edit(id: string, changes: Partial<Task>): Promise<boolean> {
     return change((sql) => editById(sql, tasksTable, id, changes, clock.now()));
@@ -53,7 +51,7 @@ export function createTaskStore(context: StoreContext): TaskStore {
         const ids = (await listOpenTasks(sql)).map((task) => task.id);
         await saveTaskOrder(sql, moveTask(ids, id, position), clock.now());
       }),
-    markDone: async (id) => !isDoubleTap() && close(id, 'done', 'Marked as done'),
+    markDone: (id) => close(id, 'done', 'Marked as done'),
     remove: (id) => close(id, 'archived', 'Task deleted'),
   };
 }
