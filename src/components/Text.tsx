@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MaxTextScaleContext } from './PinnedText';
 import { TEXT_STYLES } from './theme';
 import { useColors } from './useColors';
 
@@ -21,6 +22,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={use(MaxTextScaleContext)}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

@@ -4,8 +4,11 @@ import {
   type EndedBlock,
   type LiveBlock,
 } from '@/domain/block/block';
+import { followTask } from '@/domain/block/blockLife';
+import { soonestAfter, type Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
+import { tasksTable } from './tasks';
 
 const ENDED_COLUMNS = endedBlockSchema.keyof().options;
 const LIVE_COLUMNS = [
@@ -50,6 +53,52 @@ export async function updateLiveBlock(
 export async function deleteRunwayBlock(sql: Sql): Promise<void> {
   // The first condition is the index's own, which spares SQLite a walk through all of History.
   await sql.runAsync("DELETE FROM blocks WHERE state <> 'ended' AND state = 'runway'", []);
+}
+
+/** A live block follows edits to its task, and a Runway goes with its task. True if that changed it. */
+export async function matchLiveBlockToTask(sql: Sql): Promise<boolean> {
+  const live = await findLiveBlock(sql);
+  const [task] = live ? await tasksTable.findByIds(sql, [live.taskId]) : [];
+  if (!live || !task) return false;
+  if (live.state === 'runway' && task.status !== 'open') {
+    await deleteRunwayBlock(sql);
+    return true;
+  }
+  const following = followTask(live, task);
+  if (following !== live) await blocksTable.save(sql, [following]);
+  return following !== live;
+}
+
+export async function findLastBlockOf(sql: Sql, taskId: string): Promise<EndedBlock | null> {
+  const [last] = await endedBlocksTable.select(
+    sql,
+    "WHERE state = 'ended' AND deletedAt IS NULL AND taskId = ? ORDER BY startedAt DESC LIMIT 1",
+    [taskId],
+  );
+  return last ?? null;
+}
+
+export interface PlacedBlock {
+  block: Block;
+  /** When the block after it started, if there is one. */
+  nextStartedAt: Instant | null;
+}
+
+/** Null for a block that is unknown or was removed. */
+export async function findPlacedBlock(sql: Sql, id: string): Promise<PlacedBlock | null> {
+  const [block] = await blocksTable.select(sql, 'WHERE id = ? AND deletedAt IS NULL', [id]);
+  if (!block) return null;
+  const [next] = await endedBlocksTable.select(
+    sql,
+    "WHERE state = 'ended' AND deletedAt IS NULL AND startedAt > ? ORDER BY startedAt LIMIT 1",
+    [block.startedAt],
+  );
+  const live = await findLiveBlock(sql);
+  const liveStart = live && live.state !== 'runway' ? live.startedAt : null;
+  return {
+    block,
+    nextStartedAt: soonestAfter(block.startedAt, [next?.startedAt ?? null, liveStart]),
+  };
 }
 
 /** A page of History, newest first, that carries on from `last`. */

@@ -1,4 +1,6 @@
-import { noteSchema, type Note } from '@/domain/note/note';
+import { noteSchema, rescueText, storedForm, type Note } from '@/domain/note/note';
+import { nextUpdatedAt } from '@/domain/record/record';
+import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 
@@ -6,6 +8,28 @@ export const notesTable = defineTable<Note>({
   name: 'notes',
   columns: noteSchema.keyof().options,
 });
+
+export async function findNote(sql: Sql, id: string): Promise<Note | null> {
+  const [note] = await notesTable.findByIds(sql, [id]);
+  return note ?? null;
+}
+
+/** `replaces` is the text that the writer saw. Any other text that is stored by now is kept too. */
+export async function writeNote(
+  sql: Sql,
+  { id, body, replaces }: { id: string; body: string; replaces: string },
+  newId: () => string,
+  now: Instant,
+): Promise<void> {
+  const stored = await findNote(sql, id);
+  const written = {
+    id,
+    body: storedForm(body),
+    updatedAt: nextUpdatedAt(stored?.updatedAt ?? 0, now),
+  };
+  const rescued = stored && stored.body !== replaces ? rescueText(stored, written, newId, now) : [];
+  await notesTable.save(sql, [written, ...rescued]);
+}
 
 /** A page of notes, last edited first, that carries on from `last`. */
 export function listNotes(sql: Sql, last: Note | undefined, limit: number): Promise<Note[]> {

@@ -1,6 +1,7 @@
 import { nextUpdatedAt } from '@/domain/record/record';
 import {
   createTask,
+  moveTask,
   sortTasks,
   taskOrderSchema,
   taskSchema,
@@ -29,6 +30,15 @@ export async function listOpenTasks(sql: Sql): Promise<Task[]> {
   return sortTasks(open, order?.taskIds ?? []);
 }
 
+/** A page of done tasks, last done first, that carries on from `last`. */
+export function listDoneTasks(sql: Sql, last: Task | undefined, limit: number): Promise<Task[]> {
+  return tasksTable.select(
+    sql,
+    "WHERE status = 'done' AND (updatedAt, id) < (?, ?) ORDER BY updatedAt DESC, id DESC LIMIT ?",
+    [last?.updatedAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? '', limit],
+  );
+}
+
 export async function appendTask(
   sql: Sql,
   fields: Pick<Task, 'id' | 'title'>,
@@ -37,7 +47,16 @@ export async function appendTask(
   await tasksTable.save(sql, [createTask(fields, await listOpenTasks(sql), now)]);
 }
 
-export async function saveTaskOrder(sql: Sql, taskIds: string[], now: Instant): Promise<void> {
+/** A position past the last puts the task at the end. */
+export async function placeTask(
+  sql: Sql,
+  id: string,
+  position: number,
+  now: Instant,
+): Promise<void> {
+  const openIds = (await listOpenTasks(sql)).map((task) => task.id);
+  const taskIds = moveTask(openIds, id, position);
+  if (taskIds.indexOf(id) === openIds.indexOf(id)) return;
   const [previous] = await taskOrderTable.select(sql, '');
   const updatedAt = nextUpdatedAt(previous?.updatedAt ?? 0, now);
   await taskOrderTable.save(sql, [{ id: 'open', taskIds, updatedAt }]);

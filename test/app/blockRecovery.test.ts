@@ -11,7 +11,7 @@ test('Start tapped twice quickly makes one block', async () => {
   await Promise.all([app.block.start(aTask(), 25), app.block.start(aTask(), 25)]);
 
   expect(storage.rows('blocks')).toHaveLength(1);
-  expect(app.notices.getState().notice).toBeNull();
+  expect(app.notices.getState().message).toBeNull();
 });
 
 test('Stop tapped twice makes one outcome, at the first tap', async () => {

@@ -57,7 +57,7 @@ test('a folder that cannot be written gets a message', async () => {
 
   await app.transfers.exportToFolder();
 
-  expect(app.notices.getState().notice.text).toBe(
+  expect(app.notices.getState().message).toBe(
     'The export could not be written there. Try another folder.',
   );
 });

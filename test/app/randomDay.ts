@@ -27,7 +27,8 @@ const EVENTS = {
   undo: [none, ({ app }) => app.block.undoStop()],
   stopAtPlannedEnd: [
     none,
-    (phone) => liveBlock(phone) && phone.app.block.stopAt(plannedEnd(liveBlock(phone))),
+    (phone) =>
+      liveBlock(phone) && phone.app.block.stopAt(liveBlock(phone).id, plannedEnd(liveBlock(phone))),
   ],
   stillWorking: [none, ({ app }) => app.block.confirmStillWorking()],
   cueAgain: [none, ({ app }) => app.cues.cueAgain()],

@@ -57,7 +57,7 @@ describe('while the system refuses every cue,', () => {
   test('the user is told', async () => {
     const { app } = await startRefused();
 
-    expect(app.notices.getState().notice.text).toMatch(/Timers still run on screen/);
+    expect(app.notices.getState().message).toMatch(/Timers still run on screen/);
   });
 
   test('it is asked until it takes the cue', async () => {
@@ -75,7 +75,7 @@ describe('while the system refuses every cue,', () => {
     stopRefusing();
     await passTo(at('10:01:05'));
 
-    expect(app.notices.getState().notice).toBeNull();
+    expect(app.notices.getState().message).toBeNull();
   });
 });
 

@@ -42,7 +42,7 @@ describe.each([
 
   test('the change waits, and no error shows', () => {
     expect(a.app.sync.getState().waitingCount).toBe(1);
-    expect(a.app.notices.getState().notice).toBeNull();
+    expect(a.app.notices.getState().message).toBeNull();
   });
 
   test('the change survives a kill, and goes through afterwards', async () => {

@@ -22,20 +22,20 @@ const ACTIONS = {
   editTask: ({ phone, pick, word }) =>
     phone.app.tasks.edit(tasks[pick % 3].id, { title: word, firstMove: null }),
   moveTask: ({ phone, pick }) => phone.app.tasks.move(tasks[pick % 3].id, 0),
-  deleteTask: ({ phone, pick }) => phone.app.tasks.remove(tasks[pick % 3].id),
+  deleteTask: ({ phone, pick }) => phone.app.tasks.remove(tasks[pick % 3]),
   changeGap: ({ phone, pick }) => phone.app.settings.change({ ringAgainMin: [1, 3, 5][pick % 3] }),
   addToFirstNote: (step) => addToNote(notes[0], step),
   addToSecondNote: (step) => addToNote(notes[1], step),
   async deleteNote({ phone, words }) {
     const editor = await phone.app.notes.open(notes[1].id);
-    for (const word of editor.body.split(' ')) words.delete(word);
+    for (const word of editor.getState().body.split(' ')) words.delete(word);
     await editor.remove();
   },
 };
 
 async function addToNote({ id }, { phone, word, words }) {
   const editor = await phone.app.notes.open(id);
-  await editor.write(`${editor.body} ${word}`);
+  await editor.write(`${editor.getState().body} ${word}`);
   words.add(word);
 }
 

@@ -4,6 +4,7 @@ import { notes } from './003-notes';
 import { sync } from './004-sync';
 import { watch } from './005-watch';
 import { runningOver } from './006-running-over';
+import { taskIndexes } from './007-task-indexes';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   sync,
   watch,
   runningOver,
+  taskIndexes,
 ];

@@ -6,7 +6,7 @@ import { cueAt, silenceCue } from '../cue/repeatableCue';
 import { plannedEnd, workedSec } from './blockTime';
 import { endingFor } from './ending';
 import { editRecord, nextUpdatedAt } from '../record/record';
-import type { Task } from '../task/task';
+import { DELETED, type Task } from '../task/task';
 import { SECOND_MS, type Instant } from '../time/time';
 
 export const UNDO_WINDOW_MS = 10 * SECOND_MS;
@@ -46,6 +46,13 @@ export function beginRunning(block: LiveBlock, now: Instant): LiveBlock {
 
 export function startBlock(plan: BlockPlan, now: Instant): LiveBlock {
   return beginRunning(enterRunway(plan, now), now);
+}
+
+/** The block of a deleted task keeps its title, under which it goes into History. */
+export function followTask(block: LiveBlock, task: Task): LiveBlock {
+  const taskTitle = task.status === DELETED ? block.taskTitle : task.title;
+  if (taskTitle === block.taskTitle && task.firstMove === block.firstMove) return block;
+  return { ...block, taskTitle, firstMove: task.firstMove };
 }
 
 export function stopBlock(block: LiveBlock, now: Instant): LiveBlock {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { countText } from '../text/countText';
-import { countCharacters, textUpTo } from '../text/input';
+import { countCharacters, isBlank, shortenTo, textUpTo } from '../text/input';
 import { instantSchema, type Instant } from '../time/time';
 
 export const MAX_NOTE_LENGTH = 20_000;
+const PREVIEW_LENGTH = 300;
 
 export const noteSchema = z.object({
   id: z.uuid(),
@@ -21,9 +22,14 @@ export function overflowMessage(body: string): string | null {
   return `That was not added: it is ${excess} more than a note holds. Try a second note.`;
 }
 
+/** A note with nothing visible in it is a deleted note. */
+export function storedForm(body: string): string {
+  return isBlank(body) ? '' : body;
+}
+
 /** The first line serves as the note's title. */
-export function previewOf({ body }: Note): { title: string; rest: string } {
-  const [title = '', ...rest] = body.trim().slice(0, 300).split('\n');
+export function previewOf(body: string): { title: string; rest: string } {
+  const [title = '', ...rest] = shortenTo(PREVIEW_LENGTH, body.trim()).split('\n');
   return { title, rest: rest.join(' ').trim() };
 }
 

@@ -5,6 +5,9 @@ import { instantSchema, type Instant } from '../time/time';
 export const MAX_TITLE_LENGTH = 200;
 const MAX_FIRST_MOVE_LENGTH = 500;
 
+/** What the stored formats call the status of a deleted task. */
+export const DELETED = 'archived';
+
 export const titleSchema = textUpTo(MAX_TITLE_LENGTH).min(1, 'Give the task a few words.');
 const firstMoveSchema = textUpTo(MAX_FIRST_MOVE_LENGTH).nullable();
 
@@ -12,12 +15,14 @@ export const taskSchema = z.object({
   id: z.uuid(),
   title: titleSchema,
   firstMove: firstMoveSchema,
-  status: z.enum(['open', 'done', 'archived']),
+  status: z.enum(['open', 'done', DELETED]),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });
 
 export type Task = z.infer<typeof taskSchema>;
+
+export type TaskText = Pick<Task, 'title' | 'firstMove'>;
 
 /** Positions are one record, apart from the tasks, so that a drag never outdates an edit. */
 export const taskOrderSchema = z.object({

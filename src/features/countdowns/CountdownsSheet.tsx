@@ -8,7 +8,7 @@ import { Tappable } from '@/components/Tappable';
 import { column, corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
 import { bodyPadding } from '@/features/screenFrame/Body';
-import { NoticeBar } from '@/features/screenFrame/NoticeBar';
+import { Footer } from '@/features/screenFrame/Footer';
 import { TitleRow } from '@/features/screenFrame/TitleRow';
 import { CountdownList } from './CountdownList';
 import { NewCountdownForm } from './NewCountdownForm';
@@ -51,7 +51,7 @@ export function CountdownsSheet(): ReactElement {
             key={isCreating ? 'form' : 'list'}
             keyboardShouldPersistTaps="handled"
           >
-            <View style={[styles.content, { marginBottom: insets.bottom }]}>
+            <View style={styles.content}>
               {isCreating ? (
                 <NewCountdownForm onDone={() => setIsCreating(false)} />
               ) : (
@@ -61,7 +61,9 @@ export function CountdownsSheet(): ReactElement {
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-      <NoticeBar bottomInset={insets.bottom} />
+      <View style={[styles.foot, { paddingBottom: insets.bottom }]}>
+        <Footer />
+      </View>
     </View>
   );
 }
@@ -75,6 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: corner.xl,
     backgroundColor: colors.background,
   },
+  foot: { ...column, backgroundColor: colors.background },
   handle: { paddingTop: space.sm, paddingBottom: 0 },
   grabBar: { width: 40, height: 5, backgroundColor: colors.line },
   content: { ...bodyPadding, gap: space.lg },

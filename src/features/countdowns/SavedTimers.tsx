@@ -20,7 +20,7 @@ export function SavedTimers({ saved }: { saved: SavedTimer[] }): ReactElement {
             label={`${timer.name} · ${lengthText(timer.lengthSec)}`}
             spokenLabel={`${isRemoving ? 'Remove' : 'Start'} ${timer.name}, ${spellOutUnits(lengthText(timer.lengthSec))}`}
             icon={isRemoving ? 'trash-outline' : 'play-outline'}
-            onPress={() => (isRemoving ? savedTimers.remove(timer.id) : savedTimers.start(timer))}
+            onPress={() => (isRemoving ? savedTimers.remove(timer) : savedTimers.start(timer))}
           />
         ))}
         <Button

@@ -17,12 +17,8 @@ export function ExportedFiles({
 }): ReactElement {
   const { notices } = useApp();
 
-  function share(file: SavedFile): Promise<void> {
-    return file
-      .share()
-      .catch((error: unknown) =>
-        notices.explain(`${file.name} could not be shared from here.`, error),
-      );
+  function share(file: SavedFile): Promise<boolean> {
+    return notices.attempt(file.share, 'That file could not be shared from here.');
   }
 
   return (

@@ -24,7 +24,7 @@ export function CurrentTask({ task }: { task: Task }): ReactElement {
         </Text>
         <Tappable
           aria-label="Done with this"
-          onPress={() => tasks.markDone(task.id)}
+          onPress={() => tasks.markDone(task)}
           style={styles.done}
         >
           <Icon name="checkmark" color="accentText" size={18} />

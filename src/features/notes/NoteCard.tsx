@@ -7,7 +7,7 @@ import { dayText } from '@/domain/time/timeText';
 import { useToday } from '@/hooks/useToday';
 
 export const NoteCard = memo(function NoteCard({ note }: { note: Note }): ReactElement {
-  const { title, rest } = previewOf(note);
+  const { title, rest } = previewOf(note.body);
   const edited = dayText(note.updatedAt, useToday());
   return (
     <ListCard title={title} onPress={() => router.navigate(`/note/${note.id}`)}>

@@ -1,20 +1,21 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { overflowMessage } from '@/domain/note/note';
 import { Body } from '@/features/screenFrame/Body';
 import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
-import type { OpenNote } from '@/state/stores/noteStore';
+import type { OpenNote } from '@/state/stores/openNote';
 import { NoteLinks } from './NoteLinks';
 
 const STILL_UNSAVED = 'The last changes are not saved yet. Copy the text if you need to leave now.';
 
 export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
-  const [body, setBody] = useState(note.body);
+  const { body, isSaved } = useStore(note);
+  const [isNew] = useState(body === '');
   const [message, setMessage] = useState<string | null>(null);
-  const [isSaved, setIsSaved] = useState(true);
   const [isLeaving, setIsLeaving] = useState(false);
   // Looking for links waits until the keystroke has been drawn.
   const settledBody = useDeferredValue(body);
@@ -24,9 +25,7 @@ export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
   async function change(typed: string): Promise<void> {
     const overflow = overflowMessage(typed);
     setMessage(overflow);
-    if (overflow) return;
-    setBody(typed);
-    setIsSaved(await note.write(typed));
+    if (!overflow) await note.write(typed);
   }
 
   useHoldOpen(!isSaved && !isLeaving, STILL_UNSAVED);
@@ -38,7 +37,7 @@ export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
         label="Text"
         placeholder="Saved as you type"
         multiline
-        autoFocus={note.body === ''}
+        autoFocus={isNew}
         value={body}
         message={message}
         onChangeText={(typed) => void change(typed)}

@@ -10,10 +10,8 @@ export const NoteLinks = memo(function NoteLinks({ body }: { body: string }): Re
   const links = linksIn(body);
   if (links.length === 0) return null;
 
-  function open(url: string): Promise<unknown> {
-    return services
-      .openInBrowser(url)
-      .catch((error: unknown) => notices.explain('That link would not open.', error));
+  function open(url: string): Promise<boolean> {
+    return notices.attempt(() => services.openInBrowser(url), 'That link would not open.');
   }
 
   return (

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
-import type { OpenNote } from '@/state/stores/noteStore';
+import type { OpenNote } from '@/state/stores/openNote';
 import { NoteEditor } from './NoteEditor';
 
 export function NoteSheet(): ReactElement {
@@ -11,8 +11,9 @@ export function NoteSheet(): ReactElement {
   const [note, setNote] = useState<OpenNote | null>(null);
 
   useEffect(() => {
-    void notes.open(id).then(setNote);
-    return () => void notes.reload();
+    const opening = notes.open(id);
+    void opening.then(setNote);
+    return () => void opening.then(notes.close);
   }, [notes, id]);
 
   return <SheetFrame title="Note">{note && <NoteEditor key={note.id} note={note} />}</SheetFrame>;

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { PINNED_TEXT_SCALE, space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
 import { Body } from '@/features/screenFrame/Body';
+import { Footer } from '@/features/screenFrame/Footer';
 import { useApp } from '@/hooks/useApp';
 import { ElapsedTime } from './ElapsedTime';
 import { EmptyingRing } from './EmptyingRing';
@@ -49,20 +50,21 @@ export function Running({ block }: { block: LiveBlock }): ReactElement {
         <TimeOfDay block={block} />
         <PromptSpace block={block} />
       </Body>
-      <Button
-        label="Stop"
-        kind="soft"
-        icon="stop"
-        disabled={block.state === 'stopping'}
-        onPress={stop}
-        style={styles.stop}
-      />
+      <Footer withoutSilence>
+        <Button
+          label="Stop"
+          kind="soft"
+          icon="stop"
+          disabled={block.state === 'stopping'}
+          onPress={stop}
+          style={styles.stop}
+        />
+      </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingBottom: 0 },
-  // Narrow, so that a second tap on Stop does not land on the Undo that appears beside it.
-  stop: { minWidth: 148, alignSelf: 'center', marginTop: space.sm, marginBottom: space.lg },
+  stop: { minWidth: 148, alignSelf: 'center' },
 });

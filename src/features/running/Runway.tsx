@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
 import { Body } from '@/features/screenFrame/Body';
+import { Footer } from '@/features/screenFrame/Footer';
 import { useApp } from '@/hooks/useApp';
 import { useShortcut } from '@/hooks/useShortcut';
 
@@ -24,15 +25,14 @@ export function Runway({ block }: { block: LiveBlock }): ReactElement {
           Take as long as you like. Nothing is being timed.
         </Text>
       </Body>
-      <View style={styles.buttons}>
+      <Footer>
         <Button label="Ready" onPress={ready} />
         <Button label="Not now" kind="plain" onPress={leaveRunway} />
-      </View>
+      </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl },
-  buttons: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -13,7 +13,7 @@ export function StoppedAtSheet(): ReactElement {
     <SheetFrame title="I stopped at…">
       <Body>
         {live?.state === 'running' ? (
-          <EndTimeForm block={live} onSubmit={stopAt} />
+          <EndTimeForm block={live} onSubmit={(endedAt) => stopAt(live.id, endedAt)} />
         ) : (
           <CloseSheet />
         )}

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
 import { FinishedCountdownRow } from './FinishedCountdownRow';
+import { Footer } from './Footer';
 import { Frame } from './Frame';
 import { TitleRow, underTitle } from './TitleRow';
 
@@ -23,12 +24,14 @@ export function SheetFrame({ title, children }: SheetFrameProps): ReactElement {
         action={<IconButton label="Close" icon="close" onPress={router.back} />}
       />
       <FinishedCountdownRow style={underTitle} />
-      {children}
+      <View style={styles.content}>{children}</View>
+      <Footer />
     </Frame>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  content: { flex: 1 },
   grabBar: {
     width: 40,
     height: 5,

@@ -34,7 +34,7 @@ export function TaskCard({ task, position }: TaskCardProps): ReactElement {
     <Card style={styles.card}>
       <Tappable
         aria-label={`Done with ${task.title}`}
-        onPress={() => tasks.markDone(task.id)}
+        onPress={() => tasks.markDone(task)}
         style={styles.square}
       >
         <Icon name="ellipse-outline" color="mutedText" size={24} />

@@ -31,6 +31,19 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
     return tasks.edit(task.id, { title: newTitle.value, firstMove: newFirstMove.value });
   }
 
+  /** Undo brings back what was typed, as far as it could have been saved. */
+  function remove(): Promise<boolean> {
+    const [newTitle, newFirstMove] = [
+      parseTitle(title.field.value),
+      parseFirstMove(firstMove.field.value),
+    ];
+    return tasks.remove({
+      ...task,
+      title: newTitle.ok ? newTitle.value : task.title,
+      firstMove: newFirstMove.ok ? newFirstMove.value : task.firstMove,
+    });
+  }
+
   // Every way out saves, so a stray swipe or Back loses nothing.
   usePreventRemove((title.isEdited || firstMove.isEdited) && !isLeaving, ({ data }) => {
     void save().then((saved) => (saved ? navigation.dispatch(data.action) : setWasHeldBack(true)));
@@ -50,12 +63,7 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
       {wasHeldBack && (
         <Button label="Leave without saving" kind="soft" onPress={() => setIsLeaving(true)} />
       )}
-      <Button
-        label="Delete task"
-        kind="plain"
-        icon="trash-outline"
-        onPress={() => tasks.remove(task.id)}
-      />
+      <Button label="Delete task" kind="plain" icon="trash-outline" onPress={remove} />
     </Body>
   );
 }

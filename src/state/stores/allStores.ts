@@ -36,14 +36,15 @@ export interface Stores {
 export function createStores(context: StoreContext): Stores {
   const settings = createSettingsStore(context);
   const consent = createConsentStore(context, settings);
-  const history = createHistoryStore(context);
+  const tasks = createTaskStore(context);
+  const history = createHistoryStore(context, tasks);
   const block = createBlockStore(context, { settings, history, consent });
   const countdowns = createCountdownStore(context, settings, consent);
   const sync = createSyncStore(context);
   return {
     notices: context.notices,
     settings,
-    tasks: createTaskStore(context),
+    tasks,
     history,
     block,
     consent,
@@ -60,10 +61,9 @@ export function createStores(context: StoreContext): Stores {
 }
 
 export async function reloadStores(stores: Stores): Promise<void> {
-  const { settings, tasks, history, block, countdowns, savedTimers, notes } = stores;
+  // History reloads the tasks with itself.
+  const { settings, history, block, countdowns, savedTimers, notes } = stores;
   await Promise.all(
-    [settings, tasks, history, block, countdowns, savedTimers, notes].map((store) =>
-      store.reload(),
-    ),
+    [settings, history, block, countdowns, savedTimers, notes].map((store) => store.reload()),
   );
 }

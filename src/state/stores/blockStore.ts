@@ -40,7 +40,8 @@ export interface BlockStore extends Readable<BlockState> {
   confirmStillWorking(): Promise<boolean>;
   cancelNextCue(): Promise<boolean>;
   stop(): Promise<boolean>;
-  stopAt(endedAt: Instant): Promise<boolean>;
+  /** Says when a block really ended, whether it is running, stopping or has ended meanwhile. */
+  stopAt(id: string, endedAt: Instant): Promise<boolean>;
   stopFromLockScreen(token: string): Promise<boolean>;
   undoStop(): Promise<boolean>;
   endIfUndoExpired(): Promise<boolean>;
@@ -118,7 +119,12 @@ export function createBlockStore(
     confirmStillWorking: () => apply(confirmStillWorking),
     cancelNextCue: () => apply(cancelNextCue),
     stop: () => apply(stopBlock),
-    stopAt: (endedAt) => apply((live, now) => stopBlockAt(live, endedAt, now)),
+    async stopAt(id, endedAt) {
+      const saved = await apply((live, now) =>
+        live.id === id ? stopBlockAt(live, endedAt, now) : live,
+      );
+      return store.getState().live?.id === id ? saved : history.changeEnd(id, endedAt);
+    },
     stopFromLockScreen: (token) =>
       apply((live, now) => (token === stopToken(live) ? stopBlock(live, now) : live)),
     undoStop: () => apply(undoStop),

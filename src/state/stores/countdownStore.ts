@@ -50,8 +50,18 @@ export function createCountdownStore(
     );
   }
 
-  function dismiss(id: string): Promise<boolean> {
-    return update(id, (countdown) => dismissCountdown(countdown, clock.now()));
+  async function dismiss(id: string): Promise<boolean> {
+    const now = clock.now();
+    const before = store.getState().active.find((countdown) => countdown.id === id);
+    const saved = await update(id, (countdown) => dismissCountdown(countdown, now));
+    if (saved && before) {
+      const verb = now < before.endsAt ? 'Cancelled' : 'Dismissed';
+      context.notices.offerUndo({
+        text: `${verb}: ${before.name}`,
+        undo: () => update(id, () => before),
+      });
+    }
+    return saved;
   }
 
   async function askToRing(timer: Timer): Promise<void> {

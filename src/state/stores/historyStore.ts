@@ -1,29 +1,54 @@
-import { endedBlocksTable, listHistory } from '@/data/blocks';
-import { updateById } from '@/data/table';
+import { endedBlocksTable, findPlacedBlock, listHistory, type PlacedBlock } from '@/data/blocks';
+import { editById } from '@/data/table';
 import type { EndedBlock } from '@/domain/block/block';
 import { changeEnd } from '@/domain/block/blockLife';
 import { editRecord } from '@/domain/record/record';
 import type { Instant } from '@/domain/time/time';
-import { createPagedList, type PagedList } from './pagedList';
 import type { StoreContext } from './context';
+import { createPagedList, type PagedList } from './pagedList';
+import type { TaskStore } from './taskStore';
+import { watchRecord, type WatchRecord } from './watchRecord';
 
 export interface HistoryStore extends PagedList<EndedBlock> {
+  /** Any block, live or ended, whether or not its page is loaded. */
+  watchBlock: WatchRecord<PlacedBlock | null>;
   /** Loads pages until every block from `day` on is there. */
   loadBackTo(day: Instant): Promise<void>;
   changeEnd(id: string, endedAt: Instant): Promise<boolean>;
   remove(id: string): Promise<boolean>;
 }
 
-export function createHistoryStore({ services, db, save, notices }: StoreContext): HistoryStore {
+type Rule = (block: EndedBlock, now: Instant) => EndedBlock;
+
+export function createHistoryStore(
+  { services, db, save, notices }: StoreContext,
+  tasks: TaskStore,
+): HistoryStore {
   const { clock } = services;
   const list = createPagedList(db, listHistory);
 
-  function change(id: string, rule: (block: EndedBlock) => EndedBlock): Promise<boolean> {
-    return save((sql) => updateById(sql, endedBlocksTable, id, rule), list.reload);
+  async function reload(): Promise<void> {
+    // The Launchpad's "Last time" comes from History too.
+    await Promise.all([list.reload(), tasks.reload()]);
   }
 
-  function setDeletedAt(id: string, deletedAt: Instant | null): Promise<boolean> {
-    return change(id, (block) => editRecord(block, { deletedAt }, clock.now()));
+  function restore(before: EndedBlock): Promise<boolean> {
+    return save((sql) => editById(sql, endedBlocksTable, before.id, before, clock.now()), reload);
+  }
+
+  function changeWithUndo(id: string, verb: string, rule: Rule): Promise<boolean> {
+    return save(
+      async (sql) => {
+        const [before] = await endedBlocksTable.findByIds(sql, [id]);
+        if (before) await endedBlocksTable.save(sql, [rule(before, clock.now())]);
+        return before;
+      },
+      async (before) => {
+        await reload();
+        if (before)
+          notices.offerUndo({ text: `${verb}: ${before.taskTitle}`, undo: () => restore(before) });
+      },
+    );
   }
 
   function mayLackBlocksOf(day: Instant): boolean {
@@ -33,14 +58,14 @@ export function createHistoryStore({ services, db, save, notices }: StoreContext
 
   return {
     ...list,
+    reload,
+    watchBlock: watchRecord(db, findPlacedBlock),
     async loadBackTo(day) {
       while (mayLackBlocksOf(day)) await list.loadMore();
     },
-    changeEnd: (id, endedAt) => change(id, (block) => changeEnd(block, endedAt, clock.now())),
-    async remove(id) {
-      const saved = await setDeletedAt(id, clock.now());
-      if (saved) notices.offerUndo('Removed from History', () => setDeletedAt(id, null));
-      return saved;
-    },
+    changeEnd: (id, endedAt) =>
+      changeWithUndo(id, 'End changed', (block, now) => changeEnd(block, endedAt, now)),
+    remove: (id) =>
+      changeWithUndo(id, 'Removed', (block, now) => editRecord(block, { deletedAt: now }, now)),
   };
 }

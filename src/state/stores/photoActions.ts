@@ -2,7 +2,7 @@ import type { SettingsStore } from './settingsStore';
 import type { StoreContext } from './context';
 
 export interface PhotoActions {
-  choose(): Promise<void>;
+  choose(): Promise<boolean>;
   remove(): Promise<void>;
 }
 
@@ -12,21 +12,29 @@ export function createPhotoActions(
 ): PhotoActions {
   const { photos } = services;
 
-  async function replaceWith(bgPhotoName: string | null): Promise<void> {
-    const before = settings.getState().bgPhotoName;
-    const unused = (await settings.change({ bgPhotoName })) ? before : bgPhotoName;
-    if (unused) photos.remove(unused);
+  /** Deletes the copy of the photo that it replaces. */
+  async function show(bgPhotoName: string): Promise<boolean> {
+    const replaced = settings.getState().bgPhotoName;
+    const saved = await settings.change({ bgPhotoName });
+    if (saved && replaced) photos.remove(replaced);
+    return saved;
+  }
+
+  async function pickAndShow(): Promise<void> {
+    const name = await photos.pick();
+    if (name && !(await show(name))) photos.remove(name);
   }
 
   return {
-    async choose() {
-      try {
-        const name = await photos.pick();
-        if (name) await replaceWith(name);
-      } catch (error) {
-        notices.explain('That photo could not be used. Try another one.', error);
-      }
+    choose: () => notices.attempt(pickAndShow, 'That photo could not be used. Try another one.'),
+    async remove() {
+      const name = settings.getState().bgPhotoName;
+      if (!name || !(await settings.change({ bgPhotoName: null }))) return;
+      notices.offerUndo({
+        text: 'Removed: background photo',
+        undo: () => show(name),
+        onExpired: () => photos.remove(name),
+      });
     },
-    remove: () => replaceWith(null),
   };
 }

@@ -4,9 +4,12 @@ import { editById } from '@/data/table';
 import {
   isSameTimer,
   MAX_SAVED_TIMERS,
+  NO_ROOM_FOR_TIMER,
   type SavedTimer,
   type Timer,
 } from '@/domain/countdown/timer';
+import { nextUpdatedAt } from '@/domain/record/record';
+import type { Instant } from '@/domain/time/time';
 import type { CountdownStore } from './countdownStore';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
@@ -17,18 +20,21 @@ interface SavedTimerState {
   saved: SavedTimer[];
 }
 
+type KeepResult = 'kept' | 'noRoom' | 'notSaved';
+
 export interface SavedTimerStore extends Readable<SavedTimerState> {
   reload(): Promise<void>;
   /** A timer identical to a kept one counts as a use of that one. */
-  keep(timer: Timer): Promise<'kept' | 'noRoom' | 'notSaved'>;
+  keep(timer: Timer): Promise<KeepResult>;
   start(timer: SavedTimer): Promise<void>;
-  remove(id: string): Promise<boolean>;
+  remove(timer: SavedTimer): Promise<boolean>;
 }
 
 export function createSavedTimerStore(
   context: StoreContext,
   countdowns: CountdownStore,
 ): SavedTimerStore {
+  const { notices } = context;
   const { clock, newId } = context.services;
   const store = createStore<SavedTimerState>(() => ({ saved: [] }));
   const { reload, change } = bindToDatabase(context, listSavedTimers, (saved) =>
@@ -39,33 +45,47 @@ export function createSavedTimerStore(
     return change((sql) => editById(sql, savedTimersTable, id, changes, clock.now()));
   }
 
-  function markUsed(id: string): Promise<boolean> {
-    return edit(id, { lastUsedAt: clock.now() });
+  /** Looks for room inside the transaction, so that no two changes can both take the last place. */
+  async function keepAs(id: string, timer: Timer, lastUsedAt: Instant): Promise<KeepResult> {
+    const { name, lengthSec, sound } = timer;
+    let result: KeepResult = 'kept';
+    const isStored = await change(async (sql) => {
+      const now = clock.now();
+      const saved = await listSavedTimers(sql);
+      const twin = saved.find((kept) => isSameTimer(kept, timer));
+      if (twin) {
+        await editById(sql, savedTimersTable, twin.id, { lastUsedAt: now }, now);
+      } else if (saved.length >= MAX_SAVED_TIMERS) {
+        result = 'noRoom';
+      } else {
+        const [removed] = await savedTimersTable.findByIds(sql, [id]);
+        const updatedAt = nextUpdatedAt(removed?.updatedAt ?? 0, now);
+        await savedTimersTable.save(sql, [
+          { id, name, lengthSec, sound, lastUsedAt, deletedAt: null, updatedAt },
+        ]);
+      }
+    });
+    return isStored ? result : 'notSaved';
   }
 
-  function add(timer: Timer): Promise<boolean> {
-    const now = clock.now();
-    const record = { id: newId(), ...timer, lastUsedAt: now, deletedAt: null, updatedAt: now };
-    return change((sql) => savedTimersTable.save(sql, [record]));
+  async function putBack(timer: SavedTimer): Promise<boolean> {
+    const result = await keepAs(timer.id, timer, timer.lastUsedAt);
+    if (result === 'noRoom') notices.tell(NO_ROOM_FOR_TIMER);
+    return result === 'kept';
   }
 
   return {
     ...store,
     reload,
-    async keep(timer) {
-      const { saved } = store.getState();
-      const twin = saved.find((kept) => isSameTimer(kept, timer));
-      if (!twin && saved.length >= MAX_SAVED_TIMERS) return 'noRoom';
-      const isStored = twin ? await markUsed(twin.id) : await add(timer);
-      return isStored ? 'kept' : 'notSaved';
-    },
+    keep: (timer) => keepAs(newId(), timer, clock.now()),
     async start(timer) {
-      if (await countdowns.start(timer)) await markUsed(timer.id);
+      if (await countdowns.start(timer)) await edit(timer.id, { lastUsedAt: clock.now() });
     },
-    async remove(id) {
-      const isStored = await edit(id, { deletedAt: clock.now() });
-      if (isStored) context.notices.offerUndo('Timer removed', () => edit(id, { deletedAt: null }));
-      return isStored;
+    async remove(timer) {
+      if (!(await edit(timer.id, { deletedAt: clock.now() }))) return false;
+      notices.withdraw(NO_ROOM_FOR_TIMER);
+      notices.offerUndo({ text: `Removed: ${timer.name}`, undo: () => putBack(timer) });
+      return true;
     },
   };
 }

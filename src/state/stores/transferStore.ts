@@ -33,13 +33,12 @@ export function createTransferStore({
 
   async function run(work: () => Promise<Transfer>, ifRefused: string): Promise<void> {
     if (store.getState().transfer.stage === 'working') return;
-    try {
-      await report('Getting ready', 0);
-      store.setState({ transfer: await work() });
-    } catch (error) {
-      store.setState({ transfer: { stage: 'idle' } });
-      notices.explain(ifRefused, error);
-    }
+    await report('Getting ready', 0);
+    const isDone = await notices.attempt(
+      async () => store.setState({ transfer: await work() }),
+      ifRefused,
+    );
+    if (!isDone) store.setState({ transfer: { stage: 'idle' } });
   }
 
   async function exportToFolder(): Promise<Transfer> {

@@ -8,6 +8,7 @@ export class Storage {
   /** How often the app has called in. On a phone, each call crosses into native code. */
   calls = 0;
   private connection = 0;
+  private isNextCommitRefused = false;
   private lastCall = Infinity;
 
   connect(): Sql {
@@ -19,7 +20,7 @@ export class Storage {
       return work();
     };
     return {
-      execAsync: (source) => call(() => this.sqlite.exec(source)),
+      execAsync: (source) => call(() => this.exec(source)),
       runAsync: (source, params) => call(() => this.sqlite.run(source, params)),
       getAllAsync: (source, params) => call(() => this.sqlite.all(source, params) as never),
       isInTransactionAsync: () => call(() => this.sqlite.inTransaction),
@@ -41,12 +42,24 @@ export class Storage {
     this.sqlite.exec('PRAGMA query_only = ON');
   }
 
+  refuseNextCommit() {
+    this.isNextCommitRefused = true;
+  }
+
   acceptWrites() {
     this.sqlite.exec('PRAGMA query_only = OFF');
   }
 
   rows(table: string) {
     return this.sqlite.all(`SELECT * FROM ${table}`);
+  }
+
+  private exec(source: string) {
+    if (source === 'COMMIT' && this.isNextCommitRefused) {
+      this.isNextCommitRefused = false;
+      throw new Error('database or disk is full');
+    }
+    this.sqlite.exec(source);
   }
 }
 
