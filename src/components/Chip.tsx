@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ interface ChipProps {
   spokenLabel?: string;
   icon?: IconName;
   selected?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -20,15 +22,16 @@ export function Chip({
   spokenLabel = label,
   icon,
   selected,
+  style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = selected ? 'onAccent' : 'text';
+  const color = selected ? 'accentText' : 'text';
   return (
     <Tappable
       aria-label={spokenLabel}
       aria-selected={selected}
       onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <Icon name={icon} color={color} size={18} />}
       <Text variant="label" color={color} centered style={styles.label}>
@@ -41,6 +44,7 @@ export function Chip({
 const useStyles = createStylesHook((colors) => ({
   chip: {
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -52,6 +56,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   label: { flexShrink: 1, fontSize: 15 },
 }));

@@ -7,25 +7,32 @@ import { CONTROL_HEIGHT, space, TEXT_STYLES } from './theme';
 
 interface FieldProps extends InputProps {
   label: string;
-  labelVariant?: 'label' | 'lead';
+  /** A hidden label is still read by a screen reader. */
+  labelVariant?: 'label' | 'lead' | 'hidden';
+  /** What the text will mean, shown while there is no message. */
+  hint?: string | null;
   /** What to change about the text, if anything. */
   message?: string | null;
-  /** A control to show next to the input. */
+  /** Controls to show on either side of the input. */
+  before?: ReactNode;
   beside?: ReactNode;
 }
 
 export function Field({
   label,
   labelVariant = 'label',
+  hint,
   message,
+  before,
   beside,
   style,
   ...input
 }: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <Text variant={labelVariant}>{label}</Text>
+      {labelVariant !== 'hidden' && <Text variant={labelVariant}>{label}</Text>}
       <View style={styles.row}>
+        {before}
         <Input
           aria-label={label}
           style={[styles.input, input.multiline && styles.multiline, style]}
@@ -34,13 +41,18 @@ export function Field({
         {beside}
       </View>
       <FieldMessage message={message} />
+      {hint && !message ? (
+        <Text variant="caption" color="mutedText" aria-live="polite">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   input: {
     flex: 1,
     minWidth: 64,

@@ -1,29 +1,38 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { space } from './theme';
+import { TABLET_SHORT_SIDE } from './theme';
 
-const SMALLEST_SIZE = 128;
+const TABLET_GROWTH = 1.5;
 
 interface FittedRingProps {
+  /** On a phone. It grows on a tablet. */
   fullSize: number;
+  smallestSize: number;
   ring: (size: number) => ReactNode;
   inside: (size: number) => ReactNode;
 }
 
 /** Holds a ring and what is inside it, as large as the screen has room for. */
-export function FittedRing({ fullSize, ring, inside }: FittedRingProps): ReactElement {
-  const [size, setSize] = useState(fullSize);
-  // The digits grow only with the ring, so it keeps more of its size for large text.
-  const smallest = SMALLEST_SIZE * Math.min(1.5, Math.max(1, useWindowDimensions().fontScale));
+export function FittedRing({
+  fullSize,
+  smallestSize,
+  ring,
+  inside,
+}: FittedRingProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const largestSize =
+    Math.min(width, height) < TABLET_SHORT_SIDE ? fullSize : fullSize * TABLET_GROWTH;
+  const [room, setRoom] = useState(largestSize);
+  const size = Math.max(smallestSize, Math.min(largestSize, room));
 
-  function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setSize(Math.max(smallest, Math.min(fullSize, layout.width, layout.height)));
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setRoom(Math.min(layout.width, layout.height));
   }
 
   return (
     <View
-      onLayout={fit}
-      style={[styles.room, { minHeight: smallest, maxHeight: fullSize + 2 * space.xl }]}
+      onLayout={measure}
+      style={[styles.room, { minHeight: smallestSize, maxHeight: largestSize }]}
     >
       <View style={styles.layer}>{ring(size)}</View>
       <View style={styles.layer}>{inside(size)}</View>

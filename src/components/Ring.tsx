@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
 import { useColors } from './useColors';
 
-const STROKE_SHARE = 12 / 270;
+export function ringStroke(size: number): number {
+  return Math.round((size * 12) / 270);
+}
+
+/** The length of the ring's line, all the way round. */
+export function ringLength(size: number): number {
+  return Math.PI * (size - ringStroke(size));
+}
 
 interface RingProps {
   size: number;
@@ -16,7 +23,7 @@ export function Ring({ size, share }: RingProps): ReactElement {
   return (
     <CircularProgress
       size={size}
-      width={Math.round(size * STROKE_SHARE)}
+      width={ringStroke(size)}
       fill={100 * share}
       rotation={0}
       lineCap="round"

@@ -66,6 +66,8 @@ export const PRESSED_OPACITY = 0.7;
 /** How far large text goes in headers, in bars and around the ring, where it would crowd out the rest. */
 export const PINNED_TEXT_SCALE = 1.3;
 
+export const TABLET_SHORT_SIDE = 600;
+
 /** Keeps lines readable on a wide window. */
 export const column = { width: '100%', maxWidth: 620, alignSelf: 'center' } as const;
 

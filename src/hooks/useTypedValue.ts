@@ -5,6 +5,8 @@ export interface TypedValue<T> {
   /** To spread onto a `Field`. */
   field: { value: string; message: string | null; onChangeText: (text: string) => void };
   isEdited: boolean;
+  /** What the text means so far. */
+  parsed: Parsed<T>;
   /** Reads what was typed. If it will not do, the field says why until the next keystroke. */
   read: () => Parsed<T>;
 }
@@ -14,6 +16,7 @@ export function useTypedValue<T>(parse: (typed: string) => Parsed<T>, initial = 
   const [typed, setTyped] = useState<string | null>(null);
   const [message, setMessage] = useState<string | null>(null);
   const value = typed ?? initial;
+  const parsed = parse(value);
 
   function onChangeText(text: string): void {
     setTyped(text);
@@ -21,10 +24,11 @@ export function useTypedValue<T>(parse: (typed: string) => Parsed<T>, initial = 
   }
 
   function read(): Parsed<T> {
-    const parsed = parse(value);
-    setMessage(parsed.ok ? null : parsed.message);
-    return parsed;
+    // Parsed again, since the time may have moved on since the field was drawn.
+    const result = parse(value);
+    setMessage(result.ok ? null : result.message);
+    return result;
   }
 
-  return { field: { value, message, onChangeText }, isEdited: typed !== null, read };
+  return { field: { value, message, onChangeText }, isEdited: typed !== null, parsed, read };
 }

@@ -11,7 +11,7 @@ test('a new user runs a block past its end, and finds it in History after a relo
   await page.keyboard.press('Enter');
   await field('Minutes').fill('4');
   await tap('Start');
-  await see('of 4 min');
+  await see('4 min left');
   await tap('+10 min');
   await see('Over by 6 min');
   await tap('Stop');

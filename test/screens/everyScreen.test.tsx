@@ -18,6 +18,8 @@ const SCREENS = {
   Runway: ['Settings', 'Runway', 'Now', 'Start'],
   Running: ['Start'],
   'Running, over': ['Start', 30, 'Cue me in 5 min'],
+  'Running, past the door': ['Two minutes', 'Start', 3],
+  'Cues and length': ['Start', 'Cues and length', 'Set cue', 'Change length'],
   'Running, forgotten': ['Start', 120],
   'Running, stopping': ['Start', 'Stop'],
   'Running, minimised': ['Start', 'Minimise'],

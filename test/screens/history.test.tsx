@@ -10,6 +10,7 @@ import {
   screen,
   startFirstBlock,
   tap,
+  type,
   watchUntil,
 } from '../support/user';
 
@@ -105,6 +106,29 @@ describe('a block that was left running overnight', () => {
     expect(screen.getByLabelText(/worked 25 minutes\. Finished$/)).toBeOnTheScreen();
   });
 
+  test('gets its old end back on Undo', async () => {
+    await tap('Change end time');
+    await tap('At the planned end');
+
+    await tap('Undo');
+
+    expect(screen.getByLabelText('Worked: 22 hours')).toBeOnTheScreen();
+  });
+
+  test('keeps its end when the form is cancelled', async () => {
+    await tap('Change end time');
+    await type('End time', '10:25');
+
+    await tap('Cancel');
+
+    expect(screen.queryByLabelText('End time')).toBeNull();
+    expect(screen.getByLabelText('Worked: 22 hours')).toBeOnTheScreen();
+  });
+
+  test('says what its ending means', () => {
+    expect(screen.getByText(/more than a minute past the planned end/)).toBeOnTheScreen();
+  });
+
   test('can be removed', async () => {
     await tap('Remove');
 
@@ -117,4 +141,14 @@ describe('a block that was left running overnight', () => {
 
     expect(screen.getByText('Planned 25 min · worked 22 h')).toBeOnTheScreen();
   });
+});
+
+test("an end after the next block's start is refused, naming that start", async () => {
+  await openHistory([anEndedBlock({ workedSec: 60 }), anEndedBlock({ startedAt: at('10:30:00') })]);
+  await tap(/Stopped$/);
+  await tap('Change end time');
+
+  await enter('End time', '11:00');
+
+  expect(screen.getByText(/after your next block started, at 10:30/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { COLORS } from '@/components/theme';
 import { at, nextDay } from '../support/time';
 import {
@@ -10,6 +10,7 @@ import {
   screen,
   startFirstBlock,
   tap,
+  type,
   watchUntil,
 } from '../support/user';
 
@@ -26,20 +27,32 @@ const drawnArcs = () =>
     .UNSAFE_getAllByType(Path)
     .map(({ props: { d, stroke, strokeWidth } }) => ({ d, stroke, strokeWidth }));
 
+test('the ring gets shorter and keeps its colour up to the last second', async () => {
+  const device = await returnAt(at('10:00:00'));
+  const [, full] = drawnArcs();
+
+  await leaveUntil(device, at('10:24:59'));
+
+  const [, nearlyEmpty] = drawnArcs();
+  expect(nearlyEmpty.d).not.toBe(full.d);
+  expect([full.stroke, nearlyEmpty.stroke]).toEqual([COLORS.light.ring, COLORS.light.ring]);
+});
+
 describe('the ring of a 1-minute block', () => {
   beforeEach(async () => {
     await openLeeway();
     await startFirstBlock(1);
   });
 
-  test('gets shorter and keeps its colour up to the last second', async () => {
-    const [, full] = drawnArcs();
+  test('glides between one second and the next', async () => {
+    const emptiedShare = () => {
+      const { jestAnimatedProps, strokeDasharray } = screen.UNSAFE_getByType(Circle).props;
+      return jestAnimatedProps.value.strokeDashoffset / strokeDasharray[0];
+    };
 
-    await watchUntil(at('10:00:59'));
+    await watchUntil(at('10:00:01.500'));
 
-    const [, nearlyEmpty] = drawnArcs();
-    expect(nearlyEmpty.d).not.toBe(full.d);
-    expect([full.stroke, nearlyEmpty.stroke]).toEqual([COLORS.light.ring, COLORS.light.ring]);
+    expect(emptiedShare() * 60).toBeCloseTo(1.5, 1);
   });
 
   test('is, after 90 s, the same track that it always had, beside "Over by 0:30"', async () => {
@@ -53,6 +66,9 @@ describe('the ring of a 1-minute block', () => {
 });
 
 test.each([
+  ['25 min left', at('10:00:59')],
+  ['15 min left', at('10:10:01')],
+  ['1 min left', at('10:24:59')],
   ['Over by 0:30', at('10:25:30')],
   ['Over by 6 min', at('10:31:00')],
   ['Over by 25 h 5 min', nextDay('11:30:00')],
@@ -113,15 +129,66 @@ describe('"Cue me in 5 min"', () => {
   });
 });
 
-test('at ceiling 4, "Silence" on screen ends the repeats', async () => {
-  const device = await openLeeway();
-  await changeSetting(/Repeating chime/);
-  await startFirstBlock(25);
-  await leaveUntil(device, at('10:25:40'));
+describe('while level 4 repeats', () => {
+  let device;
 
-  await tap('Silence');
+  beforeEach(async () => {
+    device = await openLeeway();
+    await changeSetting(/Repeating chime/);
+    await startFirstBlock(25);
+    await leaveUntil(device, at('10:25:40'));
+  });
 
-  expect(device.cues.pendingTimes()).toEqual([]);
+  test.each([
+    ['Running', []],
+    ['Countdowns', ['Keep an eye on']],
+    ['Now', ['Minimise']],
+    ['Settings', ['Minimise', 'Settings']],
+    ['a note', ['Minimise', 'Notes', 'New note']],
+  ])('"Silence" on %s ends the repeats', async (_, way) => {
+    for (const name of way) await tap(name);
+
+    await tap('Silence');
+
+    expect(device.cues.pendingTimes()).toEqual([]);
+  });
+
+  test('"Silence" the next morning leaves the question to be answered', async () => {
+    await leaveUntil(device, nextDay('08:00:00'));
+
+    await tap('Silence');
+
+    expect(screen.getByText('Are you still working?')).toBeOnTheScreen();
+  });
+});
+
+describe('after a Stop from habit the next morning, "I stopped earlier…"', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await returnAt(nextDay('09:05:00'));
+    await tap('Stop');
+    await tap('I stopped earlier…');
+  });
+
+  test('shows the day and the length before it saves', async () => {
+    await type('End time', '10:40');
+
+    expect(screen.getByText('Yesterday 10:40 · worked 40 min')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['while the Stop can be undone', '09:05:05'],
+    ['after the block has ended', '09:06:00'],
+  ])('puts the end right %s', async (_, time) => {
+    await watchUntil(nextDay(time));
+
+    await enter('End time', '10:40');
+    await watchUntil(nextDay('09:07:00'));
+
+    expect(device.storage.rows('blocks')).toMatchObject([{ state: 'ended', actualSec: 2400 }]);
+    expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+  });
 });
 
 describe('a forgotten block', () => {
@@ -148,7 +215,7 @@ describe('a forgotten block', () => {
     const { storage } = await returnAt(nextDay('08:00:00'));
 
     await tap('No, I stopped…');
-    await tap('Use the planned end');
+    await tap('At the planned end');
     await watchUntil(nextDay('08:00:10'));
 
     expect(storage.rows('blocks')).toMatchObject([{ ending: 'finished', actualSec: 1500 }]);

@@ -11,7 +11,7 @@ import {
   watchUntil,
 } from '../support/user';
 
-const CUES_OFF = 'Cues are off in system settings';
+const CUES_OFF = /^Cues are off in system settings/;
 
 function openWithPermission(status, promptAnswer = Promise.resolve('granted')) {
   const device = createDevice();

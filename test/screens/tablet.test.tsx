@@ -49,7 +49,7 @@ describe('shortcuts', () => {
   test('S starts the length that is in the field', async () => {
     await startByKey();
 
-    expect(screen.getByText('of 15 min')).toBeOnTheScreen();
+    expect(screen.getByText('15 min left')).toBeOnTheScreen();
   });
 
   test('X stops the block', async () => {

@@ -63,6 +63,15 @@ test('a running block wakes the app 61 times a minute: each second, and for the 
   expect((await costOf(60, device)).wakeUps).toBe(61);
 });
 
+test('with seconds hidden, the ring steps a point at a time and the app wakes 34 times a minute', async () => {
+  const device = await openLeeway();
+  await changeSetting('Show seconds');
+  await watchUntil(at('10:00:20'));
+  await startFirstBlock(25);
+
+  expect((await costOf(60, device)).wakeUps).toBe(34);
+});
+
 test('past the plan with seconds hidden, the app wakes twice a minute', async () => {
   const device = await openLeeway();
   await changeSetting('Show seconds');

@@ -9,13 +9,21 @@ export function countsFrom(block: BlockBase, until: Instant): Instant {
   );
 }
 
+function workedMs(block: BlockBase, until: Instant): number {
+  return Math.max(0, until - countsFrom(block, until));
+}
+
 export function workedSec(block: BlockBase, until: Instant): number {
-  return Math.max(0, Math.floor((until - countsFrom(block, until)) / SECOND_MS));
+  return Math.floor(workedMs(block, until) / SECOND_MS);
+}
+
+function elapsedMs(block: LiveBlock, now: Instant): number {
+  if (block.state === 'runway') return 0;
+  return workedMs(block, block.state === 'stopping' ? block.endedAt : now);
 }
 
 export function elapsedSec(block: LiveBlock, now: Instant): number {
-  if (block.state === 'runway') return 0;
-  return workedSec(block, block.state === 'stopping' ? block.endedAt : now);
+  return Math.floor(elapsedMs(block, now) / SECOND_MS);
 }
 
 /** When `sec` seconds of work have been done. Only an Undo before that moment moves it. */
@@ -36,11 +44,11 @@ export function overSec(block: LiveBlock, now: Instant): number {
 
 /** How much of the ring is left, from 1 down to 0, where it stays. */
 export function remainingShare(block: LiveBlock, now: Instant): number {
-  return Math.max(0, 1 - elapsedSec(block, now) / block.plannedSec);
+  return Math.max(0, 1 - elapsedMs(block, now) / (block.plannedSec * SECOND_MS));
 }
 
 /** When the elapsed time next reaches a multiple of `stepSec`, or null while it stands still. */
 export function nextElapsedStep(block: LiveBlock, now: Instant, stepSec: number): Instant | null {
   if (block.state !== 'running') return null;
-  return nextStepAfter(now, countsFrom(block, now), stepSec * SECOND_MS);
+  return nextStepAfter(now, countsFrom(block, now), Math.round(stepSec * SECOND_MS));
 }

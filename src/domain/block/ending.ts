@@ -15,6 +15,13 @@ export const ENDING_LABELS: Record<Ending, string> = {
   stopped: 'Stopped',
 };
 
+export const ENDING_MEANINGS: Record<Ending, string> = {
+  twoMinuteDoor: 'You chose two minutes, and worked at least that long.',
+  finished: 'You stopped within a minute of the planned end.',
+  overran: 'You went on for more than a minute past the planned end.',
+  stopped: 'You stopped more than a minute before the planned end.',
+};
+
 export function endingFor(plannedSec: number, actualSec: number): Ending {
   if (plannedSec === DOOR_SEC && actualSec >= DOOR_SEC) return 'twoMinuteDoor';
   if (Math.abs(actualSec - plannedSec) <= FINISHED_WITHIN_SEC) return 'finished';

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { LEVEL_SOUNDS, type Cue } from '../cue/cue';
 import { withRepeats } from '../cue/repeatableCue';
 import type { Settings } from '../settings/settings';
@@ -6,6 +7,10 @@ import { timeOfDayText } from '../time/timeText';
 import { silenceButtons } from './blockMessages';
 
 export const TIME_CUE_SUBJECT_ID = 'time-of-day';
+
+export function timeCueText(at: Instant, now: Instant, hourCycle: HourCycle): string {
+  return `Cue at ${timeOfDayText(at, hourCycle)}${isSameDay(at, now) ? '' : ' tomorrow'}`;
+}
 
 /** "Cue me at", with level 4's repeats. */
 export function timeOfDayCues(settings: Settings, hourCycle: HourCycle, now: Instant): Cue[] {

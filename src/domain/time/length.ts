@@ -3,6 +3,7 @@ import type { Parsed } from '../text/input';
 
 export const MAX_LENGTH_MIN = 240;
 export const DOOR_LENGTH_MIN = 2;
+export const USUAL_LENGTHS_MIN = [15, 25, 45];
 
 export function parseLengthMin(typed: string): Parsed<number> {
   const minutes = toWholeNumber(typed);

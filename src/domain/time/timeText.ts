@@ -5,10 +5,11 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { secondsToHours } from 'date-fns/secondsToHours';
 import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { countText } from '../text/countText';
-import type { Settings } from '../settings/settings';
 import type { HourCycle, Instant } from './time';
 
-type SecondsChoice = Pick<Settings, 'showSeconds'>;
+interface SecondsChoice {
+  showSeconds: boolean;
+}
 
 /** "7:05", or "1:07:05" from an hour on. */
 export function digitsText(totalSec: number): string {
@@ -56,6 +57,12 @@ export function overText(overSec: number, { showSeconds }: SecondsChoice): strin
   return `Over by ${showSeconds && overSec < 60 ? digitsText(overSec) : spanText(overSec)}`;
 }
 
+/** "15 min left", rounded up, and from the planned end on "Over by 6 min". */
+export function planText(elapsedSec: number, plannedSec: number, choice: SecondsChoice): string {
+  if (elapsedSec >= plannedSec) return overText(elapsedSec - plannedSec, choice);
+  return `${remainingText(plannedSec - elapsedSec, { showSeconds: false })} left`;
+}
+
 /** Writes "1 h 5 min" out as "1 hour 5 minutes", since screen readers spell abbreviations. */
 export function spellOutUnits(text: string): string {
   return text.replace(/(\d+) (h|min|s)\b/g, (_, count: string, unit: 'h' | 'min' | 's') =>
@@ -71,6 +78,7 @@ export function dayText(at: Instant, now: Instant): string {
   const daysAgo = differenceInCalendarDays(now, at);
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
+  if (daysAgo === -1) return 'Tomorrow';
   return format(at, isSameYear(at, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
@@ -79,7 +87,13 @@ export function momentText(at: Instant, now: Instant, hourCycle: HourCycle): str
   const time = timeOfDayText(at, hourCycle);
   const daysAgo = differenceInCalendarDays(now, at);
   if (daysAgo === 0) return time;
-  return daysAgo === 1 ? `yesterday ${time}` : `${dayText(at, now)} ${time}`;
+  const day = dayText(at, now);
+  return `${Math.abs(daysAgo) === 1 ? day.toLowerCase() : day} ${time}`;
+}
+
+/** As `momentText`, but always with its day: "Today 10:00". */
+export function dayAndTimeText(at: Instant, now: Instant, hourCycle: HourCycle): string {
+  return `${dayText(at, now)} ${timeOfDayText(at, hourCycle)}`;
 }
 
 function twoDigits(value: number): string {

@@ -22,7 +22,7 @@ export function CountdownList({ onNew }: { onNew: () => void }): ReactElement {
           detail="Countdowns are for the pasta and the washing. They are not tasks, and stay out of History."
         />
       )}
-      <CuesOffNotice />
+      <CuesOffNotice isCueSet={active.length > 0} />
       <Button label="New" icon="add" onPress={onNew} />
     </>
   );

@@ -4,10 +4,17 @@ import { ChoiceChips } from '@/components/ChoiceChips';
 import { RadioRow } from '@/components/RadioRow';
 import { RowText } from '@/components/RowText';
 import { Section } from '@/components/Section';
+import { SwitchRow } from '@/components/SwitchRow';
 import type { CueLevel } from '@/domain/cue/cue';
+import {
+  EARLY_BUZZ_LEAD_MIN,
+  EARLY_BUZZ_LEAST_PLAN_MIN,
+  REGULAR_CUES_REST_AFTER_HOURS,
+} from '@/domain/cuePlan/blockCues';
 import { RING_AGAIN_CHOICES_MIN } from '@/domain/settings/settings';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
+import { RegularCueChoice } from './RegularCueChoice';
 import { SelfTest } from './SelfTest';
 
 const LEVELS: { level: CueLevel; name: string; detail: string }[] = [
@@ -26,7 +33,10 @@ export function CueSettings(): ReactElement {
   return (
     <Section title="Cues">
       <Card>
-        <RowText label="Cue ceiling" detail="No cue for a block goes above this." />
+        <RowText
+          label="Cue ceiling"
+          detail="A cue is a buzz or a sound. This is the loudest that a block’s cue may be."
+        />
         {LEVELS.map(({ level, name, detail }) => (
           <RadioRow
             key={level}
@@ -38,6 +48,17 @@ export function CueSettings(): ReactElement {
         ))}
         <SelfTest />
       </Card>
+      <Card>
+        <SwitchRow
+          label="Buzz before the end"
+          detail={`One quiet buzz ${EARLY_BUZZ_LEAD_MIN} minutes before the end of a plan of ${EARLY_BUZZ_LEAST_PLAN_MIN} minutes or more.`}
+          value={useSetting('earlyBuzz')}
+          onChange={(earlyBuzz) => settings.change({ earlyBuzz })}
+        />
+      </Card>
+      <RegularCueChoice
+        detail={`They stop after ${REGULAR_CUES_REST_AFTER_HOURS} hours with no answer from you.`}
+      />
       <Card>
         <RowText
           label="Ring-again gap"

@@ -6,13 +6,16 @@ import { Text } from '@/components/Text';
 import { corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
 import { useApp } from '@/hooks/useApp';
+import { soundsOnlyInApp } from '@/state/stores/consentStore';
 
-/** Draws nothing unless notifications are denied. */
-export function CuesOffNotice(): ReactElement | null {
+/** Draws nothing unless cues are off. Before the user has been asked, that matters only if one is set. */
+export function CuesOffNotice({ isCueSet }: { isCueSet: boolean }): ReactElement | null {
   const { consent, services } = useApp();
-  const isDenied = useStore(consent, (state) => state.permission === 'denied');
+  const areOff = useStore(consent, (state) =>
+    isCueSet ? soundsOnlyInApp(state) : state.permission === 'denied',
+  );
   const styles = useStyles();
-  if (!isDenied) return null;
+  if (!areOff) return null;
   return (
     <View style={styles.notice}>
       <View>
@@ -20,7 +23,7 @@ export function CuesOffNotice(): ReactElement | null {
           Cues are off in system settings
         </Text>
         <Text variant="caption" color="mutedText" centered>
-          They still play while Leeway is open.
+          They sound only while Leeway is open.
         </Text>
       </View>
       <Chip label="Open Settings" onPress={services.cueConsent.openSystemSettings} />

@@ -1,12 +1,12 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Wrap } from '@/components/Wrap';
-import { soonestAfter, type Instant } from '@/domain/time/time';
+import type { Instant } from '@/domain/time/time';
 import { useApp } from '@/hooks/useApp';
-import { useTime } from '@/hooks/useTime';
+import { useTimeAt } from '@/hooks/useTimeAt';
 import { CueAdvice } from './CueAdvice';
 import { CuesOffNotice } from './CuesOffNotice';
 
@@ -44,7 +44,7 @@ export function SelfTest(): ReactElement {
         </>
       )}
       {lastAnswer === 'no' && <CueAdvice />}
-      <CuesOffNotice />
+      <CuesOffNotice isCueSet={cueAt !== null} />
     </>
   );
 }
@@ -55,7 +55,7 @@ interface QuestionProps {
 }
 
 function Question({ cueAt, onAnswer }: QuestionProps): ReactElement {
-  const now = useTime(useCallback((time: Instant) => soonestAfter(time, [cueAt]), [cueAt]));
+  const now = useTimeAt(cueAt);
   const hasSounded = now >= cueAt;
   return (
     <Wrap centered>

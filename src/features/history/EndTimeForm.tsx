@@ -1,28 +1,37 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
 import { Text } from '@/components/Text';
-import type { BlockBase } from '@/domain/block/block';
-import { plannedEnd } from '@/domain/block/blockTime';
-import { parseEndTime } from '@/domain/block/endTime';
+import { TimeField } from '@/components/TimeField';
+import type { PlacedBlock } from '@/data/blocks';
+import { plannedEnd, workedSec } from '@/domain/block/blockTime';
+import { latestPossibleEnd, parseEndTime, type EndTimeContext } from '@/domain/block/endTime';
 import type { Instant } from '@/domain/time/time';
-import { momentText, timeOfDayText } from '@/domain/time/timeText';
+import { dayAndTimeText, momentText, spanText, timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useTypedValue } from '@/hooks/useTypedValue';
 
-interface EndTimeFormProps {
-  block: BlockBase;
+interface EndTimeFormProps extends PlacedBlock {
   onSubmit: (endedAt: Instant) => unknown;
+  onCancel: () => void;
 }
 
-export function EndTimeForm({ block, onSubmit }: EndTimeFormProps): ReactElement {
+export function EndTimeForm({
+  block,
+  nextStartedAt,
+  onSubmit,
+  onCancel,
+}: EndTimeFormProps): ReactElement {
   const { services } = useApp();
   const { now } = services.clock;
   const hourCycle = services.hourCycle();
   const { startedAt } = block;
-  const endTime = useTypedValue((typed) =>
-    parseEndTime(typed, { startedAt, nextStartedAt: null, now: now(), hourCycle }),
-  );
+  const context = (): EndTimeContext => ({ startedAt, nextStartedAt, now: now(), hourCycle });
+  const latestEnd = latestPossibleEnd(context());
+  const endTime = useTypedValue((typed) => parseEndTime(typed, context()));
+
+  function describe(endedAt: Instant): string {
+    return `${dayAndTimeText(endedAt, now(), hourCycle)} · worked ${spanText(workedSec(block, endedAt))}`;
+  }
 
   function submit(): void {
     const endedAt = endTime.read();
@@ -32,26 +41,25 @@ export function EndTimeForm({ block, onSubmit }: EndTimeFormProps): ReactElement
   return (
     <>
       <Text color="mutedText">
-        Started {momentText(startedAt, now(), hourCycle)}. A rough time is fine.
+        Started {momentText(startedAt, now(), hourCycle)} · planned until{' '}
+        {timeOfDayText(plannedEnd(block), hourCycle)}
       </Text>
-      <Field
-        label="End time"
-        placeholder={`Such as ${timeOfDayText(Math.min(plannedEnd(block), now()), hourCycle)}`}
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        onSubmitEditing={submit}
-        {...endTime.field}
-      />
-      <Button label="Use this time" onPress={submit} />
-      {plannedEnd(block) <= now() && (
+      {plannedEnd(block) <= latestEnd && (
         <Button
-          label="Use the planned end"
+          label="At the planned end"
           kind="soft"
           onPress={() => onSubmit(plannedEnd(block))}
         />
       )}
+      <TimeField
+        label="End time"
+        example={Math.min(plannedEnd(block), latestEnd)}
+        hint={endTime.parsed.ok ? describe(endTime.parsed.value) : 'A rough time is fine.'}
+        onSubmitEditing={submit}
+        {...endTime.field}
+      />
+      <Button label="Use this time" onPress={submit} />
+      <Button label="Cancel" kind="plain" onPress={onCancel} />
     </>
   );
 }

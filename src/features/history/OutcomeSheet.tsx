@@ -1,57 +1,73 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
-import { ENDING_LABELS } from '@/domain/block/ending';
+import type { PlacedBlock } from '@/data/blocks';
+import type { EndedBlock } from '@/domain/block/block';
+import { ENDING_LABELS, ENDING_MEANINGS } from '@/domain/block/ending';
 import type { Instant } from '@/domain/time/time';
 import { minutesText, momentText, spanText } from '@/domain/time/timeText';
 import { Body } from '@/features/screenFrame/Body';
 import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { useApp } from '@/hooks/useApp';
+import { useRecord } from '@/hooks/useRecord';
 import { useToday } from '@/hooks/useToday';
 import { EndTimeForm } from './EndTimeForm';
 
 export function OutcomeSheet(): ReactElement {
-  const { history, services } = useApp();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const block = useStore(history, (state) => state.items.find((item) => item.id === id));
+  const placed = useRecord(useApp().history.watchBlock, id);
+  if (placed === null) return <CloseSheet />;
+  return (
+    <SheetFrame title="Block">
+      <Body>{placed?.block.state === 'ended' && <Outcome {...placed} block={placed.block} />}</Body>
+    </SheetFrame>
+  );
+}
+
+function Outcome({ block, nextStartedAt }: PlacedBlock & { block: EndedBlock }): ReactElement {
+  const { history, services } = useApp();
   const [isChangingEnd, setIsChangingEnd] = useState(false);
   const today = useToday();
-  if (!block) return <CloseSheet />;
 
   async function changeEnd(endedAt: Instant): Promise<void> {
-    if (await history.changeEnd(id, endedAt)) setIsChangingEnd(false);
+    if (await history.changeEnd(block.id, endedAt)) setIsChangingEnd(false);
   }
 
   return (
-    <SheetFrame title="Block">
-      <Body>
-        <Card>
-          <Text variant="heading">{block.taskTitle}</Text>
-          <Fact name="Started" value={momentText(block.startedAt, today, services.hourCycle())} />
-          <Fact name="Ended" value={momentText(block.endedAt, today, services.hourCycle())} />
-          <Fact name="Planned" value={minutesText(block.plannedSec)} />
-          <Fact name="Worked" value={spanText(block.actualSec)} />
-          <Fact name="Ending" value={ENDING_LABELS[block.ending]} />
-        </Card>
-        {isChangingEnd ? (
-          <EndTimeForm block={block} onSubmit={changeEnd} />
-        ) : (
-          <>
-            <Button label="Change end time" kind="soft" onPress={() => setIsChangingEnd(true)} />
-            <Button
-              label="Remove"
-              kind="plain"
-              icon="trash-outline"
-              onPress={() => history.remove(id)}
-            />
-          </>
-        )}
-      </Body>
-    </SheetFrame>
+    <>
+      <Card>
+        <Text variant="heading">{block.taskTitle}</Text>
+        <Fact name="Started" value={momentText(block.startedAt, today, services.hourCycle())} />
+        <Fact name="Ended" value={momentText(block.endedAt, today, services.hourCycle())} />
+        <Fact name="Planned" value={minutesText(block.plannedSec)} />
+        <Fact name="Worked" value={spanText(block.actualSec)} />
+        <Fact name="Ending" value={ENDING_LABELS[block.ending]} />
+        <Text variant="caption" color="mutedText">
+          {ENDING_MEANINGS[block.ending]}
+        </Text>
+      </Card>
+      {isChangingEnd ? (
+        <EndTimeForm
+          block={block}
+          nextStartedAt={nextStartedAt}
+          onSubmit={changeEnd}
+          onCancel={() => setIsChangingEnd(false)}
+        />
+      ) : (
+        <>
+          <Button label="Change end time" kind="soft" onPress={() => setIsChangingEnd(true)} />
+          <Button
+            label="Remove"
+            kind="plain"
+            icon="trash-outline"
+            onPress={() => history.remove(block.id)}
+          />
+        </>
+      )}
+    </>
   );
 }

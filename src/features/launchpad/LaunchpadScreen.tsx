@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { space } from '@/components/theme';
 import { CountdownsButton } from '@/features/countdowns/CountdownsButton';
+import { OnlyInAppLine } from '@/features/cues/OnlyInAppLine';
+import { TimeCueRow } from '@/features/cues/TimeCueRow';
 import { Body } from '@/features/screenFrame/Body';
 import { TabFrame } from '@/features/screenFrame/TabFrame';
 import { useApp } from '@/hooks/useApp';
@@ -29,6 +31,9 @@ export function LaunchpadScreen(): ReactElement {
         style={styles.body}
       >
         {task ? <CurrentTask task={task} /> : <FirstTask />}
+        <TimeCueRow>
+          <OnlyInAppLine />
+        </TimeCueRow>
         {task && !live && <StartForm task={task} />}
         {task && live && (
           <>

@@ -38,6 +38,7 @@ export function StartForm({ task }: { task: Task }): ReactElement {
       <View style={styles.length}>
         <FittedRing
           fullSize={RING_SIZE}
+          smallestSize={128}
           ring={(size) => <Ring size={size} share={parseLengthMin(value).ok ? 1 : 0} />}
           inside={(size) => (
             <MinutesInput

@@ -3,10 +3,9 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { TABLET_SHORT_SIDE } from '@/components/theme';
 import { useApp } from '@/hooks/useApp';
 import { runAt } from '@/services/device/clock';
-
-const TABLET_SHORT_SIDE = 600;
 
 /** Long enough for a new screen's field to take the focus first, if it is going to. */
 const FOCUS_SETTLES_MS = 600;

@@ -17,7 +17,7 @@ export function BlockScreen(): ReactElement {
   useLockScreenStop();
   if (!live) return <BackToLaunchpad />;
   return (
-    <Frame>
+    <Frame style={live.state !== 'runway' && styles.fullWidth}>
       <View style={styles.header}>
         <IconButton label="Minimise" icon="chevron-down" onPress={router.back} />
         {/* In place of the button, so that a countdown's finish moves nothing else. */}
@@ -29,6 +29,7 @@ export function BlockScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { maxWidth: '100%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,8 +19,15 @@ export function CueMe({ block }: { block: LiveBlock }): ReactElement {
     return <Chip label={label} icon="notifications-outline" onPress={app.cues.cueAgain} />;
   return (
     <>
-      <Text>Next cue {timeOfDayText(nextCueAt, app.services.hourCycle())}</Text>
-      <Chip label="Cancel" spokenLabel="Cancel the next cue" onPress={app.block.cancelNextCue} />
+      <Text centered style={{ flexShrink: 1 }}>
+        Next cue {timeOfDayText(nextCueAt, app.services.hourCycle())}
+      </Text>
+      <Chip
+        label="Cancel"
+        spokenLabel="Cancel the next cue"
+        onPress={app.block.cancelNextCue}
+        style={{ flexShrink: 0 }}
+      />
     </>
   );
 }

@@ -7,6 +7,8 @@ import { elapsedText, minutesText, spanText, spellOutUnits } from '@/domain/time
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useSetting } from '@/hooks/useSetting';
 
+const CAPTION_FROM_RING_SIZE = 170;
+
 interface ElapsedTimeProps {
   block: LiveBlock;
   ringSize: number;
@@ -18,23 +20,31 @@ export function ElapsedTime({ block, ringSize }: ElapsedTimeProps): ReactElement
   const digits = elapsedText(elapsedSec, { showSeconds: useSetting('showSeconds') });
   const planned = minutesText(block.plannedSec);
   // Sized by the ring and not by the user's text size, so "25:30:00" is as whole as "0:05".
-  const fontSize = Math.round(ringSize * Math.min(0.22, 1.4 / digits.length));
+  const fontSize = Math.round(ringSize * Math.min(0.24, 1.4 / digits.length));
 
   return (
     <View
       accessible
       role="timer"
       aria-label={spellOutUnits(`${spanText(elapsedSec)} so far, ${planned} planned`)}
-      style={[styles.inside, { width: ringSize, height: ringSize }]}
+      style={[styles.inside, { width: ringSize }]}
     >
       <Text variant="digits" allowFontScaling={false} style={{ fontSize }}>
         {digits}
       </Text>
-      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-        of {planned}
-      </Text>
+      {ringSize >= CAPTION_FROM_RING_SIZE && (
+        <Text
+          variant="caption"
+          color="mutedText"
+          maxFontSizeMultiplier={Math.min(PINNED_TEXT_SCALE, ringSize / CAPTION_FROM_RING_SIZE)}
+        >
+          so far, of {planned}
+        </Text>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ inside: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  inside: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

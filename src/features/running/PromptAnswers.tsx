@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { Wrap } from '@/components/Wrap';
+import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
 import { plannedEnd } from '@/domain/block/blockTime';
 import { isOver, promptFor, questionAt } from '@/domain/block/runningOver';
@@ -16,7 +17,7 @@ export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | n
   const app = useApp();
   const isRepeating = useIsRepeating();
   const now = useTimeAt(plannedEnd(block), questionAt(block));
-  const askForEnd = (): void => router.navigate('/stopped-at');
+  const askForEnd = (): void => router.navigate(`/stopped-at/${block.id}`);
 
   if (isRepeating) {
     return (
@@ -39,6 +40,12 @@ export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | n
         </Answers>
       );
     case 'door':
+      return (
+        <Answers to="That is two minutes. You can stop here.">
+          <Chip label="Go on for…" onPress={() => router.navigate('/go-on')} />
+          <CueMe block={block} />
+        </Answers>
+      );
     case 'cueMe':
       return (
         <Answers>
@@ -46,6 +53,11 @@ export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | n
         </Answers>
       );
     case 'stoppedEarlier':
+      return (
+        <Answers>
+          <Chip label="I stopped earlier…" onPress={askForEnd} />
+        </Answers>
+      );
     case null:
       return null;
   }
@@ -55,7 +67,11 @@ function Answers({ to, children }: { to?: string; children: ReactNode }): ReactE
   return (
     <>
       {to !== undefined && <Text centered>{to}</Text>}
-      <Wrap centered>{children}</Wrap>
+      <View style={styles.answers}>{children}</View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+});

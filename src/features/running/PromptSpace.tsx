@@ -1,29 +1,35 @@
-import { type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '@/components/theme';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { MIN_TARGET, PINNED_TEXT_SCALE, space, TEXT_STYLES } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
-import { plannedEnd } from '@/domain/block/blockTime';
-import { isOver } from '@/domain/block/runningOver';
-import { CuesOffNotice } from '@/features/cues/CuesOffNotice';
-import { useTimeAt } from '@/hooks/useTimeAt';
-import { OverLine } from './OverLine';
+import { ComingCues } from '@/features/cues/ComingCues';
+import { useApp } from '@/hooks/useApp';
+import { soundsOnlyInApp } from '@/state/stores/consentStore';
 import { PromptAnswers } from './PromptAnswers';
 
-/** Room for the tallest prompt, so that nothing else on screen moves when one comes or goes. */
-const RESERVED_HEIGHT = 158;
+const { body, caption } = TEXT_STYLES;
 
+/** Holds whatever comes and goes. Its height does not depend on that, so nothing else moves. */
 export function PromptSpace({ block }: { block: LiveBlock }): ReactElement {
-  const hasPlanPassed = isOver(block, useTimeAt(plannedEnd(block)));
-  const minHeight = RESERVED_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const textScale = Math.min(PINNED_TEXT_SCALE, useWindowDimensions().fontScale);
+  const linesAboutCues = useStore(useApp().consent, soundsOnlyInApp) ? 3 : 1;
+  const linesOfPrompt = textScale > 1 ? 2 : 1;
+  const textHeight =
+    (linesOfPrompt * body.lineHeight + linesAboutCues * caption.lineHeight) * textScale;
   return (
-    <View style={[styles.space, { minHeight }]}>
-      {hasPlanPassed && <OverLine block={block} />}
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.space, { flexBasis: textHeight + MIN_TARGET + 2 * space.sm }]}
+      contentContainerStyle={styles.content}
+    >
       <PromptAnswers block={block} />
-      {!hasPlanPassed && block.state === 'running' && <CuesOffNotice />}
-    </View>
+      <ComingCues block={block} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  space: { gap: space.sm, marginTop: space.sm },
+  space: { flexGrow: 1, flexShrink: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.sm },
 });

@@ -1,23 +1,27 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { Instant } from '@/domain/time/time';
+import { EndTimeForm } from '@/features/history/EndTimeForm';
 import { Body } from '@/features/screenFrame/Body';
 import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
-import { EndTimeForm } from '@/features/history/EndTimeForm';
 import { useApp } from '@/hooks/useApp';
-import { useLiveBlock } from '@/hooks/useLiveBlock';
+import { useRecord } from '@/hooks/useRecord';
 
+/** It goes on working if the block ends while it is open. */
 export function StoppedAtSheet(): ReactElement {
-  const { stopAt } = useApp().block;
-  const live = useLiveBlock();
+  const { block, history } = useApp();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const placed = useRecord(history.watchBlock, id);
+  if (placed === null) return <CloseSheet />;
+
+  async function stopAt(endedAt: Instant): Promise<void> {
+    if (await block.stopAt(id, endedAt)) router.back();
+  }
+
   return (
-    <SheetFrame title="I stopped at…">
-      <Body>
-        {live?.state === 'running' ? (
-          <EndTimeForm block={live} onSubmit={(endedAt) => stopAt(live.id, endedAt)} />
-        ) : (
-          <CloseSheet />
-        )}
-      </Body>
+    <SheetFrame title="I stopped…">
+      <Body>{placed && <EndTimeForm {...placed} onSubmit={stopAt} onCancel={router.back} />}</Body>
     </SheetFrame>
   );
 }

@@ -6,6 +6,7 @@ import { askForCue, silenceBlock } from '@/domain/block/runningOver';
 import type { CueLevel } from '@/domain/cue/cue';
 import { cueAt, finishIfSounded, silenceCue } from '@/domain/cue/repeatableCue';
 import { noteSoundedCues } from '@/domain/cuePlan/blockCues';
+import { timeCueText } from '@/domain/cuePlan/timeOfDayCues';
 import { MINUTE_MS, SECOND_MS, type Instant } from '@/domain/time/time';
 import type { BlockStore } from './blockStore';
 import type { ConsentStore } from './consentStore';
@@ -27,7 +28,7 @@ export interface CueStore extends Readable<CueState> {
   silence(): Promise<boolean>;
   /** "Cue me at". */
   setTimeCue(at: Instant): Promise<boolean>;
-  cancelTimeCue(): Promise<boolean>;
+  cancelTimeCue(): Promise<void>;
   /** Stores which cues have sounded, so that no change of ceiling or clock brings one back. */
   noteSounded(): Promise<void>;
   startSelfTest(delaySec: number): Promise<void>;
@@ -41,7 +42,7 @@ interface Neighbours {
 }
 
 export function createCueStore(
-  { services: { clock }, db, save, runUpkeep }: StoreContext,
+  { services: { clock, hourCycle }, db, save, notices, runUpkeep }: StoreContext,
   { settings, block, consent }: Neighbours,
 ): CueStore {
   const store = createStore<CueState>(() => ({ selfTestAt: null }));
@@ -102,7 +103,14 @@ export function createCueStore(
       void consent.askPermission();
       return settings.change({ timeCue: cueAt(at) });
     },
-    cancelTimeCue: () => settings.change({ timeCue: null }),
+    async cancelTimeCue() {
+      const { timeCue } = settings.getState();
+      if (!timeCue || !(await settings.change({ timeCue: null }))) return;
+      notices.offerUndo({
+        text: `Cancelled: ${timeCueText(timeCue.at, clock.now(), hourCycle())}`,
+        undo: () => settings.change({ timeCue }),
+      });
+    },
     noteSounded,
     async startSelfTest(delaySec) {
       await consent.askPermission();

@@ -1,0 +1,1 @@
+export { CuesAndLengthSheet as default } from '@/features/running/CuesAndLengthSheet';

@@ -1,0 +1,38 @@
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '@/components/Text';
+import type { LiveBlock } from '@/domain/block/block';
+import { comingCuesText } from '@/domain/cuePlan/comingCuesText';
+import { isRepeat, planCues } from '@/domain/cuePlan/cuePlan';
+import type { Instant } from '@/domain/time/time';
+import { useApp } from '@/hooks/useApp';
+import { useTime } from '@/hooks/useTime';
+import { OnlyInAppLine } from './OnlyInAppLine';
+
+/** Names the cues that are to come during this block. */
+export function ComingCues({ block }: { block: LiveBlock }): ReactElement {
+  const app = useApp();
+  const settings = useStore(app.settings);
+  const hourCycle = app.services.hourCycle();
+  const comingAt = useCallback(
+    (now: Instant) => {
+      const sources = { live: block, settings, hourCycle, countdowns: [], selfTestAt: null };
+      return planCues(sources, now).coming.filter((cue) => !isRepeat(cue));
+    },
+    [block, settings, hourCycle],
+  );
+  const coming = comingAt(useTime(useCallback((now) => comingAt(now)[0]?.at ?? null, [comingAt])));
+  const text = comingCuesText(coming, settings.regularCueMin, hourCycle);
+
+  return (
+    <View>
+      {text !== '' && (
+        <Text variant="caption" color="mutedText" centered>
+          {text}
+        </Text>
+      )}
+      {coming.length > 0 && <OnlyInAppLine centered />}
+    </View>
+  );
+}
