@@ -3,7 +3,7 @@
 import { createHash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
-import { hex32Schema, RelayRefusal } from '@/domain/sync/relayProtocol';
+import { hex32Schema, RelayRefusal } from '../src/domain/sync/relayProtocol';
 
 export function hashOf(token: string): string {
   return createHash('sha256').update(token, 'hex').digest('hex');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time/time';
+import { HOUR_MS, MINUTE_MS } from '../src/domain/time/time';
 import { connectToPostgres } from './postgres/postgresStore';
 import { createRelay } from './routes';
 

@@ -7,8 +7,8 @@ import {
   RelayRefusal,
   type Mail,
   type Mailbox,
-} from '@/domain/sync/relayProtocol';
-import { MINUTE_MS } from '@/domain/time/time';
+} from '../src/domain/sync/relayProtocol';
+import { MINUTE_MS } from '../src/domain/time/time';
 import { hashOf } from './caller';
 import { limitRate, type RelayContext } from './rates';
 

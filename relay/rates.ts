@@ -1,5 +1,5 @@
-import { RelayRefusal } from '@/domain/sync/relayProtocol';
-import { HOUR_MS, MINUTE_MS, type Instant } from '@/domain/time/time';
+import { RelayRefusal } from '../src/domain/sync/relayProtocol';
+import { HOUR_MS, MINUTE_MS, type Instant } from '../src/domain/time/time';
 import type { RelayStore } from './store';
 
 export interface RelayContext {

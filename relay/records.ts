@@ -7,7 +7,7 @@ import {
   type Page,
   type Push,
   type SealedRecord,
-} from '@/domain/sync/relayProtocol';
+} from '../src/domain/sync/relayProtocol';
 import { limitRate, type RelayContext } from './rates';
 import type { Group, RecordStore } from './store';
 

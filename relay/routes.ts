@@ -7,7 +7,7 @@ import {
   type FastifyServerOptions,
 } from 'fastify';
 import { z } from 'zod';
-import * as protocol from '@/domain/sync/relayProtocol';
+import * as protocol from '../src/domain/sync/relayProtocol';
 import { addressOf, tokenHashOf } from './caller';
 import { offerCode, redeemCode, visitMailbox } from './pairing';
 import { limitRate, type RelayContext } from './rates';

@@ -1,5 +1,5 @@
-import type { Mail, Mailbox, SealedRecord } from '@/domain/sync/relayProtocol';
-import type { Instant } from '@/domain/time/time';
+import type { Mail, Mailbox, SealedRecord } from '../src/domain/sync/relayProtocol';
+import type { Instant } from '../src/domain/time/time';
 
 export interface Usage {
   recordCount: number;

@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS } from '@/domain/sync/relayProtocol';
+import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS } from '../../src/domain/sync/relayProtocol';
 import type { Group, RecordStore, Usage } from '../store';
 
 const CREATE_GROUP = `

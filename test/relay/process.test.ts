@@ -1,7 +1,5 @@
 // The relay as it is deployed: real processes on one PostgreSQL database.
 
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createRelayClient } from '@/services/sync/relayClient';
 import { openApp } from '@/state/app';
 import { deviceWith } from '../support/archives';
@@ -10,29 +8,13 @@ import { aNote, aTask } from '../support/samples';
 import { eventually } from '../sync/network';
 import { describeWithPostgres } from './onBothStores';
 import { createScratchSchema } from './postgres';
+import { spawnRelay, startRelay, stopRelays } from './relayProcess';
 import { randomHex, sealedRecords } from './samples';
 
-let running = [];
-
-function spawnRelay(DATABASE_URL: string) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'relay/main.ts'], {
-    env: { ...process.env, DATABASE_URL, HOST: '127.0.0.1', PORT: '0' },
-  });
-  const relay = { child, log: '', exit: once(child, 'close') };
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (text) => (relay.log += text));
-  running.push(relay);
-  return relay;
-}
-
-afterEach(async () => {
-  for (const { child } of running) child.kill();
-  await Promise.all(running.map((relay) => relay.exit));
-  running = [];
-});
+afterEach(stopRelays);
 
 test('without an address, the relay says so and exits', async () => {
-  const relay = spawnRelay('');
+  const relay = spawnRelay({ DATABASE_URL: '' });
 
   expect(await relay.exit).toEqual([1, null]);
   expect(relay.log).toMatch(/DATABASE_URL: Set it to the address of a PostgreSQL database/);
@@ -44,14 +26,13 @@ describeWithPostgres('on PostgreSQL', () => {
   beforeEach(async () => void (schema = await createScratchSchema()));
   afterEach(() => schema.drop());
 
-  async function startRelay() {
-    const relay = spawnRelay(schema.url);
-    const [address] = await eventually(() => /http:\/\/127\.0\.0\.1:\d+/.exec(relay.log));
-    return Object.assign(relay, { client: createRelayClient(address) });
+  async function startWithClient() {
+    const relay = await startRelay({ DATABASE_URL: schema.url });
+    return Object.assign(relay, { client: createRelayClient(relay.address) });
   }
 
   test('it shuts down cleanly when told to', async () => {
-    const relay = await startRelay();
+    const relay = await startWithClient();
 
     relay.child.kill('SIGTERM');
 
@@ -59,7 +40,7 @@ describeWithPostgres('on PostgreSQL', () => {
   });
 
   test('it keeps serving after the database has dropped every connection', async () => {
-    const relay = await startRelay();
+    const relay = await startWithClient();
     const token = randomHex();
     await relay.client.push(token, { cursor: null, records: sealedRecords(1) });
 
@@ -72,7 +53,7 @@ describeWithPostgres('on PostgreSQL', () => {
   });
 
   test('with two processes and eight writers, a reader misses no record', async () => {
-    const relays = await Promise.all([startRelay(), startRelay()]);
+    const relays = await Promise.all([startWithClient(), startWithClient()]);
     const token = randomHex();
     const batches = Array.from({ length: 8 }, () => [
       sealedRecords(30),
@@ -111,7 +92,7 @@ describeWithPostgres('on PostgreSQL', () => {
   });
 
   test('a code raced across two processes is redeemed once', async () => {
-    const relays = await Promise.all([startRelay(), startRelay()]);
+    const relays = await Promise.all([startWithClient(), startWithClient()]);
     const { code } = await relays[0].client.offerCode(randomHex());
 
     const tries = await Promise.allSettled(
@@ -124,7 +105,7 @@ describeWithPostgres('on PostgreSQL', () => {
   });
 
   test('no plaintext, record id or token is anywhere in its tables or its log', async () => {
-    const relay = await startRelay();
+    const relay = await startWithClient();
     const pull = jest.spyOn(relay.client, 'pull');
     const task = aTask({ title: 'Call the clinic' });
     const device = await deviceWith(
