@@ -8,10 +8,12 @@ import {
 } from 'fastify';
 import { z } from 'zod';
 import * as protocol from '../src/domain/sync/relayProtocol';
+import { limitJsonValues } from './body';
 import { addressOf, tokenHashOf } from './caller';
 import { offerCode, redeemCode, visitMailbox } from './pairing';
 import { limitRate, type RelayContext } from './rates';
 import { pull, push } from './records';
+import { reasonFor } from './refusals';
 
 export type RelayOptions = Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
 
@@ -24,6 +26,7 @@ export function createRelay(context: RelayContext, options: RelayOptions = {}): 
     bodyLimit: 1.5 * protocol.MAX_BATCH_BYTES,
     logController: new LogController({ disableRequestLogging: true }),
   });
+  limitJsonValues(server);
 
   async function groupIdOf(request: FastifyRequest): Promise<string> {
     const groupId = tokenHashOf(request);
@@ -77,11 +80,4 @@ export function createRelay(context: RelayContext, options: RelayOptions = {}): 
   });
 
   return server;
-}
-
-function reasonFor(error: FastifyError): protocol.RefusalReason {
-  if (error instanceof protocol.RelayRefusal) return error.reason;
-  const status = error.statusCode ?? 500;
-  if (status === 413) return 'tooLarge';
-  return error instanceof z.ZodError || status < 500 ? 'badRequest' : 'unavailable';
 }

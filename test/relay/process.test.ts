@@ -39,6 +39,24 @@ describeWithPostgres('on PostgreSQL', () => {
     expect(await relay.exit).toEqual([0, null]);
   });
 
+  test('in a 128 MB heap, it refuses twenty pushes of 500,000 records at once', async () => {
+    const { address } = await startRelay({
+      DATABASE_URL: schema.url,
+      NODE_OPTIONS: '--max-old-space-size=128',
+    });
+    const request = {
+      method: 'POST',
+      headers: { authorization: `Bearer ${randomHex()}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ records: Array(500_000).fill({}) }),
+    };
+
+    const replies = await Promise.all(
+      Array.from({ length: 20 }, () => fetch(`${address}/records`, request)),
+    );
+
+    expect(replies.map(({ status }) => status)).toEqual(Array(20).fill(413));
+  });
+
   test('it keeps serving after the database has dropped every connection', async () => {
     const relay = await startWithClient();
     const token = randomHex();
