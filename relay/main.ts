@@ -18,7 +18,7 @@ async function serve(): Promise<void> {
   const store = await connectToPostgres(DATABASE_URL);
   const server = createRelay(
     { store, now: Date.now },
-    { logger: true, trustProxy: TRUSTED_PROXIES },
+    { logger: true, trustedProxies: TRUSTED_PROXIES },
   );
 
   // An expired code is kept for an hour, so that its user hears "expired" and not "wrong".

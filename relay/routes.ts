@@ -9,20 +9,25 @@ import {
 import { z } from 'zod';
 import * as protocol from '../src/domain/sync/relayProtocol';
 import { limitJsonValues } from './body';
-import { addressOf, tokenHashOf } from './caller';
+import { addressOf, proxyMatcher, tokenHashOf } from './caller';
 import { offerCode, redeemCode, visitMailbox } from './pairing';
 import { limitRate, type RelayContext } from './rates';
 import { pull, push } from './records';
 import { reasonFor } from './refusals';
 
-export type RelayOptions = Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
+export interface RelayOptions {
+  logger?: FastifyServerOptions['logger'];
+  /** Addresses or CIDR ranges, with commas, whose `X-Forwarded-For` counts. */
+  trustedProxies?: string;
+}
 
 const fieldsSchema = z.looseObject({});
 
 export function createRelay(context: RelayContext, options: RelayOptions = {}): FastifyInstance {
   // Base64 makes a full batch a third larger. Requests are not logged: they name their callers.
   const server = fastify({
-    ...options,
+    logger: options.logger,
+    trustProxy: proxyMatcher(options.trustedProxies),
     bodyLimit: 1.5 * protocol.MAX_BATCH_BYTES,
     logController: new LogController({ disableRequestLogging: true }),
   });
