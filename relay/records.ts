@@ -9,7 +9,7 @@ import {
   type SealedRecord,
 } from '../src/domain/sync/relayProtocol';
 import { limitRate, type RelayContext } from './rates';
-import type { Group, RecordStore } from './store';
+import type { Group, RecordStore, Usage } from './store';
 
 const MAX_GROUP_RECORDS = 200_000;
 const MAX_GROUP_BYTES = 256 * 1024 * 1024;
@@ -54,13 +54,9 @@ export async function push(
   }
   if (!group) await limitRate(context, 'groupsByAddress', address);
 
-  const next = await afterPush(
-    records,
-    group ?? { id: groupId, pushNumber: 0, recordCount: 0, byteCount: 0 },
-    batch.records,
-  );
-  if (next.recordCount > MAX_GROUP_RECORDS || next.byteCount > MAX_GROUP_BYTES)
-    throw new RelayRefusal('tooLarge');
+  const current = group ?? { id: groupId, pushNumber: 0, recordCount: 0, byteCount: 0 };
+  const next = await afterPush(records, current, batch.records);
+  if (growsPastCap(current, next)) throw new RelayRefusal('groupFull');
   if (!(await records.commitPush(batch.cursor, next, batch.records)))
     throw new RelayRefusal('staleCursor');
   return { cursor: next.pushId };
@@ -83,6 +79,13 @@ async function afterPush(
     recordCount: group.recordCount + pushed.length - replaced.recordCount,
     byteCount: group.byteCount + pushedBytes - replaced.byteCount,
   };
+}
+
+function growsPastCap(current: Usage, next: Usage): boolean {
+  return (
+    next.recordCount > Math.max(MAX_GROUP_RECORDS, current.recordCount) ||
+    next.byteCount > Math.max(MAX_GROUP_BYTES, current.byteCount)
+  );
 }
 
 async function numberOf(

@@ -18,6 +18,14 @@ onBothStores((relay) => {
     return cursor;
   }
 
+  /** Sets the group's counts with an empty push, and returns its cursor. */
+  async function setGroup(counts) {
+    const group = await relay.store.records.findGroup(hashOf(token));
+    const next = { ...group, pushId: randomUUID(), pushNumber: group.pushNumber + 1, ...counts };
+    await relay.store.records.commitPush(group.pushId, next, []);
+    return next.pushId;
+  }
+
   async function pageSizes() {
     const pages = [await pull()];
     while (pages.at(-1).hasMore) pages.push(await pull(pages.at(-1).cursor));
@@ -127,25 +135,31 @@ onBothStores((relay) => {
     });
   });
 
-  describe.each([
-    ['200,000 records', { recordCount: 200_000, byteCount: 40 }],
-    ['256 MiB', { recordCount: 1, byteCount: 256 * KIB * KIB }],
-  ])('a group of %s', (_, usage) => {
-    const [pushId, held] = [randomUUID(), sealedRecords(1)];
-    beforeEach(() =>
-      relay.store.records.commitPush(
-        null,
-        { id: hashOf(token), pushNumber: 1, pushId, ...usage },
-        held,
-      ),
-    );
+  describe('a full group', () => {
+    const [held] = sealedRecords(1, 40);
+    const editTo = (bytes) => [{ ...sealedRecords(1, bytes)[0], id: held.id }];
+    const GROUP_FULL = { status: 413, error: 'groupFull' };
 
-    test('takes no new record', async () => {
-      expect((await push(pushId, sealedRecords(1))).status).toBe(413);
+    beforeEach(() => push(null, [held]));
+
+    describe.each([
+      ['200,000 records', { recordCount: 200_000 }],
+      ['256 MiB', { byteCount: 256 * KIB * KIB }],
+      ['more than either cap', { recordCount: 300_000, byteCount: 300 * KIB * KIB }],
+    ])('of %s', (_, usage) => {
+      test('takes no new record', async () => {
+        expect(await push(await setGroup(usage), sealedRecords(1))).toEqual(GROUP_FULL);
+      });
+
+      test.each([40, 10])('takes an edit from 40 bytes to %d', async (bytes) => {
+        expect((await push(await setGroup(usage), editTo(bytes))).status).toBe(200);
+      });
     });
 
-    test('still takes an edit', async () => {
-      expect((await push(pushId, held)).status).toBe(200);
+    test('of 256 MiB takes no edit from 40 bytes to 41', async () => {
+      expect(await push(await setGroup({ byteCount: 256 * KIB * KIB }), editTo(41))).toEqual(
+        GROUP_FULL,
+      );
     });
   });
 

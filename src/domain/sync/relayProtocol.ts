@@ -22,6 +22,7 @@ export const REFUSAL_STATUS = {
   expiredCode: 410,
   usedCode: 410,
   tooLarge: 413,
+  groupFull: 413,
   pairingLocked: 429,
   tooManyRequests: 429,
   unavailable: 500,
