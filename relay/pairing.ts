@@ -47,20 +47,21 @@ export async function redeemCode(
   code: string,
   guestKey: string,
 ): Promise<Admission> {
-  const count = (what: 'tries' | 'lock', amount: number): Promise<number> =>
-    context.store.counters.add(`${what} ${address}`, amount, LOCK_MS, context.now());
+  const { store, now } = context;
+  const [triesKey, lockKey] = [`tries ${address}`, `lock ${address}`];
 
-  if ((await count('lock', 0)) > 0) throw new RelayRefusal('pairingLocked');
+  if ((await store.counters.read(lockKey, now())) > 0) throw new RelayRefusal('pairingLocked');
   // Counted before the code is looked at, so guesses sent all at once get no more than five looks.
-  const tries = await count('tries', 1);
+  const tries = await store.counters.add(triesKey, 1, LOCK_MS, now());
   if (tries > MAX_WRONG_CODES) throw new RelayRefusal('pairingLocked');
   try {
     const admission = await admit(context, code, guestKey);
-    await count('tries', -1);
+    // A right code gets its try back.
+    await store.counters.add(triesKey, -1, LOCK_MS, now());
     return admission;
   } catch (error) {
     if (tries < MAX_WRONG_CODES) throw error;
-    await count('lock', 1);
+    await store.counters.add(lockKey, 1, LOCK_MS, now());
     throw new RelayRefusal('pairingLocked');
   }
 }

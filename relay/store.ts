@@ -57,6 +57,8 @@ export interface PairingStore {
 export interface CounterStore {
   /** Returns the new count. A counter that is at zero or has expired starts a new window. */
   add(key: string, amount: number, windowMs: number, now: Instant): Promise<number>;
+  /** Zero for a counter that is unknown or has expired. */
+  read(key: string, now: Instant): Promise<number>;
 }
 
 export interface RelayStore {

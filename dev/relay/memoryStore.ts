@@ -116,5 +116,9 @@ function memoryCounters(counters: Counters): CounterStore {
       counters.set(key, counter);
       return counter.count;
     },
+    async read(key, now) {
+      const known = counters.get(key);
+      return known && known.expiresAt > now ? known.count : 0;
+    },
   };
 }

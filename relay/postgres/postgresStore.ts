@@ -1,5 +1,6 @@
 import { Pool } from 'pg';
-import type { CounterStore, RelayStore } from '../store';
+import type { RelayStore } from '../store';
+import { postgresCounters } from './counters';
 import { migrate } from './migrate';
 import { postgresPairings } from './pairings';
 import { postgresRecords } from './records';
@@ -26,21 +27,5 @@ export async function connectToPostgres(connectionString: string): Promise<Postg
       await pool.query('SELECT');
     },
     close: () => pool.end(),
-  };
-}
-
-function postgresCounters(pool: Pool): CounterStore {
-  return {
-    async add(key, amount, windowMs, now) {
-      const { rows } = await pool.query<{ count: number }>(
-        `INSERT INTO counters AS known VALUES ($1, $2, $3)
-         ON CONFLICT (key) DO UPDATE SET
-           count = CASE WHEN known.count > 0 AND known.expires_at > $4 THEN known.count + $2 ELSE $2 END,
-           expires_at = CASE WHEN known.count > 0 AND known.expires_at > $4 THEN known.expires_at ELSE $3 END
-         RETURNING count`,
-        [key, amount, now + windowMs, now],
-      );
-      return rows[0]?.count ?? 0;
-    },
   };
 }

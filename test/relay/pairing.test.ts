@@ -79,6 +79,19 @@ onBothStores((relay) => {
       expect(await guess(5)).toEqual([404, 404, 404, 404, 429]);
     });
 
+    test('do not include a right one', async () => {
+      await redeem((await offer()).code);
+
+      expect(await guess(5)).toEqual([404, 404, 404, 404, 429]);
+    });
+
+    test('are not forgotten after a right one', async () => {
+      await guess(4);
+      await redeem((await offer()).code);
+
+      expect(await guess(1)).toEqual([429]);
+    });
+
     test('lock out even the right code, for five minutes from the fifth', async () => {
       await guess(4);
       relay.time += 4 * MINUTE;
@@ -130,6 +143,13 @@ onBothStores((relay) => {
 
     test('takes nothing from the guest', async () => {
       expect((await visit(guest.ticket, { hostKey: randomHex() })).status).toBe(401);
+    });
+
+    test('expires ten minutes after the code was entered', async () => {
+      relay.time += 10 * MINUTE - 1;
+      expect((await visit(guest.ticket)).status).toBe(200);
+      relay.time += 1;
+      expect(await visit(guest.ticket)).toEqual({ status: 410, error: 'expiredCode' });
     });
 
     test('opens to no other ticket', async () => {
