@@ -74,7 +74,10 @@ export async function visitMailbox(
 ): Promise<Mailbox> {
   const pairing = await store.pairings.findByTicket(ticketHash);
   if (!pairing || pairing.expiresAt <= now()) throw new RelayRefusal('expiredCode');
-  if (mail.hostKey || mail.sealedSecret) {
+  if (pairing.closed) throw new RelayRefusal('closedPairing');
+  if (mail.close) {
+    await store.pairings.close(pairing.code);
+  } else if (mail.hostKey || mail.sealedSecret) {
     if (ticketHash !== pairing.hostTicketHash) throw new RelayRefusal('unauthorized');
     await store.pairings.deliver(pairing.code, mail);
   }
@@ -88,7 +91,8 @@ async function admit(
 ): Promise<Admission> {
   const pairing = await store.pairings.findByCode(code);
   if (!pairing) throw new RelayRefusal('wrongCode');
-  if (pairing.expiresAt <= now()) throw new RelayRefusal('expiredCode');
+  // Every version of the app answers `expiredCode` by asking for a new code, which is the remedy.
+  if (pairing.closed || pairing.expiresAt <= now()) throw new RelayRefusal('expiredCode');
   const ticket = newTicket();
   // A code entered in its last second still leaves time to compare the digits.
   const guest = { guestKey, guestTicketHash: hashOf(ticket), expiresAt: now() + CODE_LIFE_MS };

@@ -41,7 +41,7 @@ export interface Guest {
   expiresAt: Instant;
 }
 
-export type Pairing = Offer & Mailbox;
+export type Pairing = Offer & Mailbox & { closed: boolean };
 
 export interface PairingStore {
   /** False if the code is taken. */
@@ -52,6 +52,7 @@ export interface PairingStore {
   admit(code: string, guest: Guest): Promise<boolean>;
   /** What is in the mailbox already stays. */
   deliver(code: string, mail: Mail): Promise<void>;
+  close(code: string): Promise<void>;
 }
 
 export interface CounterStore {

@@ -78,7 +78,13 @@ function memoryPairings(pairings: Pairings): PairingStore {
   return {
     async add(offer) {
       if (pairings.has(offer.code)) return false;
-      pairings.set(offer.code, { ...offer, guestKey: null, hostKey: null, sealedSecret: null });
+      pairings.set(offer.code, {
+        ...offer,
+        guestKey: null,
+        hostKey: null,
+        sealedSecret: null,
+        closed: false,
+      });
       return true;
     },
     findByCode: async (code) => pairings.get(code),
@@ -100,6 +106,10 @@ function memoryPairings(pairings: Pairings): PairingStore {
         hostKey: pairing.hostKey ?? hostKey,
         sealedSecret: pairing.sealedSecret ?? sealedSecret,
       });
+    },
+    async close(code) {
+      const pairing = pairings.get(code);
+      if (pairing) pairings.set(code, { ...pairing, closed: true });
     },
   };
 }

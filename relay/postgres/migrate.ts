@@ -40,6 +40,7 @@ const MIGRATIONS = [
      count integer NOT NULL,
      expires_at bigint NOT NULL
    );`,
+  'ALTER TABLE pairings ADD COLUMN closed boolean NOT NULL DEFAULT false',
 ];
 
 export async function migrate(pool: Pool): Promise<void> {

@@ -4,7 +4,7 @@ import type { Pairing, PairingStore } from '../store';
 const SELECT_PAIRING = `
   SELECT code, host_key_hash AS "hostKeyHash", host_ticket_hash AS "hostTicketHash",
     guest_key AS "guestKey", host_key AS "hostKey", sealed_secret AS "sealedSecret",
-    expires_at::float8 AS "expiresAt"
+    expires_at::float8 AS "expiresAt", closed
   FROM pairings`;
 
 export function postgresPairings(pool: Pool): PairingStore {
@@ -39,6 +39,9 @@ export function postgresPairings(pool: Pool): PairingStore {
          WHERE code = $1`,
         [code, hostKey, sealedSecret],
       );
+    },
+    async close(code) {
+      await pool.query('UPDATE pairings SET closed = true WHERE code = $1', [code]);
     },
   };
 }

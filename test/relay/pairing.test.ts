@@ -56,6 +56,14 @@ onBothStores((relay) => {
     expect(await redeem(code)).toEqual({ status: 410, error: 'expiredCode' });
   });
 
+  test('a closed code cannot be redeemed', async () => {
+    const { code, ticket } = await offer();
+
+    await visit(ticket, { close: true });
+
+    expect(await redeem(code)).toEqual({ status: 410, error: 'expiredCode' });
+  });
+
   test('a sweep deletes expired codes and no others', async () => {
     const old = await offer();
     relay.time += 11 * MINUTE;
@@ -150,6 +158,31 @@ onBothStores((relay) => {
       expect((await visit(guest.ticket)).status).toBe(200);
       relay.time += 1;
       expect(await visit(guest.ticket)).toEqual({ status: 410, error: 'expiredCode' });
+    });
+
+    test.each([
+      ['host', () => host],
+      ['guest', () => guest],
+    ])('is closed to both devices by the %s', async (_, closer) => {
+      expect((await visit(closer().ticket, { close: true })).status).toBe(200);
+
+      expect([await visit(host.ticket), await visit(guest.ticket)]).toEqual(
+        Array(2).fill({ status: 410, error: 'closedPairing' }),
+      );
+    });
+
+    test('once closed, still expires', async () => {
+      await visit(host.ticket, { close: true });
+
+      relay.time += 10 * MINUTE;
+
+      expect(await visit(guest.ticket)).toEqual({ status: 410, error: 'expiredCode' });
+    });
+
+    test('stays open when another is closed', async () => {
+      await visit((await offer()).ticket, { close: true });
+
+      expect((await visit(host.ticket)).status).toBe(200);
     });
 
     test('opens to no other ticket', async () => {

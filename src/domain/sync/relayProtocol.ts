@@ -21,6 +21,7 @@ export const REFUSAL_STATUS = {
   unknownCursor: 410,
   expiredCode: 410,
   usedCode: 410,
+  closedPairing: 410,
   tooLarge: 413,
   groupFull: 413,
   pairingLocked: 429,
@@ -108,8 +109,14 @@ export const mailboxSchema = z.object({
 
 export type Mailbox = z.infer<typeof mailboxSchema>;
 
-/** What the device that showed the code may leave in the mailbox, once each. */
-export const mailSchema = mailboxSchema.omit({ guestKey: true }).partial();
+/**
+ * The device that showed the code may leave its key and the secret in the mailbox, once each.
+ * Either device may send `close`, which ends the pairing for both.
+ */
+export const mailSchema = mailboxSchema
+  .omit({ guestKey: true })
+  .extend({ close: z.literal(true) })
+  .partial();
 
 export type Mail = z.infer<typeof mailSchema>;
 
