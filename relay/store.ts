@@ -24,7 +24,7 @@ export interface RecordStore {
   listRecords(group: Group, afterNumber: number): Promise<PushedRecord[]>;
   /** How much those of these records that exist take up. */
   measure(groupId: string, ids: string[]): Promise<Usage>;
-  /** Stores a push at once, unless the group's newest is no longer `afterPushId`. */
+  /** Stores a push whole. False if another has followed `afterPushId`, or is being stored now. */
   commitPush(afterPushId: string | null, next: Group, records: SealedRecord[]): Promise<boolean>;
 }
 

@@ -47,6 +47,7 @@ export async function migrate(pool: Pool): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query('BEGIN');
+    await client.query('SET LOCAL lock_timeout = 0; SET LOCAL statement_timeout = 0');
     // Several relays may start at once.
     await client.query("SELECT pg_advisory_xact_lock(hashtext('leeway relay migrations'))");
     await client.query('CREATE TABLE IF NOT EXISTS migrations (number integer PRIMARY KEY)');

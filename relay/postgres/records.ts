@@ -7,10 +7,11 @@ const CREATE_GROUP = `
   ON CONFLICT DO NOTHING`;
 
 // The row's lock makes pushes commit in the order of their numbers. With a sequence they would
-// not, and readers would miss records.
+// not, and readers would miss records. A push that finds the row locked is about to be stale, so
+// it is refused at once. Waiting would hold a connection that other groups need.
 const ADVANCE_GROUP = `
   UPDATE groups SET push_number = $2, push_id = $3, record_count = $4, byte_count = $5
-  WHERE id = $1 AND push_id = $6`;
+  WHERE id = (SELECT id FROM groups WHERE id = $1 AND push_id = $6 FOR NO KEY UPDATE SKIP LOCKED)`;
 
 export function postgresRecords(pool: Pool): RecordStore {
   return {

@@ -1,5 +1,6 @@
 // The relay as it is deployed: real processes on one PostgreSQL database.
 
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createRelayClient } from '@/services/sync/relayClient';
 import { openApp } from '@/state/app';
 import { deviceWith } from '../support/archives';
@@ -98,6 +99,8 @@ describeWithPostgres('on PostgreSQL', () => {
           reading = reading.then((readUpTo) => catchUp(relays[sent % 2].client, readUpTo, seen));
         } catch (error) {
           if (error.reason !== 'staleCursor') throw error;
+          // A device backs off too, or it would use up the group's requests.
+          await sleep(Math.random() * 50);
           cursor = await catchUp(client, cursor);
         }
       }

@@ -100,6 +100,14 @@ onBothStores((relay) => {
     expect((await pull()).records).toHaveLength(1);
   });
 
+  test('of pushes that race from one cursor, one is stored', async () => {
+    const { cursor } = await push(null, []);
+
+    await Promise.all([1, 2, 3, 4].map(() => push(cursor, sealedRecords(1))));
+
+    expect((await pull()).records).toHaveLength(1);
+  });
+
   test.each([
     ['pull', () => pull(randomUUID())],
     ['push', () => push(randomUUID(), [])],
