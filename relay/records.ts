@@ -8,6 +8,7 @@ import {
   type Push,
   type SealedRecord,
 } from '../src/domain/sync/relayProtocol';
+import type { Instant } from '../src/domain/time/time';
 import { limitRate, type RelayContext } from './rates';
 import type { Group, RecordStore, Usage } from './store';
 
@@ -15,12 +16,17 @@ const MAX_GROUP_RECORDS = 200_000;
 const MAX_GROUP_BYTES = 256 * 1024 * 1024;
 
 export async function pull(
-  { store: { records } }: RelayContext,
+  { store: { records }, now }: RelayContext,
   groupId: string,
   cursor: string | null,
 ): Promise<Page> {
-  const afterNumber = await numberOf(records, groupId, cursor);
   const group = await records.findGroup(groupId);
+  const today = utcDayOf(now());
+  if (group && group.lastUsedOn !== today) await records.markUsed(groupId, today);
+  // Most pulls are from a device that has everything.
+  if (cursor === group?.pushId) return { records: [], cursor, hasMore: false };
+
+  const afterNumber = await numberOf(records, groupId, cursor);
   if (!group) return { records: [], cursor: null, hasMore: false };
 
   const found = await records.listRecords(group, afterNumber);
@@ -55,7 +61,7 @@ export async function push(
   if (!group) await limitRate(context, 'groupsByAddress', address);
 
   const current = group ?? { id: groupId, pushNumber: 0, recordCount: 0, byteCount: 0 };
-  const next = await afterPush(records, current, batch.records);
+  const next = await afterPush(context, current, batch.records);
   if (growsPastCap(current, next)) throw new RelayRefusal('groupFull');
   if (!(await records.commitPush(batch.cursor, next, batch.records)))
     throw new RelayRefusal('staleCursor');
@@ -63,8 +69,8 @@ export async function push(
 }
 
 async function afterPush(
-  records: RecordStore,
-  group: Omit<Group, 'pushId'>,
+  { store: { records }, now }: RelayContext,
+  group: Omit<Group, 'pushId' | 'lastUsedOn'>,
   pushed: SealedRecord[],
 ): Promise<Group> {
   const replaced = await records.measure(
@@ -78,6 +84,7 @@ async function afterPush(
     pushNumber: group.pushNumber + 1,
     recordCount: group.recordCount + pushed.length - replaced.recordCount,
     byteCount: group.byteCount + pushedBytes - replaced.byteCount,
+    lastUsedOn: utcDayOf(now()),
   };
 }
 
@@ -96,4 +103,8 @@ async function numberOf(
   const pushNumber = cursor === null ? 0 : await records.findPushNumber(groupId, cursor);
   if (pushNumber === undefined) throw new RelayRefusal('unknownCursor');
   return pushNumber;
+}
+
+function utcDayOf(instant: Instant): string {
+  return new Date(instant).toISOString().slice(0, 10);
 }

@@ -11,6 +11,8 @@ export interface Group extends Usage {
   /** Of its newest push. Numbers order the pushes, and ids name them to devices. */
   pushNumber: number;
   pushId: string;
+  /** The UTC day of its last push or pull, as `2027-01-08`. */
+  lastUsedOn: string;
 }
 
 export interface PushedRecord extends SealedRecord {
@@ -26,6 +28,7 @@ export interface RecordStore {
   measure(groupId: string, ids: string[]): Promise<Usage>;
   /** Stores a push whole. False if another has followed `afterPushId`, or is being stored now. */
   commitPush(afterPushId: string | null, next: Group, records: SealedRecord[]): Promise<boolean>;
+  markUsed(groupId: string, day: string): Promise<void>;
 }
 
 export interface Offer {

@@ -71,6 +71,10 @@ function memoryRecords(): RecordStore {
       }
       return true;
     },
+    async markUsed(groupId, day) {
+      const group = groups.get(groupId);
+      if (group) group.head = { ...group.head, lastUsedOn: day };
+    },
   };
 }
 

@@ -41,6 +41,8 @@ const MIGRATIONS = [
      expires_at bigint NOT NULL
    );`,
   'ALTER TABLE pairings ADD COLUMN closed boolean NOT NULL DEFAULT false',
+  `ALTER TABLE groups
+     ADD COLUMN last_used_on date NOT NULL DEFAULT (now() AT TIME ZONE 'UTC')::date`,
 ];
 
 export async function migrate(pool: Pool): Promise<void> {

@@ -3,14 +3,15 @@ import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS } from '../../src/domain/sync/relayP
 import type { Group, RecordStore, Usage } from '../store';
 
 const CREATE_GROUP = `
-  INSERT INTO groups SELECT $1, $2, $3, $4, $5 WHERE $6::uuid IS NULL
+  INSERT INTO groups SELECT $1, $2, $3, $4, $5, $9 WHERE $6::uuid IS NULL
   ON CONFLICT DO NOTHING`;
 
 // The row's lock makes pushes commit in the order of their numbers. With a sequence they would
 // not, and readers would miss records. A push that finds the row locked is about to be stale, so
 // it is refused at once. Waiting would hold a connection that other groups need.
 const ADVANCE_GROUP = `
-  UPDATE groups SET push_number = $2, push_id = $3, record_count = $4, byte_count = $5
+  UPDATE groups
+  SET push_number = $2, push_id = $3, record_count = $4, byte_count = $5, last_used_on = $9
   WHERE id = (SELECT id FROM groups WHERE id = $1 AND push_id = $6 FOR NO KEY UPDATE SKIP LOCKED)`;
 
 export function postgresRecords(pool: Pool): RecordStore {
@@ -18,7 +19,8 @@ export function postgresRecords(pool: Pool): RecordStore {
     async findGroup(id) {
       const { rows } = await pool.query<Group>(
         `SELECT id, push_number AS "pushNumber", push_id AS "pushId",
-           record_count AS "recordCount", byte_count AS "byteCount"
+           record_count AS "recordCount", byte_count AS "byteCount",
+           to_char(last_used_on, 'YYYY-MM-DD') AS "lastUsedOn"
          FROM groups WHERE id = $1`,
         [id],
       );
@@ -76,9 +78,19 @@ export function postgresRecords(pool: Pool): RecordStore {
           afterPushId,
           ids,
           blobs,
+          next.lastUsedOn,
         ],
       );
       return rowCount === 1;
+    },
+
+    async markUsed(groupId, day) {
+      // A locked row is left for the next pull, so that no pull waits.
+      await pool.query(
+        `UPDATE groups SET last_used_on = $2
+         WHERE id = (SELECT id FROM groups WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED)`,
+        [groupId, day],
+      );
     },
   };
 }

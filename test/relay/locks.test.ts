@@ -23,6 +23,13 @@ onPostgres((relay) => {
     expect(await pushTenAtOnce()).toEqual(Array(10).fill({ status: 409, error: 'staleCursor' }));
   });
 
+  test("a day's first pull is served while the group's row is locked", async () => {
+    await lockRowsOf('groups');
+    relay.time = Date.UTC(2027, 0, 9);
+
+    expect((await relay.call('GET', '/records', { token })).records).toHaveLength(1);
+  });
+
   test('the same push is taken once the row is free', async () => {
     await lockRowsOf('groups');
     await push(token, cursor);

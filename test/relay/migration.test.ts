@@ -41,6 +41,14 @@ onPostgres((relay) => {
     expect((await relay.call('POST', '/records', { token, body })).status).toBe(200);
   });
 
+  test('its groups count as used at the upgrade, so none looks abandoned', async () => {
+    const { rows } = await relay.schema.query(
+      'SELECT FROM groups WHERE last_used_on >= current_date - 1',
+    );
+
+    expect(rows).toHaveLength(2);
+  });
+
   test('a code that was on offer can be redeemed', async () => {
     const body = { code: '1QKR9P', guestKey: randomHex() };
 

@@ -143,6 +143,18 @@ onBothStores((relay) => {
     });
   });
 
+  test.each([
+    ['push', (cursor) => push(cursor, [])],
+    ['pull with nothing new', (cursor) => pull(cursor)],
+  ])("a %s moves the group's last-used day", async (_, use) => {
+    const { cursor } = await push(null, []);
+    relay.time = Date.UTC(2027, 5, 30, 23, 59);
+
+    await use(cursor);
+
+    expect((await relay.store.records.findGroup(hashOf(token))).lastUsedOn).toBe('2027-06-30');
+  });
+
   describe('a full group', () => {
     const [held] = sealedRecords(1, 40);
     const editTo = (bytes) => [{ ...sealedRecords(1, bytes)[0], id: held.id }];
