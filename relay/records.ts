@@ -15,6 +15,13 @@ import type { Group, RecordStore, Usage } from './store';
 const MAX_GROUP_RECORDS = 200_000;
 const MAX_GROUP_BYTES = 256 * 1024 * 1024;
 
+/**
+ * A device's cursor names a push, so the newest are kept: about a month of daily typing. An older
+ * one is kept while it holds a record, since a page can end there.
+ */
+const KEPT_PUSHES = 10_000;
+const PUSHES_BETWEEN_PRUNES = 1000;
+
 export async function pull(
   { store: { records }, now }: RelayContext,
   groupId: string,
@@ -65,6 +72,8 @@ export async function push(
   if (growsPastCap(current, next)) throw new RelayRefusal('groupFull');
   if (!(await records.commitPush(batch.cursor, next, batch.records)))
     throw new RelayRefusal('staleCursor');
+  if (next.pushNumber % PUSHES_BETWEEN_PRUNES === 0)
+    await records.prunePushes(groupId, next.pushNumber - KEPT_PUSHES);
   return { cursor: next.pushId };
 }
 

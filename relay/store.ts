@@ -28,6 +28,8 @@ export interface RecordStore {
   measure(groupId: string, ids: string[]): Promise<Usage>;
   /** Stores a push whole. False if another has followed `afterPushId`, or is being stored now. */
   commitPush(afterPushId: string | null, next: Group, records: SealedRecord[]): Promise<boolean>;
+  /** Forgets the pushes up to `upToNumber` that no stored record belongs to. */
+  prunePushes(groupId: string, upToNumber: number): Promise<void>;
   markUsed(groupId: string, day: string): Promise<void>;
 }
 

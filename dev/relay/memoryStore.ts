@@ -71,6 +71,14 @@ function memoryRecords(): RecordStore {
       }
       return true;
     },
+    async prunePushes(groupId, upToNumber) {
+      const group = groups.get(groupId);
+      if (!group) return;
+      const inUse = new Set([...group.records.values()].map((record) => record.pushId));
+      for (const [pushId, pushNumber] of group.pushNumbers) {
+        if (pushNumber <= upToNumber && !inUse.has(pushId)) group.pushNumbers.delete(pushId);
+      }
+    },
     async markUsed(groupId, day) {
       const group = groups.get(groupId);
       if (group) group.head = { ...group.head, lastUsedOn: day };

@@ -84,6 +84,14 @@ export function postgresRecords(pool: Pool): RecordStore {
       return rowCount === 1;
     },
 
+    async prunePushes(groupId, upToNumber) {
+      await pool.query(
+        `DELETE FROM pushes WHERE group_id = $1 AND number <= $2
+         AND NOT EXISTS (SELECT FROM records WHERE group_id = $1 AND push_number = pushes.number)`,
+        [groupId, upToNumber],
+      );
+    },
+
     async markUsed(groupId, day) {
       // A locked row is left for the next pull, so that no pull waits.
       await pool.query(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hashOf } from '../../relay/caller';
-import { onBothStores } from './onBothStores';
+import { onBothStores, onPostgres } from './onBothStores';
 import { randomHex, sealedRecords } from './samples';
 
 const KIB = 1024;
@@ -155,6 +155,41 @@ onBothStores((relay) => {
     expect((await relay.store.records.findGroup(hashOf(token))).lastUsedOn).toBe('2027-06-30');
   });
 
+  describe('after 11,000 pushes', () => {
+    const makePush11000 = async () => push(await setGroup({ pushNumber: 10_999 }), []);
+
+    test.each([
+      [1001, 200],
+      [1000, 410],
+    ])('the cursor of push %d, which holds no record, gets %d', async (pushNumber, status) => {
+      await push(null, []);
+      const cursor = await setGroup({ pushNumber });
+
+      await makePush11000();
+
+      expect((await pull(cursor)).status).toBe(status);
+    });
+
+    test('a new device still pages through the oldest records', async () => {
+      await pushInTurn(sealedRecords(200), sealedRecords(200), sealedRecords(50));
+
+      await makePush11000();
+
+      expect(await pageSizes()).toEqual([200, 200, 50]);
+    });
+
+    test("another group's first cursor still works", async () => {
+      const other = { token: randomHex() };
+      const { cursor } = await push(null, [], other);
+      await push(cursor, [], other);
+      await push(null, []);
+
+      await makePush11000();
+
+      expect((await pull(cursor, other)).status).toBe(200);
+    });
+  });
+
   describe('a full group', () => {
     const [held] = sealedRecords(1, 40);
     const editTo = (bytes) => [{ ...sealedRecords(1, bytes)[0], id: held.id }];
@@ -208,5 +243,21 @@ onBothStores((relay) => {
       replies.push(await push(null, [], { token: randomHex() }));
 
     expect(replies.findIndex(({ status }) => status === 429)).toBe(20);
+  });
+});
+
+onPostgres((relay) => {
+  const push = (cursor) =>
+    relay.call('POST', '/records', { token, body: { cursor, records: sealedRecords(1) } });
+
+  test("of a year's 110,000 pushes, the newest 10,000 stay, and the first, which holds a record", async () => {
+    await push(null);
+    await relay.schema.query(`
+      INSERT INTO pushes SELECT id, gen_random_uuid(), generate_series(2, 109999) FROM groups;
+      UPDATE groups SET push_number = number, push_id = pushes.id FROM pushes WHERE number = 109999`);
+
+    await push((await relay.store.records.findGroup(hashOf(token))).pushId);
+
+    expect((await relay.schema.query('SELECT FROM pushes')).rowCount).toBe(10_001);
   });
 });
