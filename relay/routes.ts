@@ -14,11 +14,13 @@ import { offerCode, redeemCode, visitMailbox } from './pairing';
 import { limitRate, type RelayContext } from './rates';
 import { pull, push } from './records';
 import { reasonFor } from './refusals';
+import { timeoutOptions, TIMEOUTS, type Timeouts } from './timeouts';
 
 export interface RelayOptions {
   logger?: FastifyServerOptions['logger'];
   /** Addresses or CIDR ranges, with commas, whose `X-Forwarded-For` counts. */
   trustedProxies?: string;
+  timeouts?: Timeouts;
 }
 
 const fieldsSchema = z.looseObject({});
@@ -26,6 +28,7 @@ const fieldsSchema = z.looseObject({});
 export function createRelay(context: RelayContext, options: RelayOptions = {}): FastifyInstance {
   // Base64 makes a full batch a third larger. Requests are not logged: they name their callers.
   const server = fastify({
+    ...timeoutOptions(options.timeouts ?? TIMEOUTS),
     logger: options.logger,
     trustProxy: proxyMatcher(options.trustedProxies),
     bodyLimit: 1.5 * protocol.MAX_BATCH_BYTES,
