@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../src/domain/time/time';
 import { connectToPostgres } from './postgres/postgresStore';
 import { createRelay } from './routes';
+import { shutDownOnSignals } from './shutdown';
 
 const NO_DATABASE =
   'Set it to the address of a PostgreSQL database, such as postgres://user@host/leeway.';
@@ -29,7 +30,7 @@ async function serve(): Promise<void> {
     clearInterval(sweeper);
     await store.close();
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  shutDownOnSignals(server);
 
   await server.listen({ host: HOST, port: PORT });
 }

@@ -11,6 +11,7 @@ import { describeWithPostgres } from './onBothStores';
 import { createScratchSchema } from './postgres';
 import { spawnRelay, startRelay, stopRelays } from './relayProcess';
 import { randomHex, sealedRecords } from './samples';
+import { openUpload } from './upload';
 
 afterEach(stopRelays);
 
@@ -38,6 +39,50 @@ describeWithPostgres('on PostgreSQL', () => {
     relay.child.kill('SIGTERM');
 
     expect(await relay.exit).toEqual([0, null]);
+  });
+
+  test('a signal to `npm run relay` reaches the relay', async () => {
+    const relay = await startRelay(
+      { DATABASE_URL: schema.url },
+      { command: ['npm', 'run', 'relay'] },
+    );
+
+    relay.child.kill('SIGTERM');
+
+    expect(await relay.exit).toEqual([0, null]);
+  });
+
+  // Had it reached its deadline of eight seconds, it would exit with 1.
+  test('it shuts down before its deadline with a stalled upload open', async () => {
+    const relay = await startWithClient();
+    (await openUpload(relay.address)).send(1000);
+
+    relay.child.kill('SIGTERM');
+
+    expect(await relay.exit).toEqual([0, null]);
+  });
+
+  test('an upload under way is finished as it shuts down, also if the signal comes twice', async () => {
+    const relay = await startWithClient();
+    const upload = await openUpload(relay.address);
+    relay.child.kill('SIGTERM');
+    await eventually(() => relay.log.includes('Shutting down'));
+    relay.child.kill('SIGTERM');
+
+    upload.finish();
+
+    expect([await upload.outcome, await relay.exit]).toEqual([200, [0, null]]);
+  });
+
+  test('it exits at its deadline if the database does not answer', async () => {
+    const relay = await startWithClient();
+    await schema.query("ALTER TABLE groups ADD CHECK (pg_sleep(12)::text = '')");
+    (await openUpload(relay.address)).finish();
+
+    relay.child.kill('SIGTERM');
+
+    expect(await relay.exit).toEqual([1, null]);
+    expect(relay.log).toContain('database work unfinished');
   });
 
   test('in a 128 MB heap, it refuses twenty pushes of 500,000 records at once', async () => {

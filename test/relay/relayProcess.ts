@@ -3,10 +3,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+const WITH_NODE = [process.execPath, '--import', 'tsx', 'relay/main.ts'];
+
 let running = [];
 
-export function spawnRelay(environment, options = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'relay/main.ts'], {
+export function spawnRelay(environment, { command = WITH_NODE, ...options } = {}) {
+  const child = spawn(command[0], command.slice(1), {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
     ...options,
   });
@@ -31,7 +33,7 @@ export async function startRelay(environment, options = {}) {
 }
 
 export async function stopRelays() {
-  for (const { child } of running) child.kill('SIGKILL');
+  for (const { child } of running) child.kill();
   await Promise.all(running.map((relay) => relay.exit));
   running = [];
 }
