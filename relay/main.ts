@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../src/domain/time/time';
+import { logCounts } from './counts';
 import { connectToPostgres } from './postgres/postgresStore';
 import { createRelay } from './routes';
 import { shutDownOnSignals } from './shutdown';
@@ -30,6 +31,7 @@ async function serve(): Promise<void> {
     clearInterval(sweeper);
     await store.close();
   });
+  logCounts(server);
   shutDownOnSignals(server);
 
   await server.listen({ host: HOST, port: PORT });

@@ -85,6 +85,18 @@ describeWithPostgres('on PostgreSQL', () => {
     expect(relay.log).toContain('database work unfinished');
   });
 
+  test("its log has the counts, and no caller's address, token, group or record id", async () => {
+    const relay = await startWithClient();
+    const headers = { authorization: `Bearer ${randomHex()}`, 'x-forwarded-for': '198.51.100.7' };
+    for (const path of ['/records', `/records?cursor=${randomHex()}`, `/unknown/${randomHex()}`])
+      await fetch(relay.address + path, { headers });
+
+    await stopRelays();
+
+    expect(relay.log).toContain('"requests":3,"refusals":{"badRequest":1}');
+    expect(relay.log).not.toMatch(/198\.51\.100\.7|[0-9a-f]{64}/);
+  });
+
   test('in a 128 MB heap, it refuses twenty pushes of 500,000 records at once', async () => {
     const { address } = await startRelay({
       DATABASE_URL: schema.url,
