@@ -85,9 +85,11 @@ export function postgresRecords(pool: Pool): RecordStore {
     },
 
     async prunePushes(groupId, upToNumber) {
+      // Not NOT EXISTS: in a group that it takes for small, the planner would then compare every
+      // push with every record.
       await pool.query(
         `DELETE FROM pushes WHERE group_id = $1 AND number <= $2
-         AND NOT EXISTS (SELECT FROM records WHERE group_id = $1 AND push_number = pushes.number)`,
+         AND (SELECT count(*) FROM records WHERE group_id = $1 AND push_number = pushes.number) = 0`,
         [groupId, upToNumber],
       );
     },
