@@ -20,6 +20,7 @@ const PLUS = '<path d="M0 -40 V40 M-40 0 H40"/>';
 
 const PICTURES: Record<string, Picture> = {
   icon: { pixels: 1024, share: 0.66, ink: light.onAccent, ground: light.accent },
+  mark: { pixels: 192, share: 0.66, ink: light.onAccent, ground: light.accent },
   'icon-foreground': { pixels: 1024, share: 0.46, ink: light.onAccent },
   'notification-icon': { pixels: 96, share: 0.92, ink: light.onAccent },
   'shortcut-add': { pixels: 512, share: 0.32, ink: light.onAccent, shape: PLUS },

@@ -11,6 +11,7 @@ interface ChipProps {
   onPress: () => unknown;
   /** For a label that makes sense only beside what is on screen. */
   spokenLabel?: string;
+  spokenValue?: string;
   icon?: IconName;
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,6 +21,7 @@ export function Chip({
   label,
   onPress,
   spokenLabel = label,
+  spokenValue,
   icon,
   selected,
   style,
@@ -29,6 +31,7 @@ export function Chip({
   return (
     <Tappable
       aria-label={spokenLabel}
+      aria-valuetext={spokenValue}
       aria-selected={selected}
       onPress={onPress}
       style={[styles.chip, selected && styles.selected, style]}

@@ -8,13 +8,14 @@ interface IconButtonProps {
   label: string;
   icon: IconName;
   onPress: () => unknown;
+  filled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, onPress, filled }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={20} />
+    <Tappable aria-label={label} onPress={onPress} style={[styles.button, filled && styles.filled]}>
+      <Icon name={icon} color={filled ? 'onAccent' : 'text'} size={20} />
     </Tappable>
   );
 }
@@ -26,4 +27,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: corner.xl,
     backgroundColor: colors.well,
   },
+  filled: { backgroundColor: colors.accent },
 }));

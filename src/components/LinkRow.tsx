@@ -14,7 +14,7 @@ export function LinkRow({ label, detail, icon, onPress }: LinkRowProps): ReactEl
   return (
     <Tappable aria-label={label} accessibilityHint={detail} onPress={onPress} style={rowStyle}>
       <Icon name={icon} color="accentText" />
-      <RowText label={label} detail={detail} />
+      <RowText label={label} detail={detail} maxLabelLines={2} />
       <Icon name="chevron-forward" color="mutedText" size={18} />
     </Tappable>
   );

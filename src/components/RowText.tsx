@@ -6,15 +6,27 @@ import { space } from './theme';
 /** The layout of a row that holds a `RowText` beside an icon or a control. */
 export const rowStyle: ViewStyle = { flexDirection: 'row', alignItems: 'center', gap: space.md };
 
+/** The layout of a row with one thing at each end, which breaks in two when text is large. */
+export const spreadStyle: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  columnGap: space.md,
+};
+
 interface RowTextProps {
   label: string;
   detail?: string;
+  maxLabelLines?: number;
 }
 
-export function RowText({ label, detail }: RowTextProps): ReactElement {
+export function RowText({ label, detail, maxLabelLines }: RowTextProps): ReactElement {
   return (
     <View style={styles.text}>
-      <Text variant="label">{label}</Text>
+      <Text variant="label" numberOfLines={maxLabelLines}>
+        {label}
+      </Text>
       {detail ? (
         <Text variant="caption" color="mutedText">
           {detail}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { Shortcut } from '@/domain/settings/shortcuts';
 import { useApp } from './useApp';
@@ -8,4 +9,10 @@ export function useShortcut(shortcut: Shortcut, action: () => unknown): void {
   const run = useEffectEvent(action);
 
   useEffect(() => keyboard.onShortcut(shortcut, () => run()), [keyboard, shortcut]);
+}
+
+/** As `useShortcut`, but only while the component's screen is the one in front. */
+export function useScreenShortcut(shortcut: Shortcut, action: () => unknown): void {
+  const isInFront = useIsFocused();
+  useShortcut(shortcut, () => isInFront && action());
 }

@@ -41,9 +41,9 @@ test.each([
   [501, 0, 'Dishes'],
   [40, 25, 'Dishes'],
 ])(
-  'two taps on "Done with this", %i ms and %i pt apart, bring %s forward',
+  'two taps on "Mark done", %i ms and %i pt apart, bring %s forward',
   async (gapMs, apartPt, task) => {
-    await doubleTap('Done with this', 'Done with this', { gapMs, apartPt });
+    await doubleTap('Mark done', 'Mark done', { gapMs, apartPt });
 
     expect(screen.getByText(task)).toBeOnTheScreen();
   },
@@ -51,17 +51,17 @@ test.each([
 
 test('a second tap that a busy app hears of late is still part of the first', async () => {
   eventTimeMs += 10_000;
-  await tap('Done with this', { pageX: 100, pageY: 100, timestamp: eventTimeMs });
+  await tap('Mark done', { pageX: 100, pageY: 100, timestamp: eventTimeMs });
 
   await watchUntil(at('10:00:02'));
-  await tap('Done with this', { pageX: 100, pageY: 100, timestamp: eventTimeMs + 200 });
+  await tap('Mark done', { pageX: 100, pageY: 100, timestamp: eventTimeMs + 200 });
 
   expect(screen.getByText('Email')).toBeOnTheScreen();
 });
 
 test('presses by a screen reader all count', async () => {
-  await tap('Done with this');
-  await tap('Done with this');
+  await tap('Mark done');
+  await tap('Mark done');
 
   expect(screen.getByText('Dishes')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ describe('a double tap', () => {
   test("on the Countdowns sheet's Close does not mark the task done", async () => {
     await tap('Keep an eye on');
 
-    await doubleTap('Close', 'Done with this');
+    await doubleTap('Close', 'Mark done');
 
     expect(screen.getByText('Laundry')).toBeOnTheScreen();
   });

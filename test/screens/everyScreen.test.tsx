@@ -12,7 +12,7 @@ const SYNC_ON = ['Settings', 'Sync', 'Turn on sync', 'I have written them down']
 /** The way to each screen: a name is a tap, and a number is so many minutes away from the app. */
 const SCREENS = {
   Launchpad: [],
-  'an empty Launchpad': ['Done with this', 1, 'Done with this'],
+  'an empty Launchpad': ['Mark done', 1, 'Mark done'],
   Tasks: ['Tasks'],
   'the task editor': ['Tasks', 'Edit Email'],
   Runway: ['Settings', 'Runway', 'Now', 'Start'],

@@ -5,6 +5,7 @@ import {
   changeSetting,
   enter,
   killAndReopenAt,
+  leaveUntil,
   openLeeway,
   screen,
   startFirstBlock,
@@ -18,6 +19,112 @@ test('a fresh install asks for one thing, and has no demo tasks', async () => {
 
   expect(screen.getByLabelText("What's one thing?")).toBeOnTheScreen();
   expect(storage.rows('tasks')).toEqual([]);
+});
+
+test('a fresh install says what the app is called', async () => {
+  await openLeeway();
+
+  expect(screen.getByRole('heading', { name: 'Leeway' })).toBeOnTheScreen();
+});
+
+test.each(['Sync', 'Export and import'])('a fresh install leads to %s', async (name) => {
+  await openLeeway();
+  await tap('Moving from another device?');
+
+  await tap(name);
+
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+test('a title of only invisible characters makes no task', async () => {
+  await openLeeway();
+
+  await enter("What's one thing?", '\u200b\u3164');
+
+  expect(screen.getByText('Give the task a few words.')).toBeOnTheScreen();
+});
+
+test('a length chip fills the field, and the ring says when the block would end', async () => {
+  await openLeeway();
+  await enter("What's one thing?", 'Write the report');
+
+  await tap('45 minutes');
+
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('45');
+  expect(screen.getByText('Until 10:45')).toBeOnTheScreen();
+});
+
+test('"Add a first move" opens the editor on that field', async () => {
+  await openLeeway();
+  await enter("What's one thing?", 'Write the report');
+
+  await tap(/Add a first move/);
+
+  expect(screen.getByLabelText('First move')).toHaveProp('autoFocus', true);
+});
+
+describe('after a block of 25 minutes that took 32,', () => {
+  let device;
+
+  async function stopAt(time) {
+    await leaveUntil(device, at(time));
+    await tap('Stop');
+    await leaveUntil(device, at(time) + 10_000);
+  }
+
+  beforeEach(async () => {
+    device = await openLeeway();
+    await startFirstBlock(25);
+    await stopAt('10:32:00');
+  });
+
+  test('"Last time" opens that block', async () => {
+    await tap('Last time: planned 25 minutes, worked 32 minutes');
+
+    expect(screen.getByLabelText('Ended: 10:32')).toBeOnTheScreen();
+  });
+
+  test('the door does not replace the length', async () => {
+    await tap('Two minutes');
+    await tap('Start');
+
+    await stopAt('10:40:00');
+
+    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('25');
+  });
+
+  test('"Not now" does not replace the length', async () => {
+    await changeSetting('Runway');
+    await enter('Minutes', '90');
+
+    await tap('Not now');
+
+    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('25');
+  });
+});
+
+describe('during a block, Now', () => {
+  beforeEach(async () => {
+    const device = await openLeeway();
+    await startFirstBlock(25);
+    await leaveUntil(device, at('10:31:02'));
+    await tap('Minimise');
+  });
+
+  test('shows its ring and how far over it is', () => {
+    expect(screen.getByRole('timer')).toHaveTextContent(/^31:02/);
+    expect(screen.getByText('Over by 6 min')).toBeOnTheScreen();
+  });
+
+  test("shows the block's task, also when another is put in front", async () => {
+    await tap('Tasks');
+    await enter('New task', 'Email');
+
+    await tap('Put in front: Email');
+
+    expect(screen.getByText('Write the report')).toBeOnTheScreen();
+    expect(screen.queryByText('Email')).toBeNull();
+  });
 });
 
 test('there is no default length', async () => {
@@ -89,6 +196,29 @@ describe('with the runway on', () => {
     await tap('Ready');
 
     expect(screen.getByText('Started 10:30 · planned until 10:55')).toBeOnTheScreen();
+  });
+
+  test('it follows an edit to its task', async () => {
+    await enterRunway();
+    await tap('Minimise');
+    await tap(/First move: Open the file/);
+    await type('Task', 'Write the summary');
+    await tap('Save');
+
+    await tap('Back to the timer');
+
+    expect(screen.getByText('Write the summary')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['marked done', ['Mark done: Write the report']],
+    ['deleted', ['Edit Write the report', 'Delete task']],
+  ])('it goes when its task is %s', async (_, way) => {
+    const { storage } = await enterRunway();
+
+    for (const name of ['Minimise', 'Tasks', ...way]) await tap(name);
+
+    expect(storage.rows('blocks')).toEqual([]);
   });
 
   test('"Not now" goes back and leaves no record', async () => {

@@ -94,7 +94,7 @@ test("the lock screen's Stop does not open Running a second time", async () => {
 
   await actAndSettle(router.back);
 
-  expect(screen.getByLabelText('Back to your block')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Back to the timer')).toBeOnTheScreen();
 });
 
 test('a block opened over a sheet with unsaved text goes back to that sheet when it ends', async () => {

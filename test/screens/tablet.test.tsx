@@ -61,7 +61,7 @@ describe('shortcuts', () => {
   });
 
   test('U undoes', async () => {
-    await tap('Done with this');
+    await tap('Mark done');
 
     await press('KeyU');
 

@@ -37,17 +37,17 @@ test('the Launchpad shows only the first open task', async () => {
   expect(screen.queryByText('Email')).toBeNull();
 });
 
-test('"Done with this" brings the next task forward', async () => {
+test('"Mark done" brings the next task forward', async () => {
   await openWithTasks();
 
-  await tap('Done with this');
+  await tap('Mark done');
 
   expect(screen.getByText('Email')).toBeOnTheScreen();
 });
 
 test('the offer to undo goes away by itself', async () => {
   await openWithTasks();
-  await tap('Done with this');
+  await tap('Mark done');
 
   await watchUntil(at('10:00:09'));
   expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
@@ -61,6 +61,42 @@ test('a new task goes at the end', async () => {
   await enter('New task', 'Shopping');
 
   expect(listed()).toEqual(['Laundry', 'Email', 'Dishes', 'Shopping']);
+});
+
+test('a new task beyond the rows that are shown is named under the field', async () => {
+  await openTasks(Array.from({ length: 30 }, (_, index) => `Task ${index}`));
+
+  await enter('New task', 'Shopping');
+
+  expect(screen.getByText('Added at the end: Shopping')).toBeOnTheScreen();
+});
+
+test('"Put in front" closes the sheet', async () => {
+  await openTasks();
+
+  await tap('Put in front: Dishes');
+
+  expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+});
+
+test('a done task can be put back, at the end', async () => {
+  await openTasks();
+  await tap('Mark done: Laundry');
+  await tap('Done tasks');
+
+  await tap('Put back: Laundry');
+
+  expect(listed()).toEqual(['Email', 'Dishes', 'Laundry']);
+});
+
+test('done tasks can be reached when no task is open', async () => {
+  await openWithTasks(['Laundry']);
+  await tap('Mark done');
+
+  await tap('Tasks');
+  await tap('Done tasks');
+
+  expect(screen.getByLabelText('Put back: Laundry')).toBeOnTheScreen();
 });
 
 test('a half-typed task is still there after closing the sheet', async () => {

@@ -28,9 +28,9 @@ const listed = () =>
 describe('after two tasks are marked done, six seconds apart,', () => {
   beforeEach(async () => {
     await tap('Tasks');
-    await tap('Done with Laundry');
+    await tap('Mark done: Laundry');
     await watchUntil(at('10:00:06'));
-    await tap('Done with Email');
+    await tap('Mark done: Email');
   });
 
   test('one bar names the newest', () => {
@@ -60,7 +60,7 @@ test('a Stop can still be undone after something newer has been', async () => {
   await watchUntil(at('10:00:02'));
   await tap('Minimise');
   await tap('Tasks');
-  await tap('Done with Email');
+  await tap('Mark done: Email');
 
   await tap('Undo');
 
@@ -69,10 +69,11 @@ test('a Stop can still be undone after something newer has been', async () => {
 
 test('Undo after a reorder puts the task back in its place', async () => {
   await tap('Tasks');
-  await tap('Done with Email');
+  await tap('Mark done: Email');
   await tap('Put in front: Post');
 
   await tap('Undo');
+  await tap('Tasks');
 
   expect(listed()).toEqual(['Post', 'Email', 'Laundry', 'Dishes']);
 });
@@ -89,7 +90,7 @@ test('Undo of "Delete task" keeps a first move that was just typed', async () =>
 
 test('an Undo that storage refuses stays on offer until it is mended', async () => {
   muteWarnings();
-  await tap('Done with this');
+  await tap('Mark done');
   device.storage.refuseWrites();
   await tap('Undo');
 

@@ -1,6 +1,10 @@
 import type { Cue } from '../cue/cue';
+import { shortenTo } from '../text/input';
 import { MINUTE_MS, SECOND_MS, soonestAfter, type Instant } from '../time/time';
+import { remainingText } from '../time/timeText';
 import type { Timer } from './timer';
+
+const SHORT_NAME_LENGTH = 10;
 
 /** Its state is not stored: that follows from these instants, however late the app is opened. */
 export interface Countdown extends Timer {
@@ -46,6 +50,21 @@ export function dismissCountdown(countdown: Countdown, now: Instant): Countdown 
 /** When the next of these rings, if any is still to. */
 export function nextRing(countdowns: Countdown[], now: Instant): Instant | null {
   return soonestAfter(now, countdowns.map(ringsAt));
+}
+
+export function remainingSec(countdown: Countdown, now: Instant): number {
+  return Math.ceil((ringsAt(countdown) - now) / SECOND_MS);
+}
+
+/** Names the next to ring, and counts the others that are still to: "Pasta 6 min · +1". */
+export function soonestText(countdowns: Countdown[], now: Instant): string | null {
+  const [soonest, ...others] = countdowns
+    .filter((countdown) => ringsAt(countdown) > now)
+    .sort((a, b) => ringsAt(a) - ringsAt(b));
+  if (!soonest) return null;
+  const left = remainingText(remainingSec(soonest, now), { showSeconds: false });
+  const text = `${shortenTo(SHORT_NAME_LENGTH, soonest.name)} ${left}`;
+  return others.length === 0 ? text : `${text} · +${others.length}`;
 }
 
 export function ringAgainLabel(ringAgainMin: number): string {

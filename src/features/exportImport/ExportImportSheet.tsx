@@ -15,7 +15,7 @@ export function ExportImportSheet(): ReactElement {
   const { transfers } = useApp();
   const { transfer } = useStore(transfers);
   return (
-    <SheetFrame title="Your archive">
+    <SheetFrame title="Export and import">
       <Body>
         {transfer.stage === 'exported' && <ExportedFiles {...transfer} />}
         {transfer.stage === 'imported' && <ImportReport {...transfer.result} />}

@@ -13,7 +13,7 @@ const EMPTY = (
   <EmptyState
     icon="calendar-clear-outline"
     title="Nothing here yet."
-    detail="Each block shows up here, however it ends."
+    detail="A block is one stretch of work, from Start to Stop. Each is listed here, however it ends."
   />
 );
 

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { FieldMessage } from '@/components/FieldMessage';
-import { Ring } from '@/components/Ring';
 import { FittedRing } from '@/components/FittedRing';
-import { space } from '@/components/theme';
+import { Ring } from '@/components/Ring';
 import { Wrap } from '@/components/Wrap';
-import { DOOR_LENGTH_MIN, parseLengthMin } from '@/domain/time/length';
 import type { Task } from '@/domain/task/task';
+import { DOOR_LENGTH_MIN, parseLengthMin } from '@/domain/time/length';
+import { LengthChip, LengthChips } from '@/features/running/LengthChips';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
-import { useShortcut } from '@/hooks/useShortcut';
+import { useScreenShortcut } from '@/hooks/useShortcut';
 import { useTypedValue } from '@/hooks/useTypedValue';
+import { CurrentTask } from './CurrentTask';
+import { LaunchpadLayout, launchpadStyles } from './LaunchpadLayout';
 import { MinutesInput } from './MinutesInput';
 import { TasksButton } from './TasksButton';
 
-const RING_SIZE = 220;
-const DOOR = String(DOOR_LENGTH_MIN);
+const RING_SIZE = 250;
+const SMALLEST_RING_SIZE = 140;
 
 export function StartForm({ task }: { task: Task }): ReactElement {
   const { block } = useApp();
   const length = useTypedValue(parseLengthMin, useSetting('lastLengthMin')?.toString());
-  const { value, message, onChangeText } = length.field;
 
   function start(): void {
     const lengthMin = length.read();
@@ -31,38 +31,31 @@ export function StartForm({ task }: { task: Task }): ReactElement {
     void block.start(task, lengthMin.value);
   }
 
-  useShortcut('start', start);
+  useScreenShortcut('start', start);
 
   return (
-    <>
-      <View style={styles.length}>
+    <LaunchpadLayout
+      aboveButtons={<FieldMessage message={length.field.message} centered />}
+      buttons={
+        <>
+          <Button label="Start" icon="play" onPress={start} style={launchpadStyles.mainButton} />
+          <TasksButton />
+        </>
+      }
+    >
+      <CurrentTask task={task} />
+      <View style={launchpadStyles.middle}>
         <FittedRing
           fullSize={RING_SIZE}
-          smallestSize={128}
-          ring={(size) => <Ring size={size} share={parseLengthMin(value).ok ? 1 : 0} />}
-          inside={(size) => (
-            <MinutesInput
-              ringSize={size}
-              value={value}
-              onChangeText={onChangeText}
-              onSubmitEditing={start}
-            />
-          )}
+          smallestSize={SMALLEST_RING_SIZE}
+          ring={(size) => <Ring size={size} share={length.parsed.ok ? 1 : 0} />}
+          inside={(size) => <MinutesInput ringSize={size} length={length} onSubmit={start} />}
         />
-        <FieldMessage message={message} centered />
         <Wrap centered>
-          <Chip label="Two minutes" selected={value === DOOR} onPress={() => onChangeText(DOOR)} />
+          <LengthChip length={length} minutes={DOOR_LENGTH_MIN} label="Two minutes" />
+          <LengthChips length={length} />
         </Wrap>
       </View>
-      <Wrap centered>
-        <Button label="Start" icon="play" onPress={start} style={styles.start} />
-        <TasksButton />
-      </Wrap>
-    </>
+    </LaunchpadLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  length: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
-  start: { flexGrow: 1 },
-});

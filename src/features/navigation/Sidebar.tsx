@@ -5,7 +5,8 @@ import { rowStyle } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
-import { OpenTasks } from '@/features/tasks/OpenTasks';
+import { NewTaskField } from '@/features/tasks/NewTaskField';
+import { TaskList } from '@/features/tasks/TaskList';
 import { SectionButton } from './SectionButton';
 import { SECTIONS } from './sections';
 
@@ -14,7 +15,7 @@ export function Sidebar({ openRoute }: { openRoute: string | undefined }): React
   const styles = useStyles();
   return (
     <SafeAreaView edges={['top', 'left', 'bottom']} style={styles.sidebar}>
-      <OpenTasks>
+      <TaskList>
         <View role="tablist" style={styles.sections}>
           {SECTIONS.map((section) => {
             const isOpen = section.route === openRoute;
@@ -31,7 +32,8 @@ export function Sidebar({ openRoute }: { openRoute: string | undefined }): React
         <Text role="heading" variant="lead">
           Tasks
         </Text>
-      </OpenTasks>
+        <NewTaskField />
+      </TaskList>
     </SafeAreaView>
   );
 }

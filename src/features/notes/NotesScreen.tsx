@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { bodyPadding } from '@/features/screenFrame/Body';
-import { HeaderButton } from '@/features/screenFrame/HeaderButton';
 import { TabFrame } from '@/features/screenFrame/TabFrame';
 import { useApp } from '@/hooks/useApp';
 import { usePages } from '@/hooks/usePages';
@@ -13,7 +13,7 @@ const EMPTY = (
   <EmptyState
     icon="document-text-outline"
     title="No notes yet."
-    detail="Park a thought or a link here, and get back to your one thing."
+    detail="Write down a thought or a link here, apart from your tasks."
   />
 );
 
@@ -23,9 +23,7 @@ export function NotesScreen(): ReactElement {
   return (
     <TabFrame
       title="Notes"
-      action={
-        <HeaderButton label="New note" icon="add" onPress={() => router.navigate('/note/new')} />
-      }
+      action={<Chip label="New note" icon="add" onPress={() => router.navigate('/note/new')} />}
     >
       <FlatList
         data={items}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
+import { PinnedText } from '@/components/PinnedText';
 import { space } from '@/components/theme';
 import { CountdownsButton } from '@/features/countdowns/CountdownsButton';
 import { FinishedCountdownRow } from '@/features/screenFrame/FinishedCountdownRow';
@@ -21,7 +22,9 @@ export function BlockScreen(): ReactElement {
       <View style={styles.header}>
         <IconButton label="Minimise" icon="chevron-down" onPress={router.back} />
         {/* In place of the button, so that a countdown's finish moves nothing else. */}
-        <FinishedCountdownRow otherwise={<CountdownsButton />} style={styles.finished} />
+        <PinnedText>
+          <FinishedCountdownRow otherwise={<CountdownsButton />} style={styles.finished} />
+        </PinnedText>
       </View>
       {live.state === 'runway' ? <Runway block={live} /> : <Running block={live} />}
     </Frame>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { space } from '@/components/theme';
 import { USUAL_LENGTHS_MIN } from '@/domain/time/length';
 import type { TypedValue } from '@/hooks/useTypedValue';
 
@@ -31,8 +33,12 @@ export function LengthChip({
   return (
     <Chip
       {...labels}
+      style={styles.chip}
       selected={parsed.ok && parsed.value === minutes}
       onPress={() => field.onChangeText(String(minutes))}
     />
   );
 }
+
+// Narrow enough for the Launchpad's four to share a row on the smallest phone.
+const styles = StyleSheet.create({ chip: { minWidth: 50, paddingHorizontal: space.md } });

@@ -7,14 +7,19 @@ import type { LiveBlock } from '@/domain/block/block';
 import { Body } from '@/features/screenFrame/Body';
 import { Footer } from '@/features/screenFrame/Footer';
 import { useApp } from '@/hooks/useApp';
-import { useShortcut } from '@/hooks/useShortcut';
+import { useScreenShortcut } from '@/hooks/useShortcut';
 
 export function Runway({ block }: { block: LiveBlock }): ReactElement {
   const { ready, leaveRunway } = useApp().block;
-  useShortcut('start', ready);
+  useScreenShortcut('start', ready);
   return (
     <>
       <Body style={styles.body}>
+        {block.firstMove !== null && (
+          <Text variant="heading" centered numberOfLines={3}>
+            {block.taskTitle}
+          </Text>
+        )}
         <Text variant="overline" color="mutedText" centered>
           {block.firstMove ? 'First move' : 'One thing'}
         </Text>

@@ -12,22 +12,36 @@ import { TitleRow, underTitle } from './TitleRow';
 interface TabFrameProps {
   title: string;
   action?: ReactNode;
-  /** Takes the place of the pill that leads back to a live block. */
-  buttons?: ReactElement;
   children: ReactNode;
 }
 
-export function TabFrame({ title, action, buttons, children }: TabFrameProps): ReactElement {
+/** A tab other than Now, with a pill that leads back to a live block. */
+export function TabFrame({ children, ...header }: TabFrameProps): ReactElement {
   const isFocused = useIsFocused();
-  const hasSidebar = useIsWide();
   const live = useLiveBlock();
-  const pill = isFocused && live && live.state !== 'stopping' && <BlockPill block={live} />;
+  return (
+    <BareTabFrame {...header}>
+      {children}
+      <TabFooter>
+        {isFocused && live && live.state !== 'stopping' && <BlockPill block={live} />}
+      </TabFooter>
+    </BareTabFrame>
+  );
+}
+
+/** For a tab that has a `TabFooter` of its own. */
+export function BareTabFrame({ title, action, children }: TabFrameProps): ReactElement {
+  const hasSidebar = useIsWide();
   return (
     <Frame edges={['top', 'right', hasSidebar ? 'bottom' : 'left']}>
       <TitleRow title={title} action={action} />
       <FinishedCountdownRow style={underTitle} />
       {children}
-      <Footer heightBelow={hasSidebar ? 0 : TAB_BAR_HEIGHT}>{buttons ?? pill}</Footer>
     </Frame>
   );
+}
+
+export function TabFooter({ children }: { children: ReactNode }): ReactElement {
+  const hasSidebar = useIsWide();
+  return <Footer heightBelow={hasSidebar ? 0 : TAB_BAR_HEIGHT}>{children}</Footer>;
 }

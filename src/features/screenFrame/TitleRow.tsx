@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PinnedText } from '@/components/PinnedText';
 import { Text } from '@/components/Text';
-import { MIN_TARGET, PINNED_TEXT_SCALE, space } from '@/components/theme';
+import { MIN_TARGET, space } from '@/components/theme';
 
 /** The margins of a row between the title and the screen's content. */
 export const underTitle = { marginHorizontal: space.lg, marginBottom: space.sm };
@@ -14,15 +15,12 @@ interface TitleRowProps {
 export function TitleRow({ title, action }: TitleRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Text
-        role="heading"
-        variant="title"
-        style={styles.title}
-        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-      >
-        {title}
-      </Text>
-      {action}
+      <PinnedText>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </PinnedText>
     </View>
   );
 }
@@ -37,5 +35,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 80 },
 });

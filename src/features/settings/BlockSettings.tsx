@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -10,6 +11,9 @@ export function BlockSettings(): ReactElement {
   return (
     <Section title="Blocks">
       <Card>
+        <Text variant="caption" color="mutedText">
+          A block is one stretch of work, from Start to Stop.
+        </Text>
         <SwitchRow
           label="Runway"
           detail="After Start, show the first move and wait until you are ready."

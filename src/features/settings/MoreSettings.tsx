@@ -1,29 +1,20 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/LinkRow';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { useApp } from '@/hooks/useApp';
+import { DataLinks } from './DataLinks';
 
 export function MoreSettings(): ReactElement {
   const isSyncing = useStore(useApp().sync, (state) => state.membership !== null);
   return (
     <>
       <Section title="Your data">
-        <Card>
-          <LinkRow
-            label="Sync"
-            detail={isSyncing ? 'On' : 'Off'}
-            icon="sync-outline"
-            onPress={() => router.navigate('/sync')}
-          />
-          <LinkRow
-            label="Export and import"
-            icon="folder-open-outline"
-            onPress={() => router.navigate('/export-import')}
-          />
-        </Card>
+        <DataLinks syncDetail={isSyncing ? 'On' : 'Off'} />
       </Section>
       <Section title="About Leeway">
         <Card>
@@ -38,6 +29,9 @@ export function MoreSettings(): ReactElement {
             onPress={() => router.navigate('/privacy')}
           />
         </Card>
+        <Text variant="caption" color="mutedText" centered>
+          Leeway {Constants.expoConfig?.version}
+        </Text>
       </Section>
     </>
   );

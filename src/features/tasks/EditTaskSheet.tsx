@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
@@ -7,9 +7,20 @@ import { useApp } from '@/hooks/useApp';
 import { TaskEditor } from './TaskEditor';
 
 export function EditTaskSheet(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const task = useStore(useApp().tasks, (state) => state.open.find((open) => open.id === id));
+  const { id, focus } = useLocalSearchParams<{ id: string; focus?: 'firstMove' }>();
+  const open = useStore(useApp().tasks, (state) => state.open.find((task) => task.id === id));
+  // Another device may mark the task done, or delete it, while something is being typed here.
+  const [lastSeen, setLastSeen] = useState(open);
+  if (open && open !== lastSeen) setLastSeen(open);
+
+  if (!lastSeen) return <CloseSheet />;
   return (
-    <SheetFrame title="Edit task">{task ? <TaskEditor task={task} /> : <CloseSheet />}</SheetFrame>
+    <SheetFrame title="Edit task">
+      <TaskEditor
+        task={lastSeen}
+        isStillOpen={open !== undefined}
+        startsOnFirstMove={focus === 'firstMove'}
+      />
+    </SheetFrame>
   );
 }

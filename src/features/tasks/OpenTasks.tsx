@@ -1,39 +1,41 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, {
   type SortableGridDragEndParams,
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import type { Task } from '@/domain/task/task';
-import { bodyPadding } from '@/features/screenFrame/Body';
 import { useApp } from '@/hooks/useApp';
-import { NewTaskField } from './NewTaskField';
-import { TaskCard } from './TaskCard';
+import { TaskRow } from './TaskRow';
 
 /** A list that can be dragged has to mount every row, so a long one is shown a part at a time. */
 const SHOWN_AT_A_TIME = 30;
 
-const renderTask: SortableGridRenderItem<Task> = ({ item, index }) => (
-  <TaskCard task={item} position={index} />
-);
-
 interface OpenTasksProps {
-  autoFocus?: boolean;
-  /** What stands above the tasks, and scrolls with them. */
-  children?: ReactNode;
+  /** The scroll view around the list, which a drag near its edge scrolls. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onPutInFront?: () => void;
+  onListLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function OpenTasks({ autoFocus, children }: OpenTasksProps): ReactElement {
+export function OpenTasks({ scrollRef, onPutInFront, onListLayout }: OpenTasksProps): ReactElement {
   const { tasks } = useApp();
   const open = useStore(tasks, (state) => state.open);
   const [shownCount, setShownCount] = useState(SHOWN_AT_A_TIME);
   const [refusedDrags, setRefusedDrags] = useState(0);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const renderTask = useCallback<SortableGridRenderItem<Task>>(
+    ({ item, index }) => <TaskRow task={item} position={index} onPutInFront={onPutInFront} />,
+    [onPutInFront],
+  );
 
   async function drop({ key, fromIndex, toIndex }: SortableGridDragEndParams<Task>): Promise<void> {
     if (fromIndex === toIndex) return;
@@ -41,34 +43,32 @@ export function OpenTasks({ autoFocus, children }: OpenTasksProps): ReactElement
     if (!(await tasks.move(key, toIndex))) setRefusedDrags(refusedDrags + 1);
   }
 
+  if (open.length === 0)
+    return <EmptyState icon="list" title="No open tasks" detail="Add one when you are ready." />;
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={styles.content}
-    >
-      {children}
-      <NewTaskField label="New task" autoFocus={autoFocus} />
-      {open.length === 0 && (
-        <EmptyState icon="list" title="No open tasks" detail="Add one when you are ready." />
-      )}
-      <Sortable.Grid
-        key={refusedDrags}
-        data={open.slice(0, shownCount)}
-        renderItem={renderTask}
-        onDragEnd={(drag) => void drop(drag)}
-        scrollableRef={scrollRef}
-        customHandle
-        dragActivationDelay={0}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        itemEntering={null}
-        itemExiting={null}
-        overDrag="vertical"
-        rowGap={space.md}
-      />
+    <>
+      <View style={styles.hint}>
+        <Icon name="arrow-up" color="mutedText" size={14} />
+        <Text variant="caption" color="mutedText" style={styles.hintText}>
+          Put in front makes a task your one thing.
+        </Text>
+      </View>
+      <Card onLayout={onListLayout} style={styles.list}>
+        <Sortable.Grid
+          key={refusedDrags}
+          data={open.slice(0, shownCount)}
+          renderItem={renderTask}
+          onDragEnd={(drag) => void drop(drag)}
+          scrollableRef={scrollRef}
+          customHandle
+          dragActivationDelay={0}
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          itemEntering={null}
+          itemExiting={null}
+          overDrag="vertical"
+        />
+      </Card>
       {open.length > shownCount && (
         <Button
           label="Show more tasks"
@@ -76,8 +76,12 @@ export function OpenTasks({ autoFocus, children }: OpenTasksProps): ReactElement
           onPress={() => setShownCount(shownCount + SHOWN_AT_A_TIME)}
         />
       )}
-    </Animated.ScrollView>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ content: { ...bodyPadding, gap: space.lg } });
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  hintText: { flex: 1 },
+  list: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+});

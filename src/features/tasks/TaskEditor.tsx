@@ -17,11 +17,22 @@ const wrapping: TextInputProps = {
   submitBehavior: 'blurAndSubmit',
 };
 
-export function TaskEditor({ task }: { task: Task }): ReactElement {
+interface TaskEditorProps {
+  task: Task;
+  isStillOpen: boolean;
+  startsOnFirstMove: boolean;
+}
+
+export function TaskEditor({
+  task,
+  isStillOpen,
+  startsOnFirstMove,
+}: TaskEditorProps): ReactElement {
   const { tasks } = useApp();
   const navigation = useNavigation();
   const title = useTypedValue(parseTitle, task.title);
   const firstMove = useTypedValue(parseFirstMove, task.firstMove ?? '');
+  const isEdited = title.isEdited || firstMove.isEdited;
   const [wasHeldBack, setWasHeldBack] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
 
@@ -45,17 +56,18 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
   }
 
   // Every way out saves, so a stray swipe or Back loses nothing.
-  usePreventRemove((title.isEdited || firstMove.isEdited) && !isLeaving, ({ data }) => {
+  usePreventRemove(isEdited && !isLeaving, ({ data }) => {
     void save().then((saved) => (saved ? navigation.dispatch(data.action) : setWasHeldBack(true)));
   });
 
-  if (isLeaving) return <CloseSheet />;
+  if (isLeaving || (!isStillOpen && !isEdited)) return <CloseSheet />;
   return (
     <Body>
       <Field label="Task" {...wrapping} {...title.field} />
       <Field
         label="First move"
-        placeholder="The smallest way in, such as opening the file"
+        placeholder="A small first step, such as opening the file"
+        autoFocus={startsOnFirstMove}
         {...wrapping}
         {...firstMove.field}
       />
@@ -63,7 +75,12 @@ export function TaskEditor({ task }: { task: Task }): ReactElement {
       {wasHeldBack && (
         <Button label="Leave without saving" kind="soft" onPress={() => setIsLeaving(true)} />
       )}
-      <Button label="Delete task" kind="plain" icon="trash-outline" onPress={remove} />
+      <Button
+        label="Delete task"
+        kind="plain"
+        icon="trash-outline"
+        onPress={async () => setIsLeaving(await remove())}
+      />
     </Body>
   );
 }

@@ -1,0 +1,1 @@
+export { MovingSheet as default } from '@/features/settings/MovingSheet';

@@ -1,0 +1,47 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { PinnedText } from '@/components/PinnedText';
+import type { LiveBlock } from '@/domain/block/block';
+import { BlockRing } from '@/features/running/BlockRing';
+import { PlanLine } from '@/features/running/PlanLine';
+import { LaunchpadLayout, launchpadStyles } from './LaunchpadLayout';
+import { TaskCard } from './TaskCard';
+import { TasksButton } from './TasksButton';
+
+const HEADINGS: Record<LiveBlock['state'], string> = {
+  runway: 'Waiting until you are ready',
+  running: 'Running',
+  stopping: 'Stopped',
+};
+
+export function BlockOnNow({ block }: { block: LiveBlock }): ReactElement {
+  // Now lies beneath Running, where a second ring would double the cost of each tick.
+  const isFocused = useIsFocused();
+  const task = { id: block.taskId, title: block.taskTitle, firstMove: block.firstMove };
+  return (
+    <LaunchpadLayout
+      buttons={
+        <>
+          <Button
+            label="Back to the timer"
+            onPress={() => router.navigate('/block')}
+            style={launchpadStyles.mainButton}
+          />
+          <TasksButton />
+        </>
+      }
+    >
+      <TaskCard heading={HEADINGS[block.state]} task={task} />
+      {isFocused && (
+        <View style={launchpadStyles.middle}>
+          <BlockRing block={block} />
+          <PinnedText>
+            <PlanLine block={block} />
+          </PinnedText>
+        </View>
+      )}
+    </LaunchpadLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/components/theme';
+import { OnlyInAppLine } from '@/features/cues/OnlyInAppLine';
+import { TimeCueRow } from '@/features/cues/TimeCueRow';
+import { Body } from '@/features/screenFrame/Body';
+import { TabFooter } from '@/features/screenFrame/TabFrame';
+
+interface LaunchpadLayoutProps {
+  buttons: ReactNode;
+  /** Stays in sight with the buttons, however the rest is scrolled. */
+  aboveButtons?: ReactNode;
+  children: ReactNode;
+}
+
+export function LaunchpadLayout({
+  buttons,
+  aboveButtons,
+  children,
+}: LaunchpadLayoutProps): ReactElement {
+  return (
+    <>
+      <Body style={styles.body}>
+        <TimeCueRow>
+          <OnlyInAppLine />
+        </TimeCueRow>
+        {children}
+      </Body>
+      <TabFooter>
+        {aboveButtons}
+        <View style={styles.buttons}>{buttons}</View>
+      </TabFooter>
+    </>
+  );
+}
+
+/** The main button, and the part between the task and the buttons. */
+export const launchpadStyles = StyleSheet.create({
+  mainButton: { flex: 1, paddingHorizontal: space.sm },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+});
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: space.md, paddingBottom: space.sm },
+  buttons: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+});
