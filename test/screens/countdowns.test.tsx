@@ -50,6 +50,25 @@ test('a countdown shows its remaining time', async () => {
   expect(screen.getByText('8:40')).toBeOnTheScreen();
 });
 
+test('a countdown says when it ends', async () => {
+  await openSheet();
+
+  await startCountdown('Pasta', 9);
+
+  expect(screen.getByText('Ends 10:09')).toBeOnTheScreen();
+});
+
+test('the header button names the soonest, and counts the rest', async () => {
+  await openSheet();
+  await startCountdown('Washing', 50);
+  await startCountdown('Pasta', 9);
+  await tap('Close');
+
+  await watchUntil(at('10:03:00'));
+
+  expect(screen.getByText('Pasta 6 min · +1')).toBeOnTheScreen();
+});
+
 describe('countdowns of 1 and 3 minutes, both finished,', () => {
   beforeEach(async () => {
     await openSheet();
@@ -183,10 +202,20 @@ describe('saved timers', () => {
     expect(cues.pendingTimes()).toEqual(['10:01:00']);
   });
 
-  test('are listed most recently used first', async () => {
+  test('keep their order while the sheet is open', async () => {
     await openSheet(['Tea', 'Eggs']);
 
     await tap('Start Eggs, 1 minute');
+
+    expect(savedTimers()).toEqual(['Tea · 1 min', 'Eggs · 1 min']);
+  });
+
+  test('are listed most recently used first when it next opens', async () => {
+    await openSheet(['Tea', 'Eggs']);
+    await tap('Start Eggs, 1 minute');
+
+    await tap('Close');
+    await tap('Keep an eye on');
 
     expect(savedTimers()).toEqual(['Eggs · 1 min', 'Tea · 1 min']);
   });
@@ -216,6 +245,16 @@ describe('saved timers', () => {
 
     expect(screen.getByText('You can keep 12 timers. Remove one first.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bread');
+  });
+
+  test('keep a refused 13th once one is removed, without leaving the form', async () => {
+    await openSheet(twelveNames);
+    await startAndKeep('Bread', 40);
+
+    await tap(/^Remove Timer 3/);
+    await tap('Start countdown');
+
+    expect(savedTimers()).toContain('Bread · 40 min');
   });
 
   test('let a refused 13th be started unsaved', async () => {

@@ -12,11 +12,7 @@ const MAX_LENGTH_SEC = 24 * 60 * 60;
 /** What a countdown is started from, and what a saved timer keeps. */
 export const timerSchema = z.object({
   name: textUpTo(60).min(1, 'Give it a name, such as Pasta.'),
-  lengthSec: z
-    .number()
-    .min(1, 'Choose a length of at least one second.')
-    .max(MAX_LENGTH_SEC, 'Choose a length of 24 hours or less.')
-    .int(),
+  lengthSec: z.int().min(1).max(MAX_LENGTH_SEC),
   sound: cueSoundSchema,
 });
 
@@ -49,7 +45,11 @@ export function parseTimerLength(typed: TypedLength): Parsed<number> {
   if (hours === null || minutes === null || seconds === null) {
     return { ok: false, message: 'Use whole numbers for the hours, minutes and seconds.' };
   }
-  return parseInput(timerSchema.shape.lengthSec, hours * 3600 + minutes * 60 + seconds);
+  const lengthSec = hours * 3600 + minutes * 60 + seconds;
+  if (lengthSec < 1) return { ok: false, message: 'Choose a length of at least one second.' };
+  if (lengthSec > MAX_LENGTH_SEC)
+    return { ok: false, message: 'Choose a length of 24 hours or less.' };
+  return { ok: true, value: lengthSec };
 }
 
 export function isSameTimer(a: Timer, b: Timer): boolean {

@@ -3,10 +3,13 @@ import { z } from 'zod';
 /** What came of reading something the user typed: a value, or a line that says what to change. */
 export type Parsed<T> = { ok: true; value: T } | { ok: false; message: string };
 
+/** Stands in for the schema library's own wording, in any check that has no message of ours. */
+const NOT_USABLE = 'Leeway cannot use that. Check it and try again.';
+
 export function parseInput<T>(schema: z.ZodType<T>, input: unknown): Parsed<T> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: () => NOT_USABLE });
   if (result.success) return { ok: true, value: result.data };
-  return { ok: false, message: result.error.issues[0]?.message ?? result.error.message };
+  return { ok: false, message: result.error.issues[0]?.message ?? NOT_USABLE };
 }
 
 /** Counts code points, so that an emoji is not charged as two. */

@@ -1,15 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
 import { column, corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
-import { bodyPadding } from '@/features/screenFrame/Body';
-import { Footer } from '@/features/screenFrame/Footer';
-import { TitleRow } from '@/features/screenFrame/TitleRow';
+import { GrabBar } from '@/features/screenFrame/GrabBar';
 import { CountdownList } from './CountdownList';
 import { NewCountdownForm } from './NewCountdownForm';
 
@@ -40,29 +37,15 @@ export function CountdownsSheet(): ReactElement {
           accessible={false}
           onClose={router.back}
           backgroundStyle={styles.sheet}
-          handleStyle={styles.handle}
-          handleIndicatorStyle={styles.grabBar}
+          handleComponent={GrabBar}
+          keyboardBehavior="extend"
         >
-          <TitleRow
-            title={isCreating ? 'New countdown' : 'Keep an eye on'}
-            action={<IconButton label="Close" icon="close" onPress={router.back} />}
-          />
-          <BottomSheetScrollView
-            key={isCreating ? 'form' : 'list'}
-            keyboardShouldPersistTaps="handled"
-          >
-            <View style={styles.content}>
-              {isCreating ? (
-                <NewCountdownForm onDone={() => setIsCreating(false)} />
-              ) : (
-                <CountdownList onNew={() => setIsCreating(true)} />
-              )}
-            </View>
-          </BottomSheetScrollView>
+          {isCreating ? (
+            <NewCountdownForm onDone={() => setIsCreating(false)} />
+          ) : (
+            <CountdownList onNew={() => setIsCreating(true)} />
+          )}
         </BottomSheet>
-      </View>
-      <View style={[styles.foot, { paddingBottom: insets.bottom }]}>
-        <Footer />
       </View>
     </View>
   );
@@ -77,8 +60,4 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: corner.xl,
     backgroundColor: colors.background,
   },
-  foot: { ...column, backgroundColor: colors.background },
-  handle: { paddingTop: space.sm, paddingBottom: 0 },
-  grabBar: { width: 40, height: 5, backgroundColor: colors.line },
-  content: { ...bodyPadding, gap: space.lg },
 }));

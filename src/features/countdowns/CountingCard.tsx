@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
-import { rowStyle } from '@/components/RowText';
+import { Chip } from '@/components/Chip';
+import { spreadStyle } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import type { Countdown } from '@/domain/countdown/countdown';
-import { SECOND_MS, type Instant } from '@/domain/time/time';
-import { remainingText } from '@/domain/time/timeText';
+import { remainingSec, type Countdown } from '@/domain/countdown/countdown';
+import type { Instant } from '@/domain/time/time';
+import { momentText, remainingText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -17,20 +17,22 @@ interface CountingCardProps {
 }
 
 export function CountingCard({ countdown, now }: CountingCardProps): ReactElement {
-  const { countdowns } = useApp();
+  const { countdowns, services } = useApp();
   const showSeconds = useSetting('showSeconds');
-  const remainingSec = Math.ceil((countdown.endsAt - now) / SECOND_MS);
   return (
     <Card style={styles.card}>
       <View accessible style={styles.text}>
         <Text variant="label">{countdown.name}</Text>
         <Text variant="digits" maxFontSizeMultiplier={1.4} style={styles.digits}>
-          {remainingText(remainingSec, { showSeconds })}
+          {remainingText(remainingSec(countdown, now), { showSeconds })}
+        </Text>
+        <Text variant="caption" color="mutedText">
+          Ends {momentText(countdown.endsAt, now, services.hourCycle())}
         </Text>
       </View>
-      <IconButton
-        label={`Cancel ${countdown.name}`}
-        icon="close"
+      <Chip
+        label="Cancel"
+        spokenLabel={`Cancel ${countdown.name}`}
         onPress={() => countdowns.dismiss(countdown.id)}
       />
     </Card>
@@ -38,7 +40,7 @@ export function CountingCard({ countdown, now }: CountingCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { ...rowStyle, paddingVertical: space.md },
-  text: { flex: 1 },
+  card: { ...spreadStyle, paddingVertical: space.md },
+  text: { flexGrow: 1, flexBasis: '55%' },
   digits: { fontSize: 30 },
 });

@@ -13,6 +13,7 @@ interface FooterProps {
   children?: ReactNode;
   /** The height of what lies between the footer and the safe area's lower edge, such as a tab bar. */
   heightBelow?: number;
+  risesWithKeyboard?: boolean;
   /** For a screen that offers Silence itself. */
   withoutSilence?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -22,6 +23,7 @@ interface FooterProps {
 export function Footer({
   children,
   heightBelow = 0,
+  risesWithKeyboard = true,
   withoutSilence,
   style,
 }: FooterProps): ReactElement | null {
@@ -36,6 +38,7 @@ export function Footer({
 
   return (
     <KeyboardStickyView
+      enabled={risesWithKeyboard}
       offset={{ opened: insets.bottom + heightBelow }}
       style={[styles.footer, style]}
     >

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { corner, space } from '@/components/theme';
-import { createStylesHook } from '@/components/useColors';
 import { FinishedCountdownRow } from './FinishedCountdownRow';
 import { Footer } from './Footer';
 import { Frame } from './Frame';
+import { GrabBar } from './GrabBar';
 import { TitleRow, underTitle } from './TitleRow';
 
 interface SheetFrameProps {
@@ -15,10 +14,9 @@ interface SheetFrameProps {
 }
 
 export function SheetFrame({ title, children }: SheetFrameProps): ReactElement {
-  const styles = useStyles();
   return (
     <Frame>
-      <View style={styles.grabBar} />
+      <GrabBar />
       <TitleRow
         title={title}
         action={<IconButton label="Close" icon="close" onPress={router.back} />}
@@ -30,14 +28,4 @@ export function SheetFrame({ title, children }: SheetFrameProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  content: { flex: 1 },
-  grabBar: {
-    width: 40,
-    height: 5,
-    alignSelf: 'center',
-    marginTop: space.sm,
-    borderRadius: corner.sm,
-    backgroundColor: colors.line,
-  },
-}));
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -19,3 +19,13 @@ test.each([
 ])('%j gets the line "%s"', (parts, message) => {
   expect(read(...parts).message).toBe(message);
 });
+
+test('400 digits of hours are too long, like any other length over a day', () => {
+  expect(parseTimerLength({ hours: '9'.repeat(400), minutes: '', seconds: '' }).message).toBe(
+    'Choose a length of 24 hours or less.',
+  );
+});
+
+test("a length can be typed in another script's digits", () => {
+  expect(parseTimerLength({ hours: '', minutes: '९', seconds: '٣٠' }).value).toBe(570);
+});

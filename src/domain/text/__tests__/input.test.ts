@@ -1,4 +1,5 @@
-import { shortenTo, toOneLine } from '../input';
+import { z } from 'zod';
+import { parseInput, shortenTo, toOneLine } from '../input';
 
 test.each([
   ['a zero-width space', '\u200b'],
@@ -22,3 +23,9 @@ test.each(['🌱', '👩‍🌾', '👍🏽', '🇳🇱', '❤️'])(
     expect(cuts.filter((cut) => cut !== 'a…' && !cut.includes(emoji))).toEqual([]);
   },
 );
+
+test("a check with no message of its own does not show the schema library's", () => {
+  expect(parseInput(z.number(), Infinity).message).toBe(
+    'Leeway cannot use that. Check it and try again.',
+  );
+});
