@@ -20,7 +20,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function AppLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading opens and closes the keyboard, which can take the focus from the first field. */}
+      <KeyboardProvider preload={false}>
         <AppearanceProvider>
           <Screens />
           <HardwareKeys />

@@ -1,4 +1,5 @@
-import { useEffect, useId, type ComponentType, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId, useLayoutEffect, type ComponentType, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
@@ -18,12 +19,16 @@ export function Input({ as: Box = TextInput, style, ...props }: InputProps): Rea
   const colors = useColors();
   const styles = useStyles();
 
-  // A box that is removed while it has the focus reports no blur.
-  useEffect(() => () => keyboard.leaveField(id), [keyboard, id]);
+  // Said before the focus arrives, or the listener for shortcuts would take the focus away.
+  useLayoutEffect(() => {
+    if (props.autoFocus) keyboard.enterField(id);
+  }, [keyboard, id, props.autoFocus]);
+  // A box that is removed, or covered by another screen, reports no blur.
+  useFocusEffect(useCallback(() => () => keyboard.leaveField(id), [keyboard, id]));
 
   return (
     <Box
-      placeholderTextColor={colors.mutedText}
+      placeholderTextColor={colors.placeholder}
       cursorColor={colors.accent}
       onFocus={() => keyboard.enterField(id)}
       onBlur={() => keyboard.leaveField(id)}

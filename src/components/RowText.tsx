@@ -11,6 +11,7 @@ export const spreadStyle: ViewStyle = {
   flexDirection: 'row',
   flexWrap: 'wrap',
   alignItems: 'center',
+  alignContent: 'center',
   justifyContent: 'space-between',
   columnGap: space.md,
 };

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { COLORS } from '@/components/theme';
 import { createDevice } from '../support/device';
 import { at } from '../support/time';
@@ -31,6 +32,15 @@ test('the cue ceiling of a fresh install is 2', async () => {
   await tap('Settings');
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('2 · Soft tone');
+});
+
+test('Settings gives the version', async () => {
+  Constants.expoConfig.version = '3.2.1';
+  await openLeeway();
+
+  await tap('Settings');
+
+  expect(screen.getByText('Leeway 3.2.1')).toBeOnTheScreen();
 });
 
 test('the ring-again gap sets what Running offers', async () => {

@@ -2,18 +2,9 @@ import { fireEvent } from '@testing-library/react-native';
 import { deviceWith } from '../support/archives';
 import { hardwareKeys } from '../support/fakes/expoKeyEvent';
 import { aTask } from '../support/samples';
-import {
-  actAndSettle,
-  openLeeway,
-  resizeWindow,
-  screen,
-  tap,
-  type,
-  watchUntil,
-} from '../support/user';
+import { actAndSettle, enter, openLeeway, resizeWindow, screen, tap, type } from '../support/user';
 
 async function press(key, modifiers = { altKey: true }) {
-  await watchUntil(Date.now() + 1000);
   await actAndSettle(() => hardwareKeys.emit({ key, ...modifiers }));
 }
 
@@ -40,6 +31,16 @@ test('in a narrow split view, Tasks goes back behind its button', async () => {
   expect(screen.getByLabelText('Tasks')).toBeOnTheScreen();
 });
 
+test('a draft that was added in the sheet is gone from the sidebar', async () => {
+  await type('New task', 'Dishes');
+  await press('KeyN');
+
+  await enter('New task', 'Dishes');
+  await tap('Close');
+
+  expect(screen.getByLabelText('New task')).toHaveDisplayValue('');
+});
+
 describe('shortcuts', () => {
   async function startByKey() {
     await type('Minutes', '15');
@@ -50,6 +51,33 @@ describe('shortcuts', () => {
     await startByKey();
 
     expect(screen.getByText('15 min left')).toBeOnTheScreen();
+  });
+
+  test('S starts nothing from behind a countdown form', async () => {
+    await type('Minutes', '15');
+    await press('KeyC');
+    await tap('New');
+
+    await press('KeyS');
+
+    expect(screen.queryByRole('timer')).toBeNull();
+  });
+
+  test('come back when another screen covers the field that was typed in', async () => {
+    await actAndSettle(() => fireEvent(screen.getByLabelText('Minutes'), 'focus'));
+    await tap('Keep an eye on');
+
+    await press('Digit2');
+
+    expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
+  });
+
+  test('leave the focus to a field that opens with it', async () => {
+    const { timesFocusTaken } = hardwareKeys;
+
+    await press('KeyN');
+
+    expect(hardwareKeys.timesFocusTaken).toBe(timesFocusTaken);
   });
 
   test('X stops the block', async () => {
@@ -81,7 +109,7 @@ describe('shortcuts', () => {
     ['Digit4', 'Settings'],
   ])('%s goes from the countdowns to %s', async (key, name) => {
     await press('KeyC');
-    expect(screen.getByText('Nothing to watch')).toBeOnTheScreen();
+    expect(screen.getByText('No countdowns yet')).toBeOnTheScreen();
 
     await press(key);
 

@@ -9,6 +9,7 @@ const PAIRS = [
   ),
   ['onAccent', 'accent'],
   ['onBar', 'bar'],
+  ['placeholder', 'card'],
 ];
 
 test.each(Object.entries(COLORS))(
@@ -17,6 +18,13 @@ test.each(Object.entries(COLORS))(
     expect(
       PAIRS.filter(([text, ground]) => wcagContrast(colors[text], colors[ground]) < 4.5),
     ).toEqual([]);
+  },
+);
+
+test.each(Object.entries(COLORS))(
+  '%s: a placeholder is plainly fainter than typed text',
+  (_, colors) => {
+    expect(wcagContrast(colors.placeholder, colors.text)).toBeGreaterThan(2.5);
   },
 );
 

@@ -37,7 +37,8 @@ export function LaunchpadLayout({
 /** The main button, and the part between the task and the buttons. */
 export const launchpadStyles = StyleSheet.create({
   mainButton: { flex: 1, paddingHorizontal: space.sm },
-  middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  // From the top and not centred, so that the chips stay put when the undo bar comes and goes.
+  middle: { flexGrow: 1, gap: space.md, paddingTop: space.md },
 });
 
 const styles = StyleSheet.create({

@@ -1,14 +1,10 @@
 import { useKeyEventListener } from 'expo-key-event';
 import { usePathname } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { TABLET_SHORT_SIDE } from '@/components/theme';
 import { useApp } from '@/hooks/useApp';
-import { runAt } from '@/services/device/clock';
-
-/** Long enough for a new screen's field to take the focus first, if it is going to. */
-const FOCUS_SETTLES_MS = 600;
 
 /**
  * Listens to a tablet's keyboard. The library hears keys by holding the focus, so it steps aside
@@ -24,15 +20,16 @@ export function HardwareKeys(): ReactElement | null {
 }
 
 function KeyListener(): null {
-  const { keyboard, services } = useApp();
-  const { clock } = services;
-  const [hasSettled, setHasSettled] = useState(false);
-
-  useEffect(() => runAt(clock, clock.now() + FOCUS_SETTLES_MS, () => setHasSettled(true)), [clock]);
-  useKeyEventListener(keyboard.press, {
-    listenOnMount: hasSettled,
+  const { keyboard } = useApp();
+  const { startListening } = useKeyEventListener(keyboard.press, {
+    listenOnMount: false,
     captureModifiers: true,
     preventReload: true,
   });
+
+  useEffect(() => {
+    // The new screen may have a field that is about to take the focus.
+    if (keyboard.getState().focusedField === null) startListening();
+  }, [keyboard, startListening]);
   return null;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
@@ -7,6 +7,7 @@ import { overflowMessage } from '@/domain/note/note';
 import { Body } from '@/features/screenFrame/Body';
 import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
+import { useAfterPause } from '@/hooks/useAfterPause';
 import type { OpenNote } from '@/state/stores/openNote';
 import { NoteLinks } from './NoteLinks';
 
@@ -17,8 +18,7 @@ export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
   const [isNew] = useState(body === '');
   const [message, setMessage] = useState<string | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
-  // Looking for links waits until the keystroke has been drawn.
-  const settledBody = useDeferredValue(body);
+  const bodyAtPause = useAfterPause(body);
   // A long note scrolls inside its field, which keeps the message under it in sight.
   const maxHeight = useWindowDimensions().height * 0.4;
 
@@ -49,7 +49,7 @@ export function NoteEditor({ note }: { note: OpenNote }): ReactElement {
           <Button label="Leave without saving" kind="plain" onPress={() => setIsLeaving(true)} />
         </>
       )}
-      <NoteLinks body={settledBody} />
+      <NoteLinks body={bodyAtPause} />
       {body !== '' && (
         <Button
           label="Delete note"

@@ -1,11 +1,22 @@
 import { useEffect } from 'react';
-import { Emitter } from './emitter';
 
-export const hardwareKeys = new Emitter();
+/** The library hears keys only while its hidden view has the focus, which it takes when it starts. */
+export const hardwareKeys = {
+  listener: null,
+  isListening: false,
+  timesFocusTaken: 0,
+  emit: (key) => hardwareKeys.isListening && hardwareKeys.listener(key),
+};
 
-export function useKeyEventListener(listener, { listenOnMount }) {
-  useEffect(
-    () => (listenOnMount ? hardwareKeys.subscribe(listener) : undefined),
-    [listener, listenOnMount],
-  );
+function startListening() {
+  hardwareKeys.isListening = true;
+  hardwareKeys.timesFocusTaken += 1;
+}
+
+export function useKeyEventListener(listener) {
+  useEffect(() => {
+    hardwareKeys.listener = listener;
+    return () => void (hardwareKeys.isListening = false);
+  }, [listener]);
+  return { startListening };
 }
