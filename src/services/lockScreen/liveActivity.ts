@@ -1,4 +1,5 @@
 import { createLiveActivity } from 'expo-widgets';
+import { logError } from '../device/log';
 import { BlockActivity } from './BlockActivity';
 import type { LockScreen } from './lockScreen';
 
@@ -9,8 +10,9 @@ export function createLiveActivityLockScreen(): LockScreen {
   return {
     async show(block) {
       const [current] = activities.getInstances();
-      // Going stale is the one moment at which iOS redraws an activity without the app.
-      const staleDate = new Date(block.emptyAt);
+      // Going stale is the one moment at which iOS redraws an activity without the app. One that
+      // is stale from its start may never be shown.
+      const staleDate = block.isOver ? undefined : new Date(block.emptyAt);
       if (current) {
         await current.update(block, staleDate);
         return;
@@ -20,7 +22,7 @@ export function createLiveActivityLockScreen(): LockScreen {
       } catch (error) {
         // iOS refuses when the user has turned Live Activities off, or the app is in the
         // background. The first is their choice, and the next return to the app mends the second.
-        console.warn('No Live Activity was started.', error);
+        logError('No Live Activity was started.', error);
       }
     },
     async clear() {

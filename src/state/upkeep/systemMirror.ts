@@ -21,8 +21,8 @@ export interface SystemMirror {
 }
 
 export function createSystemMirror(context: StoreContext, stores: Stores): SystemMirror {
-  const { clock, display, lockScreen } = context.services;
-  const { block, consent, notices } = stores;
+  const { clock, display, hourCycle, lockScreen } = context.services;
+  const { block, consent, notices, settings } = stores;
   const ledger = createCueLedger(context);
   const retry = createWakeUp(clock, context.runUpkeep);
   const inTurn = pLimit(1);
@@ -38,9 +38,10 @@ export function createSystemMirror(context: StoreContext, stores: Stores): Syste
     // A later update is waiting, and would replace this one at once.
     if (inTurn.pendingCount > 0) return;
     const { live } = block.getState();
+    const timeStyle = { showSeconds: settings.getState().showSeconds, hourCycle: hourCycle() };
     await Promise.all([
       live?.state === 'running'
-        ? lockScreen.show(toLockScreenBlock(live, now))
+        ? lockScreen.show(toLockScreenBlock(live, timeStyle, now))
         : lockScreen.clear(),
       shouldStayAwake(plan, now) ? display.stayAwake() : display.allowSleep(),
     ]);

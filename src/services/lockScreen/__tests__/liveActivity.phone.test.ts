@@ -7,7 +7,9 @@ import { createLiveActivityLockScreen } from '../liveActivity';
 const mockActivities = { start: jest.fn(), getInstances: jest.fn() };
 jest.mock('expo-widgets', () => ({ createLiveActivity: () => mockActivities }));
 
-const block = toLockScreenBlock(aRunningBlock(), at('10:00:00'));
+const blockAt = (time) =>
+  toLockScreenBlock(aRunningBlock(), { showSeconds: true, hourCycle: 24 }, at(time));
+const block = blockAt('10:00:00');
 
 beforeEach(() => {
   mockActivities.start.mockReset();
@@ -22,6 +24,14 @@ test('a new activity goes stale at the planned end, which redraws it as running 
     'leeway://block',
     new Date(at('10:25:00')),
   );
+});
+
+test('an activity that starts after the planned end is given no stale date', async () => {
+  const over = blockAt('10:31:00');
+
+  await createLiveActivityLockScreen().show(over);
+
+  expect(mockActivities.start.mock.calls).toEqual([[over, 'leeway://block', undefined]]);
 });
 
 test('an activity from before a restart is updated, not doubled', async () => {
