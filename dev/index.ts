@@ -4,13 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
 import { registerApp } from '@/registerApp';
 import { createCuePlayer } from '@/services/cues/cuePlayer';
-import { deviceHourCycle } from '@/services/device/hourCycle';
 import { randomBytes } from '@/services/device/randomBytes';
 import { yieldToScreen } from '@/services/device/yieldToScreen';
 import { createPreviewCues } from './cues';
 import { connectToPreviewDatabase } from './database';
 import { previewDisplay, tabTitleLockScreen } from './display';
 import { previewExportFiles, previewPhotos } from './files';
+import { browserHourCycle } from './hourCycle';
 import { offerLargeText } from './largeText';
 import { createPreviewSync } from './sync';
 import { createTimeTravel } from './timeTravel';
@@ -24,7 +24,7 @@ registerApp({
   clock,
   foreground,
   display: previewDisplay,
-  hourCycle: deviceHourCycle,
+  hourCycle: browserHourCycle,
   yieldToScreen,
   randomBytes,
   newId: randomUUID,
