@@ -8,7 +8,7 @@ import type { Unsubscribe } from '@/services/device/subscription';
 import { addControl } from './controls';
 import type { TimeTravel } from './timeTravel';
 
-type CueServices = Pick<Services, 'cueScheduler' | 'cueConsent' | 'cueResponses'>;
+type CueServices = Pick<Services, 'cueScheduler' | 'cueConsent' | 'cueTaps' | 'cueLinks'>;
 
 /** Plays the system's part: it sounds each cue when its time comes, also in a hidden tab. */
 export function createPreviewCues(
@@ -64,6 +64,7 @@ export function createPreviewCues(
       openSystemSettings: () => setPermission('granted'),
     },
     // There are no notifications to tap.
-    cueResponses: { subscribe: () => () => undefined },
+    cueTaps: { inbox: () => [], onArrival: () => () => undefined },
+    cueLinks: null,
   };
 }

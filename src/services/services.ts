@@ -3,9 +3,10 @@ import type { HourCycle } from '@/domain/time/time';
 import type { ExportFiles } from './archive/exportFiles';
 import type { Clock } from './device/clock';
 import type { CueConsent } from './cues/cueConsent';
+import type { CueLinks } from './cues/cueLinks';
 import type { CuePlayer } from './cues/cuePlayer';
-import type { CueResponses } from './cues/cueResponses';
 import type { CueScheduler } from './cues/cueScheduler';
+import type { CueTaps } from './cues/cueTaps';
 import type { Display } from './device/display';
 import type { Foreground } from './device/foreground';
 import type { Inbox } from './device/inbox';
@@ -30,7 +31,9 @@ export interface Services {
   cueScheduler: CueScheduler;
   cueConsent: CueConsent;
   cuePlayer: CuePlayer;
-  cueResponses: CueResponses;
+  cueTaps: CueTaps;
+  /** Null where a notification opens its link by itself. */
+  cueLinks: CueLinks | null;
   lockScreen: LockScreen;
   photos: Photos;
   /** Null in a build that was given no relay's address. */
@@ -43,3 +46,9 @@ export interface Services {
   exportFiles: ExportFiles;
   openInBrowser: (url: string) => Promise<unknown>;
 }
+
+/** Those that differ between iOS and Android. */
+export type PlatformServices = Pick<
+  Services,
+  'cueScheduler' | 'cuePlayer' | 'cueLinks' | 'lockScreen' | 'watch' | 'addTaskShortcut'
+>;

@@ -5,6 +5,7 @@ import type { StoreContext } from './stores/context';
 import { createNoticeStore } from './stores/noticeStore';
 import { createSave } from './stores/save';
 import { createStores, reloadStores, type Stores } from './stores/allStores';
+import { startCueTaps } from './upkeep/cueTaps';
 import { createUpkeep } from './upkeep/upkeep';
 import { startVoiceEntry } from './upkeep/voiceEntry';
 import { startWatchCompanion } from './upkeep/watchCompanion';
@@ -33,9 +34,10 @@ export async function openApp(services: Services): Promise<App> {
   await stores.consent.refresh();
   if (stores.block.getState().live?.state === 'stopping') await stores.block.endIfUndoExpired();
 
-  // The watch goes first, so that no cue is scheduled for a block that was stopped on it.
+  // Taps made while the app was away go first, so that no cue that they ended is scheduled anew.
   const close = unsubscribeAll([
     ...(services.watch ? [await startWatchCompanion(context, stores, services.watch)] : []),
+    await startCueTaps(context),
     await startVoiceEntry(context, stores),
     upkeep.start(),
     await stores.sync.start(),

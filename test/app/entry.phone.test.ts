@@ -1,20 +1,40 @@
+import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 import { createDevice } from '../support/device';
 
+const mockLoaded = [];
 jest.mock('@/registerApp', () => ({ registerApp: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('../support/fakes/expoNotifications'));
-jest.mock('expo-audio', () => ({}));
-jest.mock('expo-widgets', () => ({ createLiveActivity: () => ({}) }));
+jest.mock('expo-audio', () => {
+  mockLoaded.push('expo-audio');
+  return {};
+});
+jest.mock('expo-widgets', () => {
+  mockLoaded.push('expo-widgets');
+  return { createLiveActivity: () => ({}) };
+});
 jest.mock('../../modules/block-notification', () => ({ blockNotification: () => ({}) }));
 jest.mock('../../modules/watch-session', () => ({ watchSession: () => ({}) }));
 
-test("the phone's entry point hands in every service that its platform has", () => {
+beforeAll(() => {
   process.env.EXPO_PUBLIC_RELAY_URL = 'https://relay.example.org';
-
   jest.requireActual('../../index');
+});
 
+test("the phone's entry point hands in every service that its platform has", () => {
   const [services] = registerApp.mock.lastCall;
+
   const absent = Object.keys(createDevice().services).filter((name) => !services[name]);
-  expect(absent).toEqual(Platform.OS === 'ios' ? ['addTaskShortcut'] : ['watch']);
+  expect(absent).toEqual(Platform.OS === 'ios' ? ['addTaskShortcut'] : ['cueLinks', 'watch']);
+});
+
+test('the libraries that only iOS uses are loaded only there', () => {
+  expect(mockLoaded).toEqual(Platform.OS === 'ios' ? ['expo-audio', 'expo-widgets'] : []);
+});
+
+test('only Android cancels the cues that an earlier version gave to expo-notifications', () => {
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 0 : 1,
+  );
 });

@@ -115,3 +115,12 @@ for (const [platform, modules] of Object.entries({
     );
   });
 }
+
+test("on iOS, a cue's buttons and the watch are heard from the launch on, without JavaScript", () => {
+  const subscribers = autolink('resolve', '--platform', 'apple').modules.flatMap(
+    (module) => module.appDelegateSubscribers,
+  );
+
+  assert.ok(subscribers.includes('CueButtonsStarter'));
+  assert.ok(subscribers.includes('WatchSessionStarter'));
+});

@@ -1,10 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { openDatabase, type Work } from '@/data/database';
 import { createClock } from '@/services/device/clock';
-import type { CueResponse } from '@/services/cues/cueResponses';
 import type { Services } from '@/services/services';
 import { FakeInbox, FakeWatch } from './fakes/companions';
 import { FakeCueScheduler } from './fakes/cueScheduler';
+import { FakeCueTaps } from './fakes/cueTaps';
 import { Emitter } from './fakes/emitter';
 import { FakeExportFiles, FakePhotos } from './fakes/files';
 import { FakeCuePlayer, FakeDisplay, FakeForeground, FakeLockScreen } from './fakes/screen';
@@ -18,7 +18,8 @@ export function createDevice({ now = () => Date.now(), relay = null as Services[
     foreground: new FakeForeground(),
     display: new FakeDisplay(),
     cuePlayer: new FakeCuePlayer(),
-    cueResponses: new Emitter<CueResponse>(),
+    cueTaps: new FakeCueTaps(cues, now),
+    cueLinks: new Emitter<string>(),
     lockScreen: new FakeLockScreen(),
     secretStore: new FakeSecretStore(),
     watch: new FakeWatch(),

@@ -1,26 +1,19 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useApp } from '@/hooks/useApp';
+import { SECTIONS, showSection } from './sections';
 
-/** Hands a tap on a notification to what the cue was for, and brings that on screen. */
+/** Goes where a tap on a cue's notification, or on its Stop, leads. */
 export function useCueResponses(): void {
-  const { services, block, countdowns, cues } = useApp();
+  const { cueLinks } = useApp().services;
 
-  useEffect(
-    () =>
-      services.cueResponses.subscribe(({ cueId, answer }) => {
-        const { live } = block.getState();
-        if (answer === 'silence') void cues.silence();
-        if (live && cueId.startsWith(live.id)) {
-          if (answer === 'again') void cues.cueAgain();
-          if (answer === 'stop') void block.stop();
-          router.navigate('/block');
-        } else if (countdowns.getState().active.some(({ id }) => id === cueId)) {
-          if (answer === 'again') void countdowns.ringAgain(cueId);
-          if (answer === 'dismiss') void countdowns.dismiss(cueId);
-          router.navigate('/countdowns');
-        }
-      }),
-    [services, block, countdowns, cues],
-  );
+  useEffect(() => cueLinks?.subscribe(followLink), [cueLinks]);
+}
+
+function followLink(url: string): void {
+  const path = url.replace('leeway://', '/');
+  // A link that names no screen opens the app as it was.
+  if (path === '/') return;
+  if (SECTIONS.some((section) => section.path === path)) showSection(path);
+  else router.navigate(path);
 }

@@ -1,9 +1,9 @@
 import { requestPermissionsAsync } from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { LEVEL_SOUNDS } from '@/domain/cue/cue';
 import { systemAlarms } from '../../../modules/system-alarms';
-import { ensureChannel } from './channels';
+import { createChannel } from './channels';
 
 /** The ways in which a user can allow cues. */
 export interface CueConsent {
@@ -16,7 +16,7 @@ export interface CueConsent {
 export const phoneCueConsent: CueConsent = {
   async ask() {
     // Android 13 shows its prompt only to an app that has a channel.
-    await ensureChannel(LEVEL_SOUNDS[DEFAULT_SETTINGS.cueCeiling]);
+    if (Platform.OS === 'android') await createChannel(LEVEL_SOUNDS[DEFAULT_SETTINGS.cueCeiling]);
     await requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true, allowBadge: false },
     });

@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Vibration } from 'react-native';
 import type { CueSound } from '@/domain/cue/cue';
 import { SOUNDS } from './sounds';
 
@@ -8,6 +8,7 @@ export interface CuePlayer {
   play(sound: CueSound): Promise<void>;
 }
 
+/** For iOS. Android has `androidCuePlayer`. */
 export function createCuePlayer(): CuePlayer {
   let player: AudioPlayer | undefined;
   let starting: Promise<void> | undefined;
@@ -23,7 +24,8 @@ export function createCuePlayer(): CuePlayer {
   return {
     async play(sound) {
       const { audio } = SOUNDS[sound];
-      await notificationAsync(NotificationFeedbackType.Success);
+      // Not a haptic, which is faint, and is off wherever touch feedback is.
+      Vibration.vibrate();
       if (!audio) return;
       // Cues that come at the same moment are heard as one.
       starting ??= playAudio(audio.asset).finally(() => (starting = undefined));

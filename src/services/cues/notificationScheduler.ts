@@ -6,36 +6,34 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { SECOND_MS } from '@/domain/time/time';
-import { systemAlarms } from '../../../modules/system-alarms';
 import type { Clock } from '../device/clock';
+import { createCategoryRegistry } from './categories';
 import type { CuePlayer } from './cuePlayer';
 import type { CuePermission, CueScheduler } from './cueScheduler';
 import { createInAppCues } from './inAppCues';
-import { prepareNotification } from './notificationRequest';
+import { toCuePermission } from './notificationPermission';
+import { toNotificationRequest } from './notificationRequest';
 
-/** iOS rejects, and Android drops, a notification whose time has passed when it gets there. */
-const LEAD_MS = SECOND_MS;
-
-/** Cues as local notifications. Without permission, they still sound while the app is open. */
+/** Cues on iOS, as local notifications. Without permission, they sound only in the open app. */
 export function createNotificationScheduler(clock: Clock, player: CuePlayer): CueScheduler {
   const inApp = createInAppCues(clock, player);
+  const categoryFor = createCategoryRegistry();
   playInOpenApp(player);
 
   return {
     async schedule(id, at, _level, sound, message) {
+      // A request replaces one with its id that is waiting, but not one that is showing.
+      await dismissNotificationAsync(id);
       if ((await permission()) !== 'granted') {
-        // Android hands the open app a notification from before the refusal: a second sounding.
         await cancelScheduledNotificationAsync(id);
         inApp.schedule(id, at, sound);
         return;
       }
       inApp.cancel(id);
-      const soundsAt = Math.max(at, clock.now() + LEAD_MS);
+      const category = await categoryFor(message.buttons);
       await scheduleNotificationAsync(
-        await prepareNotification({ id, at: soundsAt, sound, message }),
+        toNotificationRequest({ id, at, sound, message }, category, clock.now()),
       );
-      if (Platform.OS === 'android') await systemAlarms().makeExact(id, soundsAt);
     },
     async cancel(id) {
       inApp.cancel(id);
@@ -49,24 +47,23 @@ export function createNotificationScheduler(clock: Clock, player: CuePlayer): Cu
 /**
  * In the open app a cue shows nothing. The system plays its sound, so that it does not depend on
  * the media volume, and the app adds the buzz that comes only with a notification that is shown.
+ * An iPad cannot buzz, so there a cue with no sound shows its banner.
  */
 function playInOpenApp(player: CuePlayer): void {
   setNotificationHandler({
     handleNotification({ request }) {
+      const hasSound = request.content.data?.sound !== 'buzz';
       void player.play('buzz');
       return Promise.resolve({
-        shouldShowBanner: false,
+        shouldShowBanner: !hasSound && Platform.OS === 'ios' && Platform.isPad,
         shouldShowList: false,
-        shouldPlaySound: request.content.data?.sound !== 'buzz',
+        shouldPlaySound: hasSound,
         shouldSetBadge: false,
       });
     },
   });
 }
 
-/** Android 13 reports "denied" before it has ever asked, so this goes by whether it can ask. */
 async function permission(): Promise<CuePermission> {
-  const { granted, canAskAgain } = await getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return toCuePermission(await getPermissionsAsync());
 }

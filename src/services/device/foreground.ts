@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Unsubscribe } from './subscription';
 
 export interface Foreground {
@@ -10,9 +10,18 @@ export interface Foreground {
 export const appForeground: Foreground = {
   isVisible: () => AppState.currentState !== 'background',
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
+    const change = AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') listener(state === 'active');
     });
-    return () => subscription.remove();
+    // Android stays "active" under its shade, where the user may turn on Do Not Disturb. Closing the
+    // shade counts as a return, as it does on iOS.
+    const focus =
+      Platform.OS === 'android'
+        ? AppState.addEventListener('focus', () => listener(appForeground.isVisible()))
+        : null;
+    return () => {
+      change.remove();
+      focus?.remove();
+    };
   },
 };

@@ -1,5 +1,5 @@
 import { setAudioModeAsync } from 'expo-audio';
-import { notificationAsync } from 'expo-haptics';
+import { Vibration } from 'react-native';
 import { createCuePlayer } from '../cuePlayer';
 
 const mockAudio = { replace: jest.fn(), play: jest.fn() };
@@ -7,14 +7,14 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   createAudioPlayer: () => mockAudio,
 }));
-jest.mock('expo-haptics');
+jest.spyOn(Vibration, 'vibrate');
 
 beforeEach(() => void jest.clearAllMocks());
 
 test('a buzz vibrates and makes no sound', async () => {
   await createCuePlayer().play('buzz');
 
-  expect(notificationAsync).toHaveBeenCalledTimes(1);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
   expect(mockAudio.play).not.toHaveBeenCalled();
 });
 

@@ -8,10 +8,6 @@ import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { createClock } from '../../device/clock';
 import { createNotificationScheduler } from '../notificationScheduler';
 
-const mockMakeExact = jest.fn();
-jest.mock('../../../../modules/system-alarms', () => ({
-  systemAlarms: () => ({ makeExact: mockMakeExact }),
-}));
 jest.mock('expo-notifications', () => jest.requireActual('@test/support/fakes/expoNotifications'));
 
 let foreground;
@@ -56,18 +52,60 @@ test('a cue that is less than a second away is moved to where the system accepts
   expect((await schedule({ cueAt: at('10:00:00.200') })).trigger.date).toBe(at('10:00:01'));
 });
 
-test.each([
-  [2, ['Cue me in 5 min', 'Stop']],
-  [4, ['Silence', 'Cue me in 5 min', 'Stop']],
-])('level %i offers %j, and each opens the app', async (level, titles) => {
-  const { content } = await schedule({ level });
+test('of the buttons, only Stop opens the app', async () => {
+  const { content } = await schedule({ level: 4 });
 
-  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith(
-    content.categoryIdentifier,
-    titles.map((buttonTitle) =>
-      expect.objectContaining({ buttonTitle, options: { opensAppToForeground: true } }),
-    ),
-  );
+  const [category, buttons] = Notifications.setNotificationCategoryAsync.mock.lastCall;
+  expect(category).toBe(content.categoryIdentifier);
+  expect(buttons).toEqual([
+    { identifier: 'silence', buttonTitle: 'Silence', options: { opensAppToForeground: false } },
+    {
+      identifier: 'again',
+      buttonTitle: 'Cue me in 5 min',
+      options: { opensAppToForeground: false },
+    },
+    { identifier: 'stop', buttonTitle: 'Stop', options: { opensAppToForeground: true } },
+  ]);
+});
+
+test('a notification carries what native code needs in order to answer it', async () => {
+  expect((await schedule()).content.data).toMatchObject({
+    atMs: at('10:25:00'),
+    followUp: { afterMs: 300_000 },
+  });
+});
+
+test('cues that are scheduled at once register their buttons once', async () => {
+  await Promise.all(Array.from({ length: 64 }, () => schedule()));
+
+  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledTimes(1);
+});
+
+test('two sets of buttons that are needed at once are both kept', async () => {
+  let kept = [];
+  Notifications.setNotificationCategoryAsync.mockImplementation(async (id) => {
+    const before = await Promise.resolve(kept);
+    kept = [...before, id];
+  });
+
+  await Promise.all([schedule({ level: 2 }), schedule({ level: 4 })]);
+
+  expect(kept).toHaveLength(2);
+});
+
+test('buttons that the system refused are registered at the next try', async () => {
+  Notifications.setNotificationCategoryAsync.mockRejectedValueOnce(new Error('refused'));
+  await expect(schedule()).rejects.toThrow('refused');
+
+  await schedule();
+
+  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledTimes(2);
+});
+
+test('scheduling takes a notification with the same id off the screen', async () => {
+  await schedule();
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('cue');
 });
 
 test('cancelling removes a notification whether it is waiting or showing', async () => {
@@ -93,6 +131,18 @@ describe('in the open app', () => {
   test("level 1 does not fall back to the system's default sound", async () => {
     expect((await arrive(1)).shouldPlaySound).toBe(false);
   });
+
+  if (Platform.OS === 'ios') {
+    test.each([
+      [1, 'an iPad', true],
+      [2, 'an iPad', false],
+      [1, 'an iPhone', false],
+    ])('level %i on %s shows a banner: %s', async (level, device, showsBanner) => {
+      jest.spyOn(Platform, 'isPad', 'get').mockReturnValue(device === 'an iPad');
+
+      expect((await arrive(level)).shouldShowBanner).toBe(showsBanner);
+    });
+  }
 
   test('a cue opens nothing', async () => {
     expect(await arrive(4)).toMatchObject({ shouldShowBanner: false, shouldShowList: false });
@@ -140,50 +190,18 @@ describe('with notifications denied', () => {
   });
 });
 
-if (Platform.OS === 'ios') {
-  test.each([
-    [1, 'silence.wav'],
-    [2, 'soft_tone.wav'],
-    [3, 'clear_chime.wav'],
-    [4, 'clear_chime.wav'],
-  ])('level %i is a time-sensitive notification with the sound %s', async (level, sound) => {
-    expect((await schedule({ level })).content).toMatchObject({
-      sound,
-      interruptionLevel: 'timeSensitive',
-    });
+test.each([
+  [1, 'silence.wav'],
+  [2, 'soft_tone.wav'],
+  [3, 'clear_chime.wav'],
+  [4, 'clear_chime.wav'],
+])('level %i is a time-sensitive notification with the sound %s', async (level, sound) => {
+  expect((await schedule({ level })).content).toMatchObject({
+    sound,
+    interruptionLevel: 'timeSensitive',
   });
+});
 
-  test('a cue is rounded up to a whole second, so that it never comes early', async () => {
-    expect((await schedule({ cueAt: at('10:25:00.400') })).trigger.date).toBe(at('10:25:01'));
-  });
-} else {
-  test.each([
-    [1, null, [0, 180]],
-    [2, 'soft_tone.wav', [0, 180]],
-    [3, 'clear_chime.wav', [0, 220, 140, 220]],
-    [4, 'clear_chime.wav', [0, 220, 140, 220]],
-  ])(
-    'level %i goes to a vibrating channel with the sound %s',
-    async (level, sound, vibrationPattern) => {
-      const { trigger } = await schedule({ level });
-
-      expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
-        trigger.channelId,
-        expect.objectContaining({ sound, enableVibrate: true, vibrationPattern }),
-      );
-    },
-  );
-
-  test('level 1 carries a vibration of its own, without which Android would mute it', async () => {
-    expect((await schedule({ level: 1 })).content).toMatchObject({
-      sound: false,
-      vibrate: [0, 180],
-    });
-  });
-
-  test("a cue is moved onto the alarm clock's trigger, so that Doze does not hold it back", async () => {
-    await schedule();
-
-    expect(mockMakeExact).toHaveBeenCalledWith('cue', at('10:25:00'));
-  });
-}
+test('a cue is rounded up to a whole second, so that it never comes early', async () => {
+  expect((await schedule({ cueAt: at('10:25:00.400') })).trigger.date).toBe(at('10:25:01'));
+});

@@ -1,0 +1,55 @@
+import { updateLiveBlock } from '@/data/blocks';
+import { countdownsTable } from '@/data/countdowns';
+import { noteHeldCues } from '@/data/heldCues';
+import { updateSetting } from '@/data/settings';
+import type { Sql } from '@/data/sql';
+import { updateById } from '@/data/table';
+import {
+  blockAfterTap,
+  countdownAfterTap,
+  cueTapSchema,
+  timeCueAfterTap,
+  type CueTap,
+} from '@/domain/cuePlan/cueTap';
+import type { Arrival } from '@/services/device/inbox';
+import { logError } from '@/services/device/log';
+import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
+import type { StoreContext } from '../stores/context';
+import { drainInbox } from './drainInbox';
+
+/** Stores what was tapped on cues' notifications: now, on arrival, and on each return to the app. */
+export async function startCueTaps(context: StoreContext): Promise<Unsubscribe> {
+  const { cueTaps, foreground } = context.services;
+
+  function receive(): Promise<void> {
+    return drainInbox(context, cueTaps.inbox, storeTap, context.reloadStores);
+  }
+
+  // Before the first look, so that no tap arrives unnoticed during it.
+  const stop = unsubscribeAll([
+    cueTaps.onArrival(() => void receive()),
+    foreground.subscribe(() => void receive()),
+  ]);
+  await receive();
+  return stop;
+}
+
+async function storeTap(sql: Sql, { text }: Arrival): Promise<void> {
+  const tap = readTap(text);
+  if (!tap) return;
+  // So that they are cancelled if the app does not want them.
+  if (tap.answer === 'again') await noteHeldCues(sql, tap.cueIds);
+  await updateLiveBlock(sql, (live) => blockAfterTap(live, tap));
+  await updateSetting(sql, 'timeCue', (cue) => timeCueAfterTap(cue, tap), tap.at);
+  await updateById(sql, countdownsTable, tap.subjectId, (named) => countdownAfterTap(named, tap));
+}
+
+/** One that cannot be read is dropped, or it would hold up every tap after it. */
+function readTap(text: string): CueTap | null {
+  try {
+    return cueTapSchema.parse(JSON.parse(text));
+  } catch (error) {
+    logError('A tap on a cue could not be read.', error);
+    return null;
+  }
+}
