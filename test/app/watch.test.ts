@@ -221,6 +221,39 @@ test('two blocks done while the app was not running are both recorded at launch'
   expect(phone.storage.rows('blocks')).toMatchObject([{ actualSec: 300 }, { actualSec: 600 }]);
 });
 
+test('a Stop that arrives while the launch is storing its Start leaves no cue', async () => {
+  const phone = await launch();
+  phone.kill();
+  const block = aWatchBlock();
+  phone.watch.deliver(phone.watch.tap('startBlock', { block }));
+  const stop = await tapAt(phone, '10:10:00', 'stopBlock', { block });
+  jest.spyOn(phone.watch, 'publish').mockImplementationOnce(() => phone.watch.deliver(stop));
+
+  await phone.reopenAt(at('10:20:00'));
+
+  expect(phone.cues.pendingTimes()).toEqual([]);
+});
+
+test('cues that native code cancelled for a Stop are set anew when it comes with its Undo', async () => {
+  const phone = await launchWithBlock({ regularCueMin: 30 });
+  await tapAt(phone, '10:30:00', 'stopBlock');
+  const both = await tapAt(phone, '10:30:08', 'undoStop');
+  await Promise.all(phone.cues.pending().map(({ id }) => phone.cues.cancel(id)));
+
+  await deliver(phone, both);
+
+  expect(phone.cues.pendingTimes().slice(0, 2)).toEqual(['10:55:08', '11:25:08']);
+});
+
+test('the end cue has the id that the watch gives its own, so that only one is shown', async () => {
+  const phone = await launch();
+  const block = aWatchBlock();
+
+  await deliver(phone, phone.watch.tap('startBlock', { block }));
+
+  expect(phone.cues.pending()).toMatchObject([{ id: `${block.id}.end-1500` }]);
+});
+
 describe('a countdown started on the watch', () => {
   const countdownId = randomUUID();
 

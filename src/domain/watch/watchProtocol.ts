@@ -59,7 +59,6 @@ export interface WatchSnapshot {
   timers: Timer[];
   countdowns: { id: string; name: string; sound: CueSound; endsAt: Instant; ringsAt: Instant }[];
   showSeconds: boolean;
-  isCueSilent: boolean;
 }
 
 interface PhoneState {
@@ -85,7 +84,6 @@ export function toWatchSnapshot(phone: PhoneState, now: Instant): WatchSnapshot 
       return { id, name, sound, endsAt, ringsAt: ringsAt(countdown) };
     }),
     showSeconds: settings.showSeconds,
-    isCueSilent: settings.cueCeiling === 1,
   };
 }
 

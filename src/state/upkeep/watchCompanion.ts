@@ -50,10 +50,12 @@ export async function startWatchCompanion(
     );
   }
 
+  // Before the first look, so that no message arrives unnoticed during it.
+  const stopListening = watch.onArrival(() => void receive());
   await receive();
   publish();
   return unsubscribeAll([
-    watch.onArrival(() => void receive()),
+    stopListening,
     foreground.subscribe(() => void receive()),
     ...[block, countdowns, savedTimers, settings, tasks].map((store) => store.subscribe(publish)),
   ]);
