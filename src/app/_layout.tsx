@@ -10,7 +10,7 @@ import { AppearanceProvider } from '@/features/startup/AppearanceProvider';
 import { useAddTaskShortcut } from '@/features/navigation/useAddTaskShortcut';
 import { useAppShortcuts } from '@/features/navigation/useAppShortcuts';
 import { useBlockNavigation } from '@/features/navigation/useBlockNavigation';
-import { useCueResponses } from '@/features/navigation/useCueResponses';
+import { useCueLinks } from '@/features/navigation/useCueLinks';
 
 export { CannotOpen as ErrorBoundary } from '@/features/startup/CannotOpen';
 
@@ -36,7 +36,7 @@ function Screens(): ReactElement {
   const colors = useColors();
   const reduceMotion = useReducedMotion();
   useBlockNavigation();
-  useCueResponses();
+  useCueLinks();
   useAddTaskShortcut();
   useAppShortcuts();
 

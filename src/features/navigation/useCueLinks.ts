@@ -4,7 +4,7 @@ import { useApp } from '@/hooks/useApp';
 import { SECTIONS, showSection } from './sections';
 
 /** Goes where a tap on a cue's notification, or on its Stop, leads. */
-export function useCueResponses(): void {
+export function useCueLinks(): void {
   const { cueLinks } = useApp().services;
 
   useEffect(() => cueLinks?.subscribe(followLink), [cueLinks]);
