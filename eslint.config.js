@@ -41,6 +41,8 @@ module.exports = defineConfig([
       // Stores and services are closures, so their methods have no `this` to lose.
       '@typescript-eslint/unbound-method': 'off',
       'no-restricted-imports': ['error', { paths: wholeLibraries }],
+      // The one built-in of the `lib` in tsconfig.json that Hermes lacks.
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
       'no-nested-ternary': 'error',
       'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
     },
