@@ -1,16 +1,24 @@
-import {
-  endedBlockSchema,
-  type Block,
-  type EndedBlock,
-  type LiveBlock,
-} from '@/domain/block/block';
+import type { Block, EndedBlock, LiveBlock } from '@/domain/block/block';
 import { followTask } from '@/domain/block/blockLife';
 import { soonestAfter, type Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 import { tasksTable } from './tasks';
 
-const ENDED_COLUMNS = endedBlockSchema.keyof().options;
+const ENDED_COLUMNS = [
+  'id',
+  'taskId',
+  'taskTitle',
+  'plannedSec',
+  'startedAt',
+  'undoGaps',
+  'updatedAt',
+  'state',
+  'endedAt',
+  'ending',
+  'actualSec',
+  'deletedAt',
+] as const;
 const LIVE_COLUMNS = [
   'firstMove',
   'cue',

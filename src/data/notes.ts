@@ -1,4 +1,4 @@
-import { noteSchema, rescueText, storedForm, type Note } from '@/domain/note/note';
+import { rescueText, storedForm, type Note } from '@/domain/note/note';
 import { nextUpdatedAt } from '@/domain/record/record';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
@@ -6,7 +6,7 @@ import { defineTable } from './table';
 
 export const notesTable = defineTable<Note>({
   name: 'notes',
-  columns: noteSchema.keyof().options,
+  columns: ['id', 'body', 'updatedAt'],
 });
 
 export async function findNote(sql: Sql, id: string): Promise<Note | null> {

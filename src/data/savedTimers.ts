@@ -1,10 +1,10 @@
-import { savedTimerSchema, type SavedTimer } from '@/domain/countdown/timer';
+import type { SavedTimer } from '@/domain/countdown/timer';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 
 export const savedTimersTable = defineTable<SavedTimer>({
   name: 'savedTimers',
-  columns: savedTimerSchema.keyof().options,
+  columns: ['id', 'name', 'lengthSec', 'sound', 'lastUsedAt', 'deletedAt', 'updatedAt'],
 });
 
 export function listSavedTimers(sql: Sql): Promise<SavedTimer[]> {

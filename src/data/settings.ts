@@ -1,6 +1,6 @@
 import { nextUpdatedAt } from '@/domain/record/record';
 import {
-  settingsSchema,
+  toSettings,
   type SettingName,
   type SettingRecord,
   type Settings,
@@ -16,8 +16,7 @@ export const settingsTable = defineTable<SettingRecord>({
 });
 
 export async function readSettings(sql: Sql): Promise<Settings> {
-  const changed = await settingsTable.select(sql, '');
-  return settingsSchema.parse(Object.fromEntries(changed.map(({ id, value }) => [id, value])));
+  return toSettings(await settingsTable.select(sql, ''));
 }
 
 export async function saveSettings(

@@ -1,11 +1,15 @@
 import type { z } from 'zod';
-import { endedBlockSchema } from '@/domain/block/block';
-import { noteSchema } from '@/domain/note/note';
+import {
+  endedBlockSchema,
+  instantSchema,
+  noteSchema,
+  savedTimerSchema,
+  settingRecordSchema,
+  taskOrderSchema,
+  taskSchema,
+} from '@/domain/archive/recordSchemas';
 import type { StoredRecord } from '@/domain/record/record';
-import { settingRecordSchema } from '@/domain/settings/settings';
-import { taskOrderSchema, taskSchema } from '@/domain/task/task';
-import { instantSchema } from '@/domain/time/time';
-import { savedTimerSchema } from '@/domain/countdown/timer';
+import { SYNCED_SETTINGS } from '@/domain/settings/settings';
 import { endedBlocksTable } from './blocks';
 import { notesTable } from './notes';
 import { savedTimersTable } from './savedTimers';
@@ -37,7 +41,7 @@ export const SYNCED: Record<
   // The triggers that queue settings name the same two, so another needs a migration as well.
   settings: {
     table: settingsTable,
-    schema: settingRecordSchema(['ringAgainMin', 'runway'], instantSchema),
+    schema: settingRecordSchema(SYNCED_SETTINGS, instantSchema),
   },
 };
 

@@ -15,7 +15,7 @@ type Column<T> = T extends unknown ? keyof T & string : never;
 
 interface TableDefinition<T> {
   name: string;
-  columns: Column<T>[];
+  columns: readonly Column<T>[];
   /** Those of the columns that are stored as JSON text. */
   jsonColumns?: Column<T>[];
 }

@@ -1,26 +1,18 @@
 import { nextUpdatedAt } from '@/domain/record/record';
-import {
-  createTask,
-  moveTask,
-  sortTasks,
-  taskOrderSchema,
-  taskSchema,
-  type Task,
-  type TaskOrder,
-} from '@/domain/task/task';
+import { createTask, moveTask, sortTasks, type Task, type TaskOrder } from '@/domain/task/task';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineTable } from './table';
 
 export const tasksTable = defineTable<Task>({
   name: 'tasks',
-  columns: taskSchema.keyof().options,
+  columns: ['id', 'title', 'firstMove', 'status', 'createdAt', 'updatedAt'],
 });
 
 /** Holds one row, and none until the user first changes the order. */
 export const taskOrderTable = defineTable<TaskOrder>({
   name: 'taskOrder',
-  columns: taskOrderSchema.keyof().options,
+  columns: ['id', 'taskIds', 'updatedAt'],
   jsonColumns: ['taskIds'],
 });
 

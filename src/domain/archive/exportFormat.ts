@@ -1,25 +1,21 @@
 // What the files of an export hold. docs/export-format.md describes them.
 
 import { z } from 'zod';
-import { endedBlockSchema } from '../block/block';
 import { linksIn } from '../note/links';
-import { noteSchema } from '../note/note';
-import { settingRecordSchema, type SettingName } from '../settings/settings';
-import { taskOrderSchema, taskSchema } from '../task/task';
-import { instantSchema } from '../time/time';
-import { savedTimerSchema } from '../countdown/timer';
+import { EXPORTED_SETTINGS } from '../settings/settings';
+import {
+  endedBlockSchema,
+  instantSchema,
+  noteSchema,
+  savedTimerSchema,
+  settingRecordSchema,
+  taskOrderSchema,
+  taskSchema,
+} from './recordSchemas';
 
 export const FORMAT_VERSION = 1;
 
 export const MANIFEST_NAME = 'manifest.json';
-
-export const EXPORTED_SETTINGS = [
-  'cueCeiling',
-  'ringAgainMin',
-  'runway',
-  'showSeconds',
-  'theme',
-] satisfies SettingName[];
 
 /** People read these files, so instants are written as dates. */
 const date = z.codec(z.iso.datetime({ offset: true }), instantSchema, {

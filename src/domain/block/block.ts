@@ -1,26 +1,17 @@
-import { z } from 'zod';
 import type { RepeatableCue } from '../cue/repeatableCue';
-import { endingSchema } from './ending';
-import { MAX_LENGTH_MIN } from '../time/length';
-import { titleSchema } from '../task/task';
-import { instantSchema, type Instant } from '../time/time';
+import type { StoredRecord } from '../record/record';
+import type { Instant } from '../time/time';
+import type { Ending } from './ending';
 
-const blockBaseSchema = z.object({
-  id: z.uuid(),
-  taskId: z.uuid(),
+export interface BlockBase extends StoredRecord {
+  taskId: string;
   /** A copy, so that the block reads well where its task never arrived by import or sync. */
-  taskTitle: titleSchema,
-  plannedSec: z
-    .int()
-    .min(60)
-    .max(MAX_LENGTH_MIN * 60),
-  startedAt: instantSchema,
+  taskTitle: string;
+  plannedSec: number;
+  startedAt: Instant;
   /** Each stretch between a Stop and its Undo. These are not work. */
-  undoGaps: z.array(z.object({ from: instantSchema, lengthMs: z.int().min(0) })),
-  updatedAt: instantSchema,
-});
-
-export type BlockBase = z.infer<typeof blockBaseSchema>;
+  undoGaps: { from: Instant; lengthMs: number }[];
+}
 
 interface LiveBlockBase extends BlockBase {
   firstMove: string | null;
@@ -44,15 +35,13 @@ export interface StoppingBlock extends LiveBlockBase {
   undoDeadline: Instant;
 }
 
-export const endedBlockSchema = blockBaseSchema.extend({
-  state: z.literal('ended'),
-  endedAt: instantSchema,
-  ending: endingSchema,
-  actualSec: z.int().min(0),
-  deletedAt: instantSchema.nullable(),
-});
-
-export type EndedBlock = z.infer<typeof endedBlockSchema>;
+export interface EndedBlock extends BlockBase {
+  state: 'ended';
+  endedAt: Instant;
+  ending: Ending;
+  actualSec: number;
+  deletedAt: Instant | null;
+}
 
 export type LiveBlock = OpenBlock | StoppingBlock;
 

@@ -1,12 +1,11 @@
-import { z } from 'zod';
 import { DOOR_LENGTH_MIN } from '../time/length';
 
 const DOOR_SEC = DOOR_LENGTH_MIN * 60;
 const FINISHED_WITHIN_SEC = 60;
 
-export const endingSchema = z.enum(['twoMinuteDoor', 'finished', 'overran', 'stopped']);
+export const ENDINGS = ['twoMinuteDoor', 'finished', 'overran', 'stopped'] as const;
 
-export type Ending = z.infer<typeof endingSchema>;
+export type Ending = (typeof ENDINGS)[number];
 
 export const ENDING_LABELS: Record<Ending, string> = {
   twoMinuteDoor: 'Two-minute door',

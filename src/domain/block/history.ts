@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { EndedBlock } from './block';
-import { endingSchema, type Ending } from './ending';
+import { ENDINGS, type Ending } from './ending';
 import type { Instant } from '../time/time';
 
 export interface HistoryDay {
@@ -26,7 +26,8 @@ export function groupByDay(newestFirst: EndedBlock[]): HistoryDay[] {
 
 /** Only the endings that occurred: a zero would read as something left undone. */
 export function countEndings(blocks: EndedBlock[]): { ending: Ending; count: number }[] {
-  return endingSchema.options
-    .map((ending) => ({ ending, count: blocks.filter((block) => block.ending === ending).length }))
-    .filter(({ count }) => count > 0);
+  return ENDINGS.map((ending) => ({
+    ending,
+    count: blocks.filter((block) => block.ending === ending).length,
+  })).filter(({ count }) => count > 0);
 }

@@ -1,32 +1,26 @@
-import { z } from 'zod';
-import { cueSoundSchema } from '../cue/cue';
+import type { CueSound } from '../cue/cue';
+import type { StoredRecord } from '../record/record';
 import { toWholeNumber } from '../text/digits';
-import { parseInput, textUpTo, toOneLine, type Parsed } from '../text/input';
-import { instantSchema } from '../time/time';
+import { isBlank, parseLine, type Parsed } from '../text/input';
+import type { Instant } from '../time/time';
 
 export const MAX_SAVED_TIMERS = 12;
 export const NO_ROOM_FOR_TIMER = `You can keep ${MAX_SAVED_TIMERS} timers. Remove one first.`;
 
-const MAX_LENGTH_SEC = 24 * 60 * 60;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_LENGTH_SEC = 24 * 60 * 60;
 
 /** What a countdown is started from, and what a saved timer keeps. */
-export const timerSchema = z.object({
-  name: textUpTo(60).min(1, 'Give it a name, such as Pasta.'),
-  lengthSec: z.int().min(1).max(MAX_LENGTH_SEC),
-  sound: cueSoundSchema,
-});
+export interface Timer {
+  name: string;
+  lengthSec: number;
+  sound: CueSound;
+}
 
-export type Timer = z.infer<typeof timerSchema>;
-
-export const savedTimerSchema = z.object({
-  id: z.uuid(),
-  ...timerSchema.shape,
-  lastUsedAt: instantSchema,
-  deletedAt: instantSchema.nullable(),
-  updatedAt: instantSchema,
-});
-
-export type SavedTimer = z.infer<typeof savedTimerSchema>;
+export interface SavedTimer extends StoredRecord, Timer {
+  lastUsedAt: Instant;
+  deletedAt: Instant | null;
+}
 
 export interface TypedLength {
   hours: string;
@@ -35,7 +29,8 @@ export interface TypedLength {
 }
 
 export function parseTimerName(typed: string): Parsed<string> {
-  return parseInput(timerSchema.shape.name, toOneLine(typed));
+  if (isBlank(typed)) return { ok: false, message: 'Give it a name, such as Pasta.' };
+  return parseLine(typed, MAX_NAME_LENGTH);
 }
 
 /** An empty part counts as none, and a part may overflow: 90 minutes is fine. */

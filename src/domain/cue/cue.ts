@@ -1,15 +1,14 @@
-import { z } from 'zod';
 import type { Instant } from '../time/time';
 
-export const cueLevelSchema = z.literal([1, 2, 3, 4]);
+export const CUE_LEVELS = [1, 2, 3, 4] as const;
 
-export type CueLevel = z.infer<typeof cueLevelSchema>;
+export type CueLevel = (typeof CUE_LEVELS)[number];
 
 export const REPEATING_LEVEL = 4;
 
-export const cueSoundSchema = z.enum(['buzz', 'softTone', 'clearChime']);
+export const CUE_SOUNDS = ['buzz', 'softTone', 'clearChime'] as const;
 
-export type CueSound = z.infer<typeof cueSoundSchema>;
+export type CueSound = (typeof CUE_SOUNDS)[number];
 
 export const LEVEL_SOUNDS: Record<CueLevel, CueSound> = {
   1: 'buzz',

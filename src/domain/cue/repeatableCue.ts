@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { instantSchema, MINUTE_MS, SECOND_MS, type Instant } from '../time/time';
+import { MINUTE_MS, SECOND_MS, type Instant } from '../time/time';
 import { REPEATING_LEVEL, type Cue, type CueLevel, type CueMessage } from './cue';
 
 export const REPEAT_MS = 30 * SECOND_MS;
@@ -10,13 +9,11 @@ export const REPEATS_AHEAD_MIN = 20;
 const REPEATS_AHEAD = (REPEATS_AHEAD_MIN * MINUTE_MS) / REPEAT_MS;
 
 /** What is stored of a cue that sounds at the ceiling, and so repeats at level 4. */
-export const repeatableCueSchema = z.object({
-  at: instantSchema,
+export interface RepeatableCue {
+  at: Instant;
   /** It has sounded for the last time, whatever becomes of the ceiling or the clock. */
-  isFinished: z.boolean(),
-});
-
-export type RepeatableCue = z.infer<typeof repeatableCueSchema>;
+  isFinished: boolean;
+}
 
 export function cueAt(at: Instant): RepeatableCue {
   return { at, isFinished: false };

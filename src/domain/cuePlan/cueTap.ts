@@ -2,6 +2,7 @@
 // learns of it, and changes nothing when it is seen a second time.
 
 import { z } from 'zod';
+import { instantSchema } from '../archive/recordSchemas';
 import type { LiveBlock } from '../block/block';
 import { askForCue, silenceBlock } from '../block/runningOver';
 import {
@@ -11,7 +12,7 @@ import {
   type Countdown,
 } from '../countdown/countdown';
 import { silenceCue, type RepeatableCue } from '../cue/repeatableCue';
-import { instantSchema, MINUTE_MS } from '../time/time';
+import { MINUTE_MS } from '../time/time';
 import { TIME_CUE_SUBJECT_ID } from './timeOfDayCues';
 
 const anyTap = { subjectId: z.string(), at: instantSchema };

@@ -1,23 +1,19 @@
-import { z } from 'zod';
+import type { StoredRecord } from '../record/record';
 import { countText } from '../text/countText';
-import { countCharacters, isBlank, shortenTo, textUpTo } from '../text/input';
-import { instantSchema, type Instant } from '../time/time';
+import { countCharacters, fitsIn, isBlank, shortenTo } from '../text/input';
+import type { Instant } from '../time/time';
 
 export const MAX_NOTE_LENGTH = 20_000;
 const PREVIEW_LENGTH = 300;
 
-export const noteSchema = z.object({
-  id: z.uuid(),
-  /** Empty once the note is deleted, so that deleted words stay nowhere. */
-  body: textUpTo(MAX_NOTE_LENGTH),
-  updatedAt: instantSchema,
-});
-
-export type Note = z.infer<typeof noteSchema>;
+export interface Note extends StoredRecord {
+  /** Empty once the note is deleted. */
+  body: string;
+}
 
 /** Why this text does not fit in a note, or null if it does. */
 export function overflowMessage(body: string): string | null {
-  if (noteSchema.shape.body.safeParse(body).success) return null;
+  if (fitsIn(MAX_NOTE_LENGTH, body)) return null;
   const excess = countText(countCharacters(body) - MAX_NOTE_LENGTH, 'character');
   return `That was not added: it is ${excess} more than a note holds. Try a second note.`;
 }

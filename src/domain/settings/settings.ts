@@ -1,46 +1,72 @@
-import { z } from 'zod';
-import { cueLevelSchema } from '../cue/cue';
-import { repeatableCueSchema } from '../cue/repeatableCue';
-import { MAX_LENGTH_MIN } from '../time/length';
+import { CUE_LEVELS } from '../cue/cue';
+import type { RepeatableCue } from '../cue/repeatableCue';
 import type { StoredRecord } from '../record/record';
-import type { Instant } from '../time/time';
 
 export const RING_AGAIN_CHOICES_MIN = [1, 3, 5, 10, 15] as const;
 export const REGULAR_CUE_CHOICES_MIN = [10, 20, 30] as const;
 
-export const settingsSchema = z.object({
-  cueCeiling: cueLevelSchema.default(2),
-  ringAgainMin: z.literal(RING_AGAIN_CHOICES_MIN).default(5),
+/** How far a setting goes beyond its device. One that is synced is exported too. */
+type Reach = 'device' | 'exported' | 'synced';
+
+interface Setting<Value> {
+  initial: Value;
+  reach: Reach;
+  allows(value: unknown): boolean;
+}
+
+function oneOf<const Value>(
+  choices: readonly Value[],
+  initial: NoInfer<Value>,
+  reach: Reach,
+): Setting<Value> {
+  return { initial, reach, allows: (value) => choices.some((choice) => choice === value) };
+}
+
+/** Something that the app keeps for itself on this device. It is null until then. */
+function remembered<Value>(type: 'string' | 'number' | 'object'): Setting<Value | null> {
+  return { initial: null, reach: 'device', allows: (value) => typeof value === type };
+}
+
+const SETTINGS = {
+  cueCeiling: oneOf(CUE_LEVELS, 2, 'exported'),
+  earlyBuzz: oneOf([true, false], false, 'exported'),
   /** "While I am over, cue me every". Null is Never. */
-  regularCueMin: z.literal(REGULAR_CUE_CHOICES_MIN).nullable().default(null),
-  earlyBuzz: z.boolean().default(false),
-  /** "Cue me at". It is kept here because it belongs to the device, and to no block. */
-  timeCue: repeatableCueSchema.nullable().default(null),
-  runway: z.boolean().default(false),
-  showSeconds: z.boolean().default(true),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
-  bgPhotoName: z.string().nullable().default(null),
-  lastLengthMin: z.int().min(1).max(MAX_LENGTH_MIN).nullable().default(null),
-});
+  regularCueMin: oneOf([null, ...REGULAR_CUE_CHOICES_MIN], null, 'exported'),
+  ringAgainMin: oneOf(RING_AGAIN_CHOICES_MIN, 5, 'synced'),
+  runway: oneOf([true, false], false, 'synced'),
+  showSeconds: oneOf([true, false], true, 'exported'),
+  theme: oneOf(['system', 'light', 'dark'], 'system', 'exported'),
+  bgPhotoName: remembered<string>('string'),
+  lastLengthMin: remembered<number>('number'),
+  /** "Cue me at", which belongs to no block. */
+  timeCue: remembered<RepeatableCue>('object'),
+};
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type SettingName = keyof typeof SETTINGS;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+export type Settings = { [Name in SettingName]: (typeof SETTINGS)[Name]['initial'] };
 
-export type SettingName = keyof Settings;
-
-/** A setting that the user has changed, with its name as its id. */
+/** A setting that has been changed, with its name as its id. */
 export interface SettingRecord extends StoredRecord {
   value: unknown;
 }
 
-export function settingRecordSchema(
-  names: SettingName[],
-  updatedAt: z.ZodType<Instant>,
-): z.ZodType<SettingRecord> {
-  return z.union(
-    names.map((name) =>
-      z.object({ id: z.literal(name), value: settingsSchema.shape[name].unwrap(), updatedAt }),
-    ),
-  );
+const NAMES = Object.keys(SETTINGS) as SettingName[];
+
+export const SYNCED_SETTINGS = NAMES.filter((name) => SETTINGS[name].reach === 'synced');
+export const EXPORTED_SETTINGS = NAMES.filter((name) => SETTINGS[name].reach !== 'device');
+
+export function isSettingAmong(names: SettingName[], { id, value }: SettingRecord): boolean {
+  return names.some((name) => name === id && SETTINGS[name].allows(value));
 }
+
+/** A setting with no record, or with a damaged one, has its initial value. */
+export function toSettings(changed: SettingRecord[]): Settings {
+  const entries = NAMES.map((name) => {
+    const record = changed.find((candidate) => isSettingAmong([name], candidate));
+    return [name, record ? record.value : SETTINGS[name].initial];
+  });
+  return Object.fromEntries(entries) as Settings;
+}
+
+export const DEFAULT_SETTINGS = toSettings([]);

@@ -91,7 +91,7 @@ export const codeSchema = z
       .replace(/O/g, '0')
       .replace(/[IL]/g, '1'),
   )
-  .pipe(z.string().regex(/^[0-9A-Z]{6}$/, 'A code has six letters and digits.'));
+  .pipe(z.string().regex(/^[0-9A-Z]{6}$/));
 
 export const offerSchema = z.object({ hostKeyHash: hex32Schema });
 

@@ -1,44 +1,36 @@
-import { z } from 'zod';
-import { parseInput, textUpTo, toOneLine, type Parsed } from '../text/input';
-import { instantSchema, type Instant } from '../time/time';
+import type { StoredRecord } from '../record/record';
+import { isBlank, parseLine, type Parsed } from '../text/input';
+import type { Instant } from '../time/time';
 
 export const MAX_TITLE_LENGTH = 200;
-const MAX_FIRST_MOVE_LENGTH = 500;
+export const MAX_FIRST_MOVE_LENGTH = 500;
 
 /** What the stored formats call the status of a deleted task. */
 export const DELETED = 'archived';
 
-export const titleSchema = textUpTo(MAX_TITLE_LENGTH).min(1, 'Give the task a few words.');
-const firstMoveSchema = textUpTo(MAX_FIRST_MOVE_LENGTH).nullable();
+export interface TaskText {
+  title: string;
+  firstMove: string | null;
+}
 
-export const taskSchema = z.object({
-  id: z.uuid(),
-  title: titleSchema,
-  firstMove: firstMoveSchema,
-  status: z.enum(['open', 'done', DELETED]),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
-});
-
-export type Task = z.infer<typeof taskSchema>;
-
-export type TaskText = Pick<Task, 'title' | 'firstMove'>;
+export interface Task extends StoredRecord, TaskText {
+  status: 'open' | 'done' | typeof DELETED;
+  createdAt: Instant;
+}
 
 /** Positions are one record, apart from the tasks, so that a drag never outdates an edit. */
-export const taskOrderSchema = z.object({
-  id: z.literal('open'),
-  taskIds: z.array(z.uuid()),
-  updatedAt: instantSchema,
-});
-
-export type TaskOrder = z.infer<typeof taskOrderSchema>;
+export interface TaskOrder extends StoredRecord {
+  id: 'open';
+  taskIds: string[];
+}
 
 export function parseTitle(typed: string): Parsed<string> {
-  return parseInput(titleSchema, toOneLine(typed));
+  if (isBlank(typed)) return { ok: false, message: 'Give the task a few words.' };
+  return parseLine(typed, MAX_TITLE_LENGTH);
 }
 
 export function parseFirstMove(typed: string): Parsed<string | null> {
-  return parseInput(firstMoveSchema, toOneLine(typed) || null);
+  return isBlank(typed) ? { ok: true, value: null } : parseLine(typed, MAX_FIRST_MOVE_LENGTH);
 }
 
 /** The task is dated after every open one, which puts it last whatever the clock says. */

@@ -1,29 +1,20 @@
-import { z } from 'zod';
-
 /** What came of reading something the user typed: a value, or a line that says what to change. */
 export type Parsed<T> = { ok: true; value: T } | { ok: false; message: string };
-
-/** Stands in for the schema library's own wording, in any check that has no message of ours. */
-const NOT_USABLE = 'Leeway cannot use that. Check it and try again.';
-
-export function parseInput<T>(schema: z.ZodType<T>, input: unknown): Parsed<T> {
-  const result = schema.safeParse(input, { error: () => NOT_USABLE });
-  if (result.success) return { ok: true, value: result.data };
-  return { ok: false, message: result.error.issues[0]?.message ?? NOT_USABLE };
-}
 
 /** Counts code points, so that an emoji is not charged as two. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-export function textUpTo(limit: number): z.ZodString {
-  return z
-    .string()
-    .refine(
-      (text) => text.length <= limit || countCharacters(text) <= limit,
-      `There is room for ${limit.toLocaleString('en')} characters here. Shorten it a little.`,
-    );
+export function fitsIn(limit: number, text: string): boolean {
+  return text.length <= limit || countCharacters(text) <= limit;
+}
+
+/** Reads one line of text, which may be empty. */
+export function parseLine(typed: string, limit: number): Parsed<string> {
+  const line = toOneLine(typed);
+  if (fitsIn(limit, line)) return { ok: true, value: line };
+  return { ok: false, message: `There is room for ${limit} characters here. Shorten it a little.` };
 }
 
 /** Also true of text that holds only characters which draw nothing, such as a zero-width space. */

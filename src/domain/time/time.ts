@@ -1,13 +1,9 @@
-import { z } from 'zod';
-
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
-
 /** Wall-clock milliseconds since the Unix epoch. No other clock counts through a phone's sleep. */
-export type Instant = z.infer<typeof instantSchema>;
+export type Instant = number;
 
 export type HourCycle = 12 | 24;
 

@@ -9,6 +9,7 @@ import type { Sql } from '@/data/sql';
 import { listAllTasks, listTaskOrders, taskOrderTable, tasksTable } from '@/data/tasks';
 import * as format from '@/domain/archive/exportFormat';
 import type { StoredRecord } from '@/domain/record/record';
+import { EXPORTED_SETTINGS } from '@/domain/settings/settings';
 import { mergeInto, mergeNotes, mergeTimers, type MergeContext } from './merging';
 
 /** One array in a file. */
@@ -95,7 +96,7 @@ export const FILE_KINDS: FileKind[] = [
       {
         key: 'settings',
         codec: format.exportedSetting,
-        read: (sql) => settingsTable.findByIds(sql, format.EXPORTED_SETTINGS),
+        read: (sql) => settingsTable.findByIds(sql, EXPORTED_SETTINGS),
         merge: mergeInto(settingsTable),
       },
     ],

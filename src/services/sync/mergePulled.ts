@@ -3,7 +3,7 @@ import { mark, unmark } from '@/data/outbox';
 import type { Sql } from '@/data/sql';
 import { SYNCED, type TypedRecord } from '@/data/syncedTypes';
 import { pairWithStored } from '@/data/table';
-import { noteSchema } from '@/domain/note/note';
+import { noteSchema } from '@/domain/archive/recordSchemas';
 import type { StoredRecord } from '@/domain/record/record';
 import { compareVersions, resolveNoteConflict } from '@/domain/sync/syncMerge';
 import type { Services } from '../services';

@@ -1,4 +1,4 @@
-import type { WatchSnapshot } from '@/domain/watch/watchProtocol';
+import type { WatchSnapshot } from '@/domain/watch/watchSnapshot';
 import { watchSession } from '../../../modules/watch-session';
 import { folderInbox, type Inbox } from '../device/inbox';
 import type { Unsubscribe } from '../device/subscription';

@@ -1,5 +1,5 @@
 import { lastWatchCommandId } from '@/data/watchCommands';
-import { toWatchSnapshot } from '@/domain/watch/watchProtocol';
+import { toWatchSnapshot } from '@/domain/watch/watchSnapshot';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import { applyWatchMessage } from '@/services/watch/applyMessage';
 import type { WatchLink } from '@/services/watch/watchLink';

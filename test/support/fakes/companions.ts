@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { WatchSnapshot } from '@/domain/watch/watchProtocol';
+import type { WatchSnapshot } from '@/domain/watch/watchSnapshot';
 import type { Arrival } from '@/services/device/inbox';
 import type { WatchLink } from '@/services/watch/watchLink';
 import { Emitter } from './emitter';
