@@ -2,7 +2,7 @@ import type { Block, EndedBlock, LiveBlock } from '@/domain/block/block';
 import { followTask } from '@/domain/block/blockLife';
 import { soonestAfter, type Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
-import { defineTable } from './table';
+import { defineSyncedTable } from './syncedTable';
 import { tasksTable } from './tasks';
 
 const ENDED_COLUMNS = [
@@ -28,17 +28,19 @@ const LIVE_COLUMNS = [
   'undoDeadline',
 ] as const;
 
-export const blocksTable = defineTable<Block>({
+export const blocksTable = defineSyncedTable<Block>({
   name: 'blocks',
   columns: [...ENDED_COLUMNS, ...LIVE_COLUMNS],
   jsonColumns: ['undoGaps', 'cue'],
+  syncsIf: "state = 'ended'",
 });
 
 /** The same rows without the columns that only a live block uses. Select with `state = 'ended'`. */
-export const endedBlocksTable = defineTable<EndedBlock>({
+export const endedBlocksTable = defineSyncedTable<EndedBlock>({
   name: 'blocks',
   columns: ENDED_COLUMNS,
   jsonColumns: ['undoGaps'],
+  syncsIf: "state = 'ended'",
 });
 
 export async function findLiveBlock(sql: Sql): Promise<LiveBlock | null> {

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { MIGRATIONS } from './migrations';
-import type { Sql } from './sql';
+import type { Sql, SqlValue } from './sql';
+import { StorageError } from './storageError';
 
 export type Work<T> = (sql: Sql) => Promise<T>;
 
@@ -15,7 +16,8 @@ export interface Database {
 export class NewerDatabaseError extends Error {}
 
 /** Brings the schema up to date. A database from a newer app is refused, and left untouched. */
-export async function openDatabase(sql: Sql): Promise<Database> {
+export async function openDatabase(connection: Sql): Promise<Database> {
+  const sql = withStorageErrors(connection);
   // There is one connection, so a query run during a transaction would become part of it.
   const inTurn = pLimit(1);
   const listeners = new Set<() => void>();
@@ -32,6 +34,19 @@ export async function openDatabase(sql: Sql): Promise<Database> {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+  };
+}
+
+function withStorageErrors(sql: Sql): Sql {
+  function rethrow(cause: unknown): never {
+    throw new StorageError(cause);
+  }
+  return {
+    execAsync: (source) => sql.execAsync(source).catch(rethrow),
+    runAsync: (source, params) => sql.runAsync(source, params).catch(rethrow),
+    getAllAsync: <Row>(source: string, params: SqlValue[]) =>
+      sql.getAllAsync<Row>(source, params).catch(rethrow),
+    isInTransactionAsync: () => sql.isInTransactionAsync().catch(rethrow),
   };
 }
 

@@ -2,9 +2,9 @@ import { rescueText, storedForm, type Note } from '@/domain/note/note';
 import { nextUpdatedAt } from '@/domain/record/record';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
-import { defineTable } from './table';
+import { defineSyncedTable } from './syncedTable';
 
-export const notesTable = defineTable<Note>({
+export const notesTable = defineSyncedTable<Note>({
   name: 'notes',
   columns: ['id', 'body', 'updatedAt'],
 });

@@ -1,9 +1,34 @@
-// The marks on records that wait to be sent. While sync is on, triggers mark every edit.
+// The records that wait to be sent to the relay. A record's type is the name of its table.
 
-import type { Sql } from './sql';
-import { SYNCED, SYNCED_TYPES, type SyncedType, type TypedRecord } from './syncedTypes';
+import type { Sql, SqlValue } from './sql';
 
-const GIVEN_MARKS = 'SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)';
+export interface OutboxEntry {
+  serial: number;
+  id: string;
+  /** 1 once a full relay has refused this edit by itself. */
+  foundNoRoom: 0 | 1;
+}
+
+/** Queues the rows that meet `condition`, unless sync is off. */
+export async function queueRows(
+  sql: Sql,
+  type: string,
+  condition: string,
+  params: SqlValue[] = [],
+): Promise<void> {
+  await sql.runAsync(
+    `INSERT OR REPLACE INTO outbox (type, id)
+     SELECT '${type}', id FROM ${type} WHERE EXISTS (SELECT 1 FROM syncState) AND ${condition}`,
+    params,
+  );
+}
+
+export async function unqueue(sql: Sql, type: string, ids: string[]): Promise<void> {
+  await sql.runAsync(
+    'DELETE FROM outbox WHERE type = ? AND id IN (SELECT value FROM json_each(?))',
+    [type, JSON.stringify(ids)],
+  );
+}
 
 export async function countWaiting(sql: Sql): Promise<number> {
   const [row] = await sql.getAllAsync<{ count: number }>(
@@ -13,39 +38,25 @@ export async function countWaiting(sql: Sql): Promise<number> {
   return row?.count ?? 0;
 }
 
-export async function listWaiting(sql: Sql, limit: number): Promise<TypedRecord[]> {
-  // Backwards by name, which sends tasks first and years of blocks last.
-  const marks = await sql.getAllAsync<{ type: SyncedType; id: string }>(
-    'SELECT type, id FROM outbox ORDER BY type DESC LIMIT ?',
-    [limit],
-  );
-  const waiting: TypedRecord[] = [];
-  for (const type of new Set(marks.map((mark) => mark.type))) {
-    const ids = marks.filter((mark) => mark.type === type).map((mark) => mark.id);
-    const records = await SYNCED[type].table.findByIds(sql, ids);
-    waiting.push(...records.map((record) => ({ type, record })));
-  }
-  return waiting;
-}
-
-/** Rewriting each row as it is leaves it to the triggers to say what syncs. */
-export async function markEverything(sql: Sql): Promise<void> {
-  await sql.execAsync(
-    SYNCED_TYPES.map((type) => `UPDATE ${type} SET updatedAt = updatedAt;`).join(''),
+export function listEntries(
+  sql: Sql,
+  type: string,
+  afterId: string,
+  limit: number,
+): Promise<OutboxEntry[]> {
+  return sql.getAllAsync(
+    'SELECT serial, id, foundNoRoom FROM outbox WHERE type = ? AND id > ? ORDER BY id LIMIT ?',
+    [type, afterId, limit],
   );
 }
 
-export async function mark(sql: Sql, records: TypedRecord[]): Promise<void> {
-  await sql.runAsync(`INSERT OR REPLACE INTO outbox ${GIVEN_MARKS}`, [toMarks(records)]);
-}
-
-/** Clears the marks of exactly these versions, so a record that was edited since still waits. */
-export async function unmark(sql: Sql, records: TypedRecord[]): Promise<void> {
-  await sql.runAsync(`DELETE FROM outbox WHERE (type, id, updatedAt) IN (${GIVEN_MARKS})`, [
-    toMarks(records),
+/** A record that was edited since these entries were read has a new serial, and so still waits. */
+export async function removeEntries(sql: Sql, entries: OutboxEntry[]): Promise<void> {
+  await sql.runAsync('DELETE FROM outbox WHERE serial IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(entries.map(({ serial }) => serial)),
   ]);
 }
 
-function toMarks(records: TypedRecord[]): string {
-  return JSON.stringify(records.map(({ type, record }) => [type, record.id, record.updatedAt]));
+export async function noteNoRoom(sql: Sql, { serial }: OutboxEntry): Promise<void> {
+  await sql.runAsync('UPDATE outbox SET foundNoRoom = TRUE WHERE serial = ?', [serial]);
 }

@@ -1,8 +1,8 @@
 import type { SavedTimer } from '@/domain/countdown/timer';
 import type { Sql } from './sql';
-import { defineTable } from './table';
+import { defineSyncedTable } from './syncedTable';
 
-export const savedTimersTable = defineTable<SavedTimer>({
+export const savedTimersTable = defineSyncedTable<SavedTimer>({
   name: 'savedTimers',
   columns: ['id', 'name', 'lengthSec', 'sound', 'lastUsedAt', 'deletedAt', 'updatedAt'],
 });

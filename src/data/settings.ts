@@ -1,5 +1,6 @@
 import { nextUpdatedAt } from '@/domain/record/record';
 import {
+  SYNCED_SETTINGS,
   toSettings,
   type SettingName,
   type SettingRecord,
@@ -7,12 +8,13 @@ import {
 } from '@/domain/settings/settings';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
-import { defineTable } from './table';
+import { defineSyncedTable } from './syncedTable';
 
-export const settingsTable = defineTable<SettingRecord>({
+export const settingsTable = defineSyncedTable<SettingRecord>({
   name: 'settings',
   columns: ['id', 'value', 'updatedAt'],
   jsonColumns: ['value'],
+  syncsIf: `id IN (${SYNCED_SETTINGS.map((name) => `'${name}'`).join()})`,
 });
 
 export async function readSettings(sql: Sql): Promise<Settings> {

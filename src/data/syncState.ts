@@ -8,13 +8,15 @@ export interface SyncState {
   groupId: string;
   /** The format of sync records that the app knew when it read up to `cursor`. */
   recordFormat: number;
+  /** The newest format that another device has sent, which this app may be too old to read. */
+  newestFormatSeen: number;
   cursor: string | null;
   lastSyncedAt: Instant | null;
 }
 
 export const syncStateTable = defineTable<SyncState>({
   name: 'syncState',
-  columns: ['id', 'groupId', 'recordFormat', 'cursor', 'lastSyncedAt'],
+  columns: ['id', 'groupId', 'recordFormat', 'newestFormatSeen', 'cursor', 'lastSyncedAt'],
 });
 
 /** Null while sync is off. */

@@ -14,31 +14,34 @@ import { endedBlocksTable } from './blocks';
 import { notesTable } from './notes';
 import { savedTimersTable } from './savedTimers';
 import { settingsTable } from './settings';
-import type { Table } from './table';
+import type { Sql } from './sql';
+import type { SyncedTable } from './syncedTable';
 import { taskOrderTable, tasksTable } from './tasks';
 
-/** Each is the name of a table, and is part of the format of sync records. */
+/**
+ * Each is the name of a table, and is part of the format of sync records. They are sent in this
+ * order, so that a new device has its tasks before it has years of History.
+ */
 export const SYNCED_TYPES = [
   'tasks',
   'taskOrder',
-  'blocks',
+  'settings',
   'savedTimers',
   'notes',
-  'settings',
+  'blocks',
 ] as const;
 
 export type SyncedType = (typeof SYNCED_TYPES)[number];
 
 export const SYNCED: Record<
   SyncedType,
-  { table: Table<StoredRecord>; schema: z.ZodType<StoredRecord> }
+  { table: SyncedTable<StoredRecord>; schema: z.ZodType<StoredRecord> }
 > = {
   tasks: { table: tasksTable, schema: taskSchema },
   taskOrder: { table: taskOrderTable, schema: taskOrderSchema },
   blocks: { table: endedBlocksTable, schema: endedBlockSchema },
   savedTimers: { table: savedTimersTable, schema: savedTimerSchema },
   notes: { table: notesTable, schema: noteSchema },
-  // The triggers that queue settings name the same two, so another needs a migration as well.
   settings: {
     table: settingsTable,
     schema: settingRecordSchema(SYNCED_SETTINGS, instantSchema),
@@ -48,4 +51,8 @@ export const SYNCED: Record<
 export interface TypedRecord {
   type: SyncedType;
   record: StoredRecord;
+}
+
+export async function queueEverything(sql: Sql): Promise<void> {
+  for (const type of SYNCED_TYPES) await SYNCED[type].table.queueAll(sql);
 }

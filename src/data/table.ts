@@ -13,7 +13,7 @@ export interface Table<T> {
 /** The name of a field of `T`, or of any of its variants. */
 type Column<T> = T extends unknown ? keyof T & string : never;
 
-interface TableDefinition<T> {
+export interface TableDefinition<T> {
   name: string;
   columns: readonly Column<T>[];
   /** Those of the columns that are stored as JSON text. */

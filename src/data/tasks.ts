@@ -2,15 +2,15 @@ import { nextUpdatedAt } from '@/domain/record/record';
 import { createTask, moveTask, sortTasks, type Task, type TaskOrder } from '@/domain/task/task';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
-import { defineTable } from './table';
+import { defineSyncedTable } from './syncedTable';
 
-export const tasksTable = defineTable<Task>({
+export const tasksTable = defineSyncedTable<Task>({
   name: 'tasks',
   columns: ['id', 'title', 'firstMove', 'status', 'createdAt', 'updatedAt'],
 });
 
 /** Holds one row, and none until the user first changes the order. */
-export const taskOrderTable = defineTable<TaskOrder>({
+export const taskOrderTable = defineSyncedTable<TaskOrder>({
   name: 'taskOrder',
   columns: ['id', 'taskIds', 'updatedAt'],
   jsonColumns: ['taskIds'],

@@ -171,3 +171,16 @@ test('a screen reader hears of the planned end once', async () => {
     'You have reached the planned end. Stop or carry on, as you like.',
   ]);
 });
+
+test.each([
+  ['full', (storage) => storage.refuseNextCommit(), /no free space/],
+  ['read-only', (storage) => storage.refuseWrites(), /cannot be written/],
+])('a save that is refused by %s storage names that cause', async (_, refuse, cause) => {
+  muteWarnings();
+  const { app, storage } = await launch();
+  refuse(storage);
+
+  await app.block.start(aTask(), 25);
+
+  expect(app.notices.getState().message).toMatch(cause);
+});

@@ -191,7 +191,7 @@ describeWithPostgres('on PostgreSQL', () => {
       createDevice({ relay: relay.client }),
     );
     const app = await openApp(device.services);
-    await app.sync.turnOn();
+    await app.sync.join(app.services.randomBytes(16));
     await app.sync.syncNow();
     app.close();
 

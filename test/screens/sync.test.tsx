@@ -1,6 +1,7 @@
 import { RelayRefusal } from '@/domain/sync/relayProtocol';
 import { createDevice } from '../support/device';
-import { enter, openLeeway, screen, tap, watchUntil } from '../support/user';
+import { muteWarnings } from '../support/quiet';
+import { enter, killAndReopenAt, openLeeway, screen, tap, watchUntil } from '../support/user';
 
 let relay;
 
@@ -20,6 +21,7 @@ async function turnOn() {
 const shownWords = () => screen.queryAllByText(/^\d+\. [a-z]+$/);
 
 beforeEach(() => {
+  muteWarnings();
   relay = {
     pull: jest.fn(async (_, cursor) => ({ records: [], cursor, hasMore: false })),
     push: jest.fn(async () => ({ cursor: 'first' })),
@@ -48,6 +50,67 @@ test('turning it on shows twelve words, which a stray Close does not take away',
   await tap('Close');
 
   expect(shownWords()).toHaveLength(12);
+});
+
+test('killed while the words show, sync is still off', async () => {
+  const device = createDevice({ relay });
+  await openSync(device);
+  await tap('Turn on sync');
+
+  await killAndReopenAt(device, Date.now(), '/sync');
+
+  expect(screen.getByText('Sync is off')).toBeOnTheScreen();
+});
+
+test('after "Turn off", it says that turning on starts a separate sync', async () => {
+  await turnOn();
+
+  await tap('Turn off');
+  await tap('Turn off sync');
+
+  expect(screen.getByText(/starts a new, separate sync/)).toBeOnTheScreen();
+});
+
+const pageWith = (blob, hasMore) => ({ records: [{ id: 'id', blob }], cursor: 'next', hasMore });
+const never = () => new Promise(() => {});
+
+test.each([
+  ['Up to date', () => {}],
+  ['Waiting for the relay', () => relay.pull.mockRejectedValue(new TypeError('offline'))],
+  [
+    'Still receiving',
+    () => relay.pull.mockResolvedValueOnce(pageWith('AQ==', true)).mockImplementation(never),
+  ],
+  ['Update Leeway', () => relay.pull.mockResolvedValueOnce(pageWith('/w==', false))],
+])('the sheet can say "%s"', async (label, arrange) => {
+  arrange();
+
+  await turnOn();
+
+  expect(screen.getByLabelText(`Now: ${label}`)).toBeOnTheScreen();
+});
+
+test('"The relay could not be reached" goes once it has been', async () => {
+  await turnOn();
+  relay.offerCode = () => Promise.reject(new TypeError('offline'));
+  await tap('Pair device');
+  expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
+
+  await tap('Sync now');
+
+  expect(screen.queryByText(/could not be reached/)).toBeNull();
+});
+
+test('a double tap on "They match" does not cancel the pairing', async () => {
+  await turnOn();
+  relay.visitMailbox = async (_, mail) =>
+    mail.sealedSecret ? never() : { guestKey: 'ab'.repeat(32) };
+  await tap('Pair device');
+
+  await tap('They match', { pageX: 100, pageY: 100, timestamp: 1000 });
+  await tap('Cancel', { pageX: 100, pageY: 100, timestamp: 1200 });
+
+  expect(screen.getByText('One moment')).toBeOnTheScreen();
 });
 
 test('the words are shown only once', async () => {
@@ -83,14 +146,17 @@ test('"Pair device" shows a code and how long it lasts', async () => {
   expect(screen.getByText(/until 10:10/)).toBeOnTheScreen();
 });
 
-test('closing the sheet stops the wait for the other device', async () => {
+test('closing the sheet closes the pairing, and stops the wait', async () => {
   await turnOn();
   await tap('Pair device');
 
   await tap('Close');
   await watchUntil(Date.now() + 5000);
 
-  expect(relay.visitMailbox).toHaveBeenCalledTimes(1);
+  expect(relay.visitMailbox.mock.calls).toEqual([
+    ['ticket', {}],
+    ['ticket', { close: true }],
+  ]);
 });
 
 test('a wrong code gets a line that names the cause, and stays in its field', async () => {

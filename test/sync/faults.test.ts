@@ -92,11 +92,11 @@ test('a reply lost after the relay stored the push makes no spare note', async (
   expect(b.noteTexts()).toEqual(['Second']);
 });
 
-test('an edit made during a push is sent too', async () => {
+test('an edit made during a push is sent by the next round', async () => {
   await rename(a, 'Before');
   duringNextPush(a, () => rename(a, 'During'));
 
-  await syncInTurn(a, b);
+  await syncInTurn(a, a, b);
 
   expect(b.titles()).toEqual(['During']);
 });
@@ -206,4 +206,64 @@ test('a record that is too large for the relay does not hold up the rest', async
   const [, other] = await network.addPair({ taskOrder: [order], notes: [aNote()] });
 
   expect(other.noteTexts()).toHaveLength(1);
+});
+
+describe('in a full group,', () => {
+  beforeEach(async () => {
+    const { records } = network.context.store;
+    const group = await records.findGroup(a.app.sync.getState().membership.groupId);
+    const full = {
+      ...group,
+      pushId: randomUUID(),
+      pushNumber: group.pushNumber + 1,
+      recordCount: 200_000,
+    };
+    await records.commitPush(group.pushId, full, []);
+    await a.app.tasks.add('No room');
+  });
+
+  test('a new record does not hold back an edit', async () => {
+    await rename(a, 'Washing');
+
+    await syncInTurn(a, b);
+
+    expect(b.titles()).toEqual(['Washing']);
+  });
+
+  test('the new record waits, and sync says why', async () => {
+    await a.sync();
+
+    expect(a.app.sync.getState()).toMatchObject({
+      waitingCount: 1,
+      lastRound: { name: 'relayFull' },
+    });
+  });
+});
+
+test('a round that does not finish is logged with its cause', async () => {
+  await network.setMode('down');
+
+  await a.sync();
+
+  expect(console.warn).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({ reason: 'unavailable' }),
+  );
+});
+
+test('a round that storage refuses does not blame the relay', async () => {
+  a.storage.refuseWrites();
+
+  await a.sync();
+
+  expect(a.app.sync.getState().lastRound.name).toBe('notStored');
+});
+
+test('a request for records is given the time that a full page takes at 128 kbit/s', async () => {
+  const timeout = jest.spyOn(AbortSignal, 'timeout');
+
+  await a.sync();
+
+  const fullPageBits = 1.4e6 * 8;
+  expect(timeout.mock.lastCall[0]).toBeGreaterThan((fullPageBits / 128_000) * 1000);
 });

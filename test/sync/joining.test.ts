@@ -1,4 +1,5 @@
-import { parseRecoveryWords } from '@/domain/sync/recoveryWords';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseRecoveryWords, toRecoveryWords } from '@/domain/sync/recoveryWords';
 import { archiveOf, generatedArchive } from '../support/archives';
 import { aTask } from '../support/samples';
 import { createNetwork, eventually, offline, syncInTurn, tampering } from './network';
@@ -11,7 +12,7 @@ const stepOf = (phone) => phone.app.join.getState().step;
 const reach = (phone, name) => eventually(() => stepOf(phone).name === name && stepOf(phone));
 
 async function showCode(host) {
-  await host.app.sync.turnOn();
+  await host.turnOn();
   void host.app.join.offerCode();
   return (await reach(host, 'showingCode')).code;
 }
@@ -57,7 +58,9 @@ describe('a fresh install', () => {
     const phone = await network.addPhone();
     phone.send = offline;
 
-    expect(await phone.app.sync.turnOn()).toHaveLength(12);
+    await phone.turnOn();
+
+    expect(phone.app.sync.getState().membership).not.toBeNull();
   });
 });
 
@@ -85,7 +88,7 @@ describe('pairing by code', () => {
 
   test('tells a device that had words of its own that they no longer apply', async () => {
     const [a, b] = await twoPhones();
-    await b.app.sync.turnOn();
+    await b.turnOn();
 
     expect((await pair(a, b)).hadOtherWords).toBe(true);
   });
@@ -99,6 +102,42 @@ describe('pairing by code', () => {
     await reach(b, 'waiting');
 
     expect(JSON.stringify(a.send.mock.calls)).not.toContain('sealedSecret');
+  });
+
+  test('takes no secret before "They match" on the device that joins', async () => {
+    const [a, b] = await twoPhones();
+    const [host] = await introduce(a, b);
+    b.send = jest.fn(fetch);
+
+    host.confirm();
+    await reach(a, 'shared');
+    await sleep(1500);
+
+    expect(b.send).not.toHaveBeenCalled();
+    expect(b.secretStore.secret).toBeNull();
+  });
+
+  test('tells the joining device that the host has refused', async () => {
+    const [a, b] = await twoPhones();
+    const [, guest] = await introduce(a, b);
+    guest.confirm();
+
+    a.app.join.reset();
+
+    expect((await reach(b, 'idle')).message).toMatch(/cancelled on the other device/);
+  });
+
+  test('lets the joining device finish after the host has shared and left', async () => {
+    const [a, b] = await twoPhones();
+    const [host, guest] = await introduce(a, b);
+    host.confirm();
+    await reach(a, 'shared');
+
+    a.app.join.reset();
+    await a.sync();
+    guest.confirm();
+
+    expect((await reach(b, 'joined')).hadOtherWords).toBe(false);
   });
 
   test("stops when the relay swaps the host's public key", async () => {
@@ -144,14 +183,15 @@ describe('pairing by code', () => {
 
     for (let tries = 0; tries < 5; tries++) await phone.app.join.enterCode('UUUUUU');
 
-    expect(stepOf(phone).message).toMatch(/rests for five minutes/);
+    expect(stepOf(phone).message).toMatch(/Wait five minutes/);
   });
 });
 
 describe('restoring from words', () => {
   test('brings the archive to a new device', async () => {
     const [lost, fresh] = await twoPhones({ tasks: [aTask({ title: 'Laundry' })] });
-    const words = await lost.app.sync.turnOn();
+    await lost.turnOn();
+    const words = toRecoveryWords(lost.secretStore.secret);
     await lost.sync();
 
     await fresh.app.join.restore(parseRecoveryWords(words.join(' ')).value);

@@ -91,6 +91,14 @@ test('the gap and the runway sync, while the ceiling and the theme stay on their
   });
 });
 
+test('a saved timer syncs', async () => {
+  await a.app.savedTimers.keep({ name: 'Tea', lengthSec: 180, sound: 'buzz' });
+
+  await syncInTurn(a, b);
+
+  expect(b.app.savedTimers.getState().saved).toMatchObject([{ name: 'Tea', lengthSec: 180 }]);
+});
+
 test('the live block stays on its device', async () => {
   await a.app.block.start(laundry, 25);
 

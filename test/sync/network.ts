@@ -7,8 +7,12 @@ import { createMemoryStore } from '../../dev/relay/memoryStore';
 import { createStandInRelay } from '../../dev/relay/standIn';
 import { deviceWith, type Archive } from '../support/archives';
 import { createDevice } from '../support/device';
+import { muteWarnings } from '../support/quiet';
 
 let cleanUps = [];
+
+// These tests break connections on purpose, and the app logs each round that does not finish.
+beforeEach(muteWarnings);
 
 afterEach(async () => {
   for (const cleanUp of cleanUps.reverse()) await cleanUp();
@@ -45,6 +49,7 @@ export async function createNetwork() {
       send: fetch,
       app: await openApp(device.services),
       sync: () => phone.app.sync.syncNow(),
+      turnOn: () => phone.app.sync.join(device.services.randomBytes(16)),
       titles: () => phone.app.tasks.getState().open.map((task) => task.title),
       noteTexts: () =>
         device.storage
@@ -65,7 +70,7 @@ export async function createNetwork() {
   /** Two phones in one sync, which both hold `archive`. */
   async function addPair(archive: Archive = {}) {
     const [a, b] = [await addPhone(archive), await addPhone()];
-    await a.app.sync.turnOn();
+    await a.turnOn();
     await b.app.sync.join(a.secretStore.secret);
     await syncInTurn(a, b);
     return [a, b];

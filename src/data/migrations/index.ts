@@ -5,6 +5,7 @@ import { sync } from './004-sync';
 import { watch } from './005-watch';
 import { runningOver } from './006-running-over';
 import { taskIndexes } from './007-task-indexes';
+import { outbox } from './008-outbox';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   watch,
   runningOver,
   taskIndexes,
+  outbox,
 ];

@@ -6,15 +6,16 @@ import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/LinkRow';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { syncStatusText } from '@/features/sync/syncStatusText';
 import { useApp } from '@/hooks/useApp';
 import { DataLinks } from './DataLinks';
 
 export function MoreSettings(): ReactElement {
-  const isSyncing = useStore(useApp().sync, (state) => state.membership !== null);
+  const syncLabel = useStore(useApp().sync, (status) => syncStatusText(status).label);
   return (
     <>
       <Section title="Your data">
-        <DataLinks syncDetail={isSyncing ? 'On' : 'Off'} />
+        <DataLinks syncDetail={syncLabel} />
       </Section>
       <Section title="About Leeway">
         <Card>

@@ -1,19 +1,23 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { TitledCard } from '@/components/TitledCard';
+import { SECRET_BYTES, toRecoveryWords } from '@/domain/sync/recoveryWords';
 import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
+import { useApp } from '@/hooks/useApp';
 
-export function RecoveryWords({
-  words,
-  onDone,
-}: {
-  words: string[];
-  onDone: () => void;
-}): ReactElement {
-  useHoldOpen(true, 'Before you go, write the words down and tap the button under them.');
+/** Sync is turned on only once its words are confirmed, since they can never be shown again. */
+export function RecoveryWords({ onDone }: { onDone: () => void }): ReactElement {
+  const { services, sync } = useApp();
+  const [secret] = useState(() => services.randomBytes(SECRET_BYTES));
+  const words = toRecoveryWords(secret);
+  useHoldOpen(true, 'Sync is not on yet. Tap “I have written them down”, or Cancel.');
+
+  async function confirm(): Promise<void> {
+    if (await sync.join(secret)) onDone();
+  }
 
   return (
     <>
@@ -30,7 +34,8 @@ export function RecoveryWords({
           ))}
         </View>
       </TitledCard>
-      <Button label="I have written them down" onPress={onDone} />
+      <Button label="I have written them down" onPress={confirm} />
+      <Button label="Cancel" kind="plain" onPress={onDone} />
     </>
   );
 }

@@ -12,11 +12,14 @@ import type { Instant } from '@/domain/time/time';
 import { momentText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useToday';
+import { syncStatusText } from './syncStatusText';
 import { useJoinMessage } from './useJoinMessage';
 
 export function SyncOn({ lastSyncedAt }: { lastSyncedAt: Instant | null }): ReactElement {
   const { join, services, sync } = useApp();
-  const waitingCount = useStore(sync, (state) => state.waitingCount);
+  const status = useStore(sync);
+  const { waitingCount } = status;
+  const { label, detail } = syncStatusText(status);
   const [isTurningOff, setIsTurningOff] = useState(false);
   const message = useJoinMessage();
   const today = useToday();
@@ -35,6 +38,12 @@ export function SyncOn({ lastSyncedAt }: { lastSyncedAt: Instant | null }): Reac
   }
   return (
     <TitledCard title="Sync is on">
+      <Fact name="Now" value={label} />
+      {detail !== undefined && (
+        <Text variant="caption" color="mutedText">
+          {detail}
+        </Text>
+      )}
       <Fact
         name="Last synced"
         value={

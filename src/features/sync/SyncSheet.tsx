@@ -35,23 +35,24 @@ export function SyncSheet(): ReactElement {
   );
 }
 
+type Form = 'newWords' | 'code' | 'words';
+
 function SyncPages(): ReactElement {
   const { join, sync } = useApp();
   const membership = useStore(sync, (state) => state.membership);
-  const [newWords, setNewWords] = useState<string[] | null>(null);
-  const [form, setForm] = useState<'code' | 'words' | null>(null);
+  const [form, setForm] = useState<Form | null>(null);
 
   function goBack(): void {
     join.reset();
     setForm(null);
   }
 
-  function openForm(name: 'code' | 'words'): void {
+  function openForm(name: Form): void {
     join.reset();
     setForm(name);
   }
 
-  if (newWords) return <RecoveryWords words={newWords} onDone={() => setNewWords(null)} />;
+  if (form === 'newWords') return <RecoveryWords onDone={goBack} />;
   if (form === 'code') return <CodeForm onDone={goBack} />;
   if (form === 'words') return <WordsForm onDone={goBack} />;
   return (
@@ -59,7 +60,7 @@ function SyncPages(): ReactElement {
       {membership ? (
         <SyncOn lastSyncedAt={membership.lastSyncedAt} />
       ) : (
-        <SyncOff onTurnedOn={setNewWords} />
+        <SyncOff onTurnOn={() => openForm('newWords')} />
       )}
       <Section title={membership ? 'Join a different sync' : 'Already syncing elsewhere?'}>
         <Button label="Enter a code" kind="soft" onPress={() => openForm('code')} />

@@ -1,37 +1,43 @@
-// A blob is a version byte, a random nonce and the XChaCha20-Poly1305 of its content. The version
-// and a label are its associated data, so a blob does not open under any other label.
+// A blob is a format byte, a random nonce and the XChaCha20-Poly1305 of its content. The format
+// and a label are its associated data, so a blob does not open under any other.
 
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import type { Cipher } from '@noble/ciphers/utils.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 
-/** Raise this when what a blob holds changes. Each device then pulls from the start. */
-export const RECORD_FORMAT = 1;
-
-const VERSION = Uint8Array.of(RECORD_FORMAT);
 const NONCE_BYTES = 24;
 
 export type RandomBytes = (length: number) => Uint8Array;
 
-export function sealBlob(
-  key: Uint8Array,
-  label: string,
-  content: Uint8Array,
-  randomBytes: RandomBytes,
-): string {
+export interface Seal {
+  key: Uint8Array;
+  label: string;
+  /** The format that is written, which is also the newest that can be read. */
+  format: number;
+}
+
+export class NewerFormatError extends Error {
+  constructor(readonly format: number) {
+    super(`The blob is of format ${format}.`);
+  }
+}
+
+export function sealBlob(seal: Seal, content: Uint8Array, randomBytes: RandomBytes): string {
   const nonce = randomBytes(NONCE_BYTES);
-  return base64.encode(concatBytes(VERSION, nonce, cipherFor(key, label, nonce).encrypt(content)));
+  const sealed = cipherFor(seal, nonce).encrypt(content);
+  return base64.encode(concatBytes(Uint8Array.of(seal.format), nonce, sealed));
 }
 
 /** Throws for a blob that was changed, moved, sealed with another key or made by a newer app. */
-export function openBlob(key: Uint8Array, label: string, blob: string): Uint8Array {
+export function openBlob(seal: Seal, blob: string): Uint8Array {
   const bytes = base64.decode(blob);
-  if (bytes[0] !== RECORD_FORMAT) throw new Error('The blob is of an unknown format.');
+  const format = bytes[0] ?? 0;
+  if (format > seal.format) throw new NewerFormatError(format);
   const nonce = bytes.subarray(1, 1 + NONCE_BYTES);
-  return cipherFor(key, label, nonce).decrypt(bytes.subarray(1 + NONCE_BYTES));
+  return cipherFor({ ...seal, format }, nonce).decrypt(bytes.subarray(1 + NONCE_BYTES));
 }
 
-function cipherFor(key: Uint8Array, label: string, nonce: Uint8Array): Cipher {
-  return xchacha20poly1305(key, nonce, concatBytes(VERSION, utf8ToBytes(label)));
+function cipherFor({ key, label, format }: Seal, nonce: Uint8Array): Cipher {
+  return xchacha20poly1305(key, nonce, concatBytes(Uint8Array.of(format), utf8ToBytes(label)));
 }

@@ -6,17 +6,18 @@ import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { RelayRefusal, type Mailbox } from '@/domain/sync/relayProtocol';
-import { openBlob, sealBlob, type RandomBytes } from './blob';
+import { logError } from '../device/log';
+import { openBlob, sealBlob, type RandomBytes, type Seal } from './blob';
 import { deriveKey } from './keys';
 import type { Relay } from './relayClient';
-
-const SECRET_LABEL = 'secret';
 
 export class KeyMismatchError extends Error {}
 
 export interface PairingSteps {
   relay: Relay;
   randomBytes: RandomBytes;
+  /** Called with the ticket that `closePairing` needs, should the user leave. */
+  onTicket: (ticket: string) => void;
   /** Waits between two looks into the mailbox. */
   pause: () => Promise<void>;
   /** Resolves once the user has said that both devices show these digits. */
@@ -32,12 +33,13 @@ export async function hostPairing(
   const { relay, randomBytes } = steps;
   const { privateKey, publicKey: hostKey } = makeKeyPair(randomBytes);
   const { code, ticket } = await relay.offerCode(hashOf(hostKey));
+  steps.onTicket(ticket);
   showCode(code);
 
   const guestKey = await waitForMail(steps, ticket, 'guestKey');
   await relay.visitMailbox(ticket, { hostKey });
   await steps.confirmDigits(digitsOf(hostKey, guestKey));
-  const sealedSecret = sealBlob(sharedKey(privateKey, guestKey), SECRET_LABEL, secret, randomBytes);
+  const sealedSecret = sealBlob(secretSeal(privateKey, guestKey), secret, randomBytes);
   await relay.visitMailbox(ticket, { sealedSecret });
 }
 
@@ -45,15 +47,23 @@ export async function hostPairing(
 export async function joinPairing(steps: PairingSteps, code: string): Promise<Uint8Array> {
   const { privateKey, publicKey: guestKey } = makeKeyPair(steps.randomBytes);
   const { hostKeyHash, ticket } = await steps.relay.redeemCode(code, guestKey);
+  steps.onTicket(ticket);
 
   const hostKey = await waitForMail(steps, ticket, 'hostKey');
   if (hashOf(hostKey) !== hostKeyHash) throw new KeyMismatchError();
   await steps.confirmDigits(digitsOf(hostKey, guestKey));
   const sealedSecret = await waitForMail(steps, ticket, 'sealedSecret');
-  return openBlob(sharedKey(privateKey, hostKey), SECRET_LABEL, sealedSecret);
+  return openBlob(secretSeal(privateKey, hostKey), sealedSecret);
 }
 
-/** A lost connection only means looking again. It ends when the relay says that the code has. */
+/** Tells the other device to stop waiting. */
+export function closePairing(relay: Relay, ticket: string): void {
+  relay
+    .visitMailbox(ticket, { close: true })
+    .catch((error: unknown) => logError('A pairing was not closed.', error));
+}
+
+/** Keeps looking through a lost connection, until the pairing has expired or been closed. */
 async function waitForMail(
   { relay, pause }: PairingSteps,
   ticket: string,
@@ -64,7 +74,9 @@ async function waitForMail(
       const found = (await relay.visitMailbox(ticket, {}))[item];
       if (found !== null) return found;
     } catch (error) {
-      if (error instanceof RelayRefusal && error.reason === 'expiredCode') throw error;
+      if (error instanceof RelayRefusal && ['expiredCode', 'closedPairing'].includes(error.reason))
+        throw error;
+      logError('The mailbox could not be read.', error);
     }
     await pause();
   }
@@ -75,8 +87,9 @@ function makeKeyPair(randomBytes: RandomBytes): { privateKey: Uint8Array; public
   return { privateKey, publicKey: bytesToHex(x25519.getPublicKey(privateKey)) };
 }
 
-function sharedKey(privateKey: Uint8Array, otherKey: string): Uint8Array {
-  return deriveKey(x25519.getSharedSecret(privateKey, hexToBytes(otherKey)), 'pairing');
+function secretSeal(privateKey: Uint8Array, otherKey: string): Seal {
+  const key = deriveKey(x25519.getSharedSecret(privateKey, hexToBytes(otherKey)), 'pairing');
+  return { key, label: 'secret', format: 1 };
 }
 
 function hashOf(hex: string): string {

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import * as protocol from '@/domain/sync/relayProtocol';
-import { MINUTE_MS } from '@/domain/time/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/time';
 
 /** A call rejects with a `RelayRefusal` if the relay said no, and with another error if it never answered. */
 export interface Relay {
@@ -11,6 +11,10 @@ export interface Relay {
   /** Leaves `mail`, which may be empty, and returns all that is in the mailbox. */
   visitMailbox(ticket: string, mail: protocol.Mail): Promise<protocol.Mailbox>;
 }
+
+/** A full page or batch is 1.4 MB of JSON, which takes 90 seconds at 128 kbit/s. */
+const RECORDS_TIMEOUT_MS = 5 * MINUTE_MS;
+const PAIRING_TIMEOUT_MS = 30 * SECOND_MS;
 
 interface Call {
   token?: string;
@@ -30,7 +34,9 @@ export function createRelayClient(address: string, send: typeof fetch = fetch): 
         ...(token && { authorization: `Bearer ${token}` }),
       },
       body: body && JSON.stringify(body),
-      signal: AbortSignal.timeout(MINUTE_MS),
+      signal: AbortSignal.timeout(
+        path.startsWith('/records') ? RECORDS_TIMEOUT_MS : PAIRING_TIMEOUT_MS,
+      ),
     });
     const reply: unknown = await response.json();
     if (!response.ok) throw new protocol.RelayRefusal(protocol.refusalSchema.parse(reply).error);

@@ -4,8 +4,11 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { SYNCED, SYNCED_TYPES, type TypedRecord } from '@/data/syncedTypes';
 import type { SealedRecord } from '@/domain/sync/relayProtocol';
-import { openBlob, sealBlob, type RandomBytes } from './blob';
+import { openBlob, sealBlob, type RandomBytes, type Seal } from './blob';
 import type { SyncKeys } from './keys';
+
+/** Raise this when what a blob holds changes. Each device then pulls from the start. */
+export const RECORD_FORMAT = 1;
 
 export interface SyncRecord extends TypedRecord {
   /** The device that sent it. */
@@ -28,17 +31,17 @@ export function sealRecord(
   );
   return {
     id,
-    blob: sealBlob(keys.encryptionKey, id, utf8ToBytes(JSON.stringify(content)), randomBytes),
+    blob: sealBlob(sealFor(id, keys), utf8ToBytes(JSON.stringify(content)), randomBytes),
   };
 }
 
-/** Null for a blob that does not decrypt or validate, which must not hold up the others. */
-export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): SyncRecord | null {
-  try {
-    const text = new TextDecoder().decode(openBlob(keys.encryptionKey, id, blob));
-    const { type, writer, record } = contentSchema.parse(JSON.parse(text));
-    return { type, writer, record: SYNCED[type].schema.parse(record) };
-  } catch {
-    return null;
-  }
+/** Throws for a blob that does not decrypt or validate. */
+export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): SyncRecord {
+  const text = new TextDecoder().decode(openBlob(sealFor(id, keys), blob));
+  const { type, writer, record } = contentSchema.parse(JSON.parse(text));
+  return { type, writer, record: SYNCED[type].schema.parse(record) };
+}
+
+function sealFor(relayId: string, keys: SyncKeys): Seal {
+  return { key: keys.encryptionKey, label: relayId, format: RECORD_FORMAT };
 }

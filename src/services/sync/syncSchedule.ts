@@ -1,8 +1,9 @@
-import { MINUTE_MS, nextStepAfter, SECOND_MS, type Instant } from '@/domain/time/time';
-import { runAt, type Clock } from '../device/clock';
-import type { Unsubscribe } from '../device/subscription';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/time';
+import { createWakeUp, type Clock } from '../device/clock';
 
 const AFTER_CHANGE_MS = 2 * SECOND_MS;
+const BETWEEN_CHANGE_ROUNDS_MS = 15 * SECOND_MS;
+const LONGEST_POLL_MS = 80 * SECOND_MS;
 const FIRST_RETRY_MS = 5 * SECOND_MS;
 const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
@@ -15,33 +16,38 @@ export interface SyncSchedule {
 }
 
 export function createSyncSchedule(clock: Clock, startRound: () => void): SyncSchedule {
+  const nextRound = createWakeUp(clock, startRound);
   let failures = 0;
-  let next: { at: Instant; cancel: Unsubscribe } | null = null;
+  let isChangeWaiting = false;
+  let lastChangeRoundAt = -Infinity;
 
-  function planAt(at: Instant): void {
-    next?.cancel();
-    next = { at, cancel: runAt(clock, at, startRound) };
+  /** Between half of `longestMs` and all of it, so that devices do not reach the relay together. */
+  function planWithin(longestMs: number): void {
+    isChangeWaiting = false;
+    nextRound.after(Math.round(longestMs * (0.5 + Math.random() / 2)));
   }
 
   return {
     afterChange() {
-      const soon = clock.now() + AFTER_CHANGE_MS;
-      if (failures === 0 && (!next || soon < next.at)) planAt(soon);
+      if (failures > 0 || isChangeWaiting) return;
+      // A single change goes out at once, while steady typing goes out a few times a minute.
+      const sinceLastMs = Math.abs(clock.now() - lastChangeRoundAt);
+      const delayMs = Math.max(AFTER_CHANGE_MS, BETWEEN_CHANGE_ROUNDS_MS - sinceLastMs);
+      isChangeWaiting = true;
+      lastChangeRoundAt = clock.now() + delayMs;
+      nextRound.after(delayMs);
     },
     afterSuccess() {
       failures = 0;
-      // On the minute, when Running wakes anyway for the time of day.
-      planAt(nextStepAfter(clock.now(), 0, MINUTE_MS));
+      planWithin(LONGEST_POLL_MS);
     },
     afterFailure() {
-      const longest = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures);
+      planWithin(Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures));
       failures += 1;
-      // With jitter, so that devices do not all return to a recovering relay together.
-      planAt(clock.now() + Math.round(longest * (0.5 + Math.random() / 2)));
     },
     stop() {
-      next?.cancel();
-      next = null;
+      nextRound.cancel();
+      isChangeWaiting = false;
       failures = 0;
     },
   };

@@ -2,9 +2,10 @@ import { createStore } from 'zustand';
 import { CODE_LIFE_MS } from '@/domain/sync/relayProtocol';
 import { SECOND_MS, type Instant } from '@/domain/time/time';
 import { sleep } from '@/services/device/clock';
+import { logError } from '@/services/device/log';
 import { deriveSyncKeys } from '@/services/sync/keys';
-import { hostPairing, joinPairing, type PairingSteps } from '@/services/sync/pairing';
-import { joinMessage, NO_SUCH_SYNC } from './joinMessages';
+import { closePairing, hostPairing, joinPairing, type PairingSteps } from '@/services/sync/pairing';
+import { joinMessage, NO_SUCH_SYNC, RELAY_AWAY } from './joinMessages';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
 import type { SyncStore } from './syncStore';
@@ -32,9 +33,15 @@ interface Attempt extends PairingSteps {
 }
 
 export function createJoinStore({ services }: StoreContext, sync: SyncStore): JoinStore {
-  const { clock, relay, randomBytes, secretStore } = services;
+  const { clock, relay, randomBytes, secretStore, yieldToScreen } = services;
   const store = createStore<{ step: JoinStep }>(() => ({ step: { name: 'idle' } }));
   let latestAttempt = 0;
+  let openTicket: string | null = null;
+
+  function closeOpenPairing(): void {
+    if (relay && openTicket) closePairing(relay, openTicket);
+    openTicket = null;
+  }
 
   async function attempt(work: (steps: Attempt) => Promise<JoinStep>): Promise<void> {
     if (!relay) return;
@@ -49,6 +56,13 @@ export function createJoinStore({ services }: StoreContext, sync: SyncStore): Jo
       store.setState({ step });
     }
 
+    /** Drawn before the work on keys that follows, which cannot be split. */
+    async function showWaiting(): Promise<void> {
+      show({ name: 'waiting' });
+      await yieldToScreen();
+      ensureWanted();
+    }
+
     async function pause(): Promise<void> {
       await sleep(clock, SECOND_MS);
       ensureWanted();
@@ -56,14 +70,24 @@ export function createJoinStore({ services }: StoreContext, sync: SyncStore): Jo
 
     async function confirmDigits(digits: string): Promise<void> {
       await new Promise<void>((confirm) => show({ name: 'comparing', digits, confirm }));
-      show({ name: 'waiting' });
+      await showWaiting();
+    }
+
+    function onTicket(ticket: string): void {
+      // The user may have left while the relay was answering.
+      if (relay && mine !== latestAttempt) closePairing(relay, ticket);
+      else openTicket = ticket;
     }
 
     try {
-      show({ name: 'waiting' });
-      show(await work({ relay, randomBytes, pause, confirmDigits, show }));
+      await showWaiting();
+      show(await work({ relay, randomBytes, onTicket, pause, confirmDigits, show }));
+      openTicket = null;
     } catch (error) {
-      if (mine === latestAttempt) show({ name: 'idle', message: joinMessage(error) });
+      if (mine !== latestAttempt) return;
+      if (joinMessage(error) === RELAY_AWAY) logError(RELAY_AWAY, error);
+      closeOpenPairing();
+      show({ name: 'idle', message: joinMessage(error) });
     }
   }
 
@@ -95,6 +119,7 @@ export function createJoinStore({ services }: StoreContext, sync: SyncStore): Jo
       }),
     reset() {
       latestAttempt += 1;
+      closeOpenPairing();
       store.setState({ step: { name: 'idle' } });
     },
   };

@@ -1,7 +1,6 @@
 import type { Database, Work } from '@/data/database';
+import { storageAdvice } from '@/data/storageError';
 import type { NoticeStore } from './noticeStore';
-
-const NOT_SAVED = 'That could not be saved. Check that this device has free space, then try again.';
 
 /**
  * Stores a user's change in one transaction, and only then lets `show` put it on screen.
@@ -13,14 +12,17 @@ export type Save = <T>(
 ) => Promise<boolean>;
 
 export function createSave(db: Database, notices: NoticeStore): Save {
+  let refusal = '';
+
   return async (work, show) => {
     try {
       const stored = await db.write(work);
       await show?.(stored);
-      notices.withdraw(NOT_SAVED);
+      notices.withdraw(refusal);
       return true;
     } catch (error) {
-      notices.explain(NOT_SAVED, error);
+      refusal = `That could not be saved. ${storageAdvice(error)}`;
+      notices.explain(refusal, error);
       return false;
     }
   };

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { countWaiting } from '@/data/outbox';
+import { storageAdvice, StorageError } from '@/data/storageError';
 import { findSyncState, type SyncState } from '@/data/syncState';
-import { SECRET_BYTES, toRecoveryWords } from '@/domain/sync/recoveryWords';
+import { logError } from '@/services/device/log';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import { findKeys, joinGroup, leaveGroup } from '@/services/sync/membership';
 import { createSyncSchedule } from '@/services/sync/syncSchedule';
@@ -10,10 +11,16 @@ import { runRound } from '@/services/sync/round';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
 
-interface SyncStatus {
+type RoundOutcome =
+  | { name: 'receiving' | 'done' | 'relayAway' | 'relayFull' }
+  | { name: 'notStored'; advice: string };
+
+export interface SyncStatus {
   /** Null while sync is off. */
   membership: SyncState | null;
   waitingCount: number;
+  /** How the latest round went. Null until one has got anywhere since the launch or the joining. */
+  lastRound: RoundOutcome | null;
   /** Sync went off because the database came to this device without its key. */
   hasLostKey: boolean;
 }
@@ -21,19 +28,19 @@ interface SyncStatus {
 export interface SyncStore extends Readable<SyncStatus> {
   /** Begins to sync whenever sync is on and the app is open. */
   start(): Promise<Unsubscribe>;
-  /** Returns the recovery words, which are never shown again, or null if it could not be saved. */
-  turnOn(): Promise<string[] | null>;
   turnOff(): Promise<boolean>;
+  /** Turns sync on. A new secret starts a new sync. */
   join(secret: Uint8Array): Promise<boolean>;
   /** Never rejects: what did not get through still waits, and is tried again. */
   syncNow(): Promise<void>;
 }
 
 export function createSyncStore({ services, db, notices, reloadStores }: StoreContext): SyncStore {
-  const { clock, foreground, relay, randomBytes } = services;
+  const { clock, foreground, relay } = services;
   const store = createStore<SyncStatus>(() => ({
     membership: null,
     waitingCount: 0,
+    lastRound: null,
     hasLostKey: false,
   }));
   const schedule = createSyncSchedule(clock, () => void syncNow());
@@ -47,7 +54,9 @@ export function createSyncStore({ services, db, notices, reloadStores }: StoreCo
     }));
     store.setState(status);
     if (!isStarted || !status.membership) schedule.stop();
-    else if (status.waitingCount > 0) schedule.afterChange();
+    // In a full group something always waits, so the usual polls do the trying.
+    else if (status.waitingCount > 0 && store.getState().lastRound?.name !== 'relayFull')
+      schedule.afterChange();
   }
 
   async function exchange(): Promise<void> {
@@ -56,13 +65,31 @@ export function createSyncStore({ services, db, notices, reloadStores }: StoreCo
     const keys = await findKeys(membership, services);
     if (!keys) return giveUpKeyless(membership);
 
-    let hasPulled = false;
-    const onPulled = (): void => void (hasPulled = true);
-    try {
-      await runRound({ db, services, relay, keys, deviceId: membership.id, onPulled });
-    } finally {
-      if (hasPulled) await reloadStores();
-    }
+    const { isRelayFull } = await runRound({
+      ...services,
+      db,
+      relay,
+      keys,
+      deviceId: membership.id,
+      onPage,
+    });
+    store.setState({ lastRound: { name: isRelayFull ? 'relayFull' : 'done' } });
+  }
+
+  function onPage({ hasMore }: { hasMore: boolean }): Promise<void> {
+    if (hasMore) store.setState({ lastRound: { name: 'receiving' } });
+    return reloadStores();
+  }
+
+  function noteFailure(error: unknown): void {
+    logError('A round of sync did not finish.', error);
+    const isStorage = error instanceof StorageError;
+    store.setState({
+      lastRound: isStorage
+        ? { name: 'notStored', advice: storageAdvice(error) }
+        : { name: 'relayAway' },
+    });
+    schedule.afterFailure();
   }
 
   async function giveUpKeyless(membership: SyncState): Promise<void> {
@@ -74,22 +101,18 @@ export function createSyncStore({ services, db, notices, reloadStores }: StoreCo
 
   function syncNow(): Promise<void> {
     return inTurn(async () => {
-      await exchange().then(schedule.afterSuccess, schedule.afterFailure);
+      await exchange().then(schedule.afterSuccess, noteFailure);
       await refresh();
     });
   }
 
-  async function changeMembership(change: () => Promise<void>): Promise<boolean> {
-    try {
+  function changeMembership(change: () => Promise<void>): Promise<boolean> {
+    return notices.attempt(async () => {
       await change();
-      store.setState({ hasLostKey: false });
+      store.setState({ hasLostKey: false, lastRound: null });
       await refresh();
       void syncNow();
-      return true;
-    } catch (error) {
-      notices.explain('That change to sync could not be saved on this device. Try again.', error);
-      return false;
-    }
+    }, 'That change to sync could not be saved on this device. Try again.');
   }
 
   function join(secret: Uint8Array): Promise<boolean> {
@@ -113,10 +136,6 @@ export function createSyncStore({ services, db, notices, reloadStores }: StoreCo
         // Also on leaving, so that a last edit is there when the user picks up another device.
         foreground.subscribe(() => whileOn(syncNow)),
       ]);
-    },
-    async turnOn() {
-      const secret = randomBytes(SECRET_BYTES);
-      return (await join(secret)) ? toRecoveryWords(secret) : null;
     },
     turnOff: () => changeMembership(() => leaveGroup(db, services)),
     join,

@@ -4,12 +4,14 @@ import { createClock } from '../../device/clock';
 import { createSyncSchedule } from '../syncSchedule';
 
 let schedule;
+let startRound;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: at('10:00:20') });
+  startRound = jest.fn();
   schedule = createSyncSchedule(
     createClock(() => Date.now(), new FakeForeground()),
-    () => {},
+    startRound,
   );
 });
 
@@ -21,10 +23,35 @@ function secondsToNextRound() {
   return (Date.now() - from) / 1000;
 }
 
-test('with nothing to send, the next round is on the minute', () => {
+test.each([
+  [0, 40],
+  [1, 80],
+])('with nothing to send and a jitter of %i, the next round is in %i s', (jitter, seconds) => {
+  jest.spyOn(Math, 'random').mockReturnValue(jitter);
+
   schedule.afterSuccess();
 
-  expect(secondsToNextRound()).toBe(40);
+  expect(secondsToNextRound()).toBe(seconds);
+});
+
+test('polling goes on after the clock is set back a year', () => {
+  schedule.afterSuccess();
+
+  jest.setSystemTime(Date.UTC(2026, 0));
+  jest.advanceTimersByTime(80_000);
+
+  expect(startRound).toHaveBeenCalledTimes(1);
+});
+
+test('a minute of typing makes four rounds', () => {
+  startRound.mockImplementation(() => schedule.afterSuccess());
+
+  for (let keystroke = 0; keystroke < 300; keystroke++) {
+    schedule.afterChange();
+    jest.advanceTimersByTime(200);
+  }
+
+  expect(startRound).toHaveBeenCalledTimes(4);
 });
 
 test('a change brings the round forward, and more changes do not put it off', () => {
