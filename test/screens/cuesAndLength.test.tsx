@@ -174,6 +174,12 @@ describe('with cues off,', () => {
     expect(screen.getByText(ONLY_IN_APP)).toBeOnTheScreen();
   });
 
+  test('by Do Not Disturb, Running does not promise that they sound in the open app', async () => {
+    await startWith('doNotDisturb');
+
+    expect(screen.getByText(/^Do Not Disturb is on. Cues will not sound/)).toBeOnTheScreen();
+  });
+
   test('Running says so after a restart, also where the system would let the app ask again', async () => {
     await killAndReopenAt(await startWith('undetermined'), at('10:07:00'));
 

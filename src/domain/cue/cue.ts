@@ -1,10 +1,13 @@
-import type { Instant } from '../time/time';
+import { MINUTE_MS, type Instant } from '../time/time';
 
 export const CUE_LEVELS = [1, 2, 3, 4] as const;
 
 export type CueLevel = (typeof CUE_LEVELS)[number];
 
 export const REPEATING_LEVEL = 4;
+
+/** A regular cue gives way to a "Cue me" that is this near. */
+export const GIVES_WAY_WITHIN_MS = MINUTE_MS;
 
 export const CUE_SOUNDS = ['buzz', 'softTone', 'clearChime'] as const;
 

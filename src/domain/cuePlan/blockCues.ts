@@ -1,10 +1,10 @@
 import type { LiveBlock } from '../block/block';
 import { overSec, plannedEnd, whenWorked, workedSec } from '../block/blockTime';
 import { unansweredSince } from '../block/runningOver';
-import { LEVEL_SOUNDS, singleCueLevel, type Cue } from '../cue/cue';
+import { GIVES_WAY_WITHIN_MS, LEVEL_SOUNDS, singleCueLevel, type Cue } from '../cue/cue';
 import { finishIfSounded, withRepeats } from '../cue/repeatableCue';
 import type { Settings } from '../settings/settings';
-import { HOUR_MS, MINUTE_MS, type Instant } from '../time/time';
+import { HOUR_MS, type Instant } from '../time/time';
 import { overText } from '../time/timeText';
 import { againCueId, ASKED_FOR, earlyBuzzMessage, overMessage } from './blockMessages';
 
@@ -85,7 +85,7 @@ function regularCues(block: LiveBlock, settings: Settings, now: Instant): Cue[] 
   for (let over = latest * everySec; whenOver(over) <= restAt; over += everySec) {
     const at = whenOver(over);
     const givesWay = [block.cue, settings.timeCue].some(
-      (asked) => asked && Math.abs(asked.at - at) <= MINUTE_MS,
+      (asked) => asked && Math.abs(asked.at - at) <= GIVES_WAY_WITHIN_MS,
     );
     if (givesWay) continue;
     cues.push({

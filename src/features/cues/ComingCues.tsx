@@ -8,7 +8,7 @@ import { isRepeat, planCues } from '@/domain/cuePlan/cuePlan';
 import type { Instant } from '@/domain/time/time';
 import { useApp } from '@/hooks/useApp';
 import { useTime } from '@/hooks/useTime';
-import { OnlyInAppLine } from './OnlyInAppLine';
+import { CuesOffLine } from './CuesOffLine';
 
 /** Names the cues that are to come during this block. */
 export function ComingCues({ block }: { block: LiveBlock }): ReactElement {
@@ -32,7 +32,7 @@ export function ComingCues({ block }: { block: LiveBlock }): ReactElement {
           {text}
         </Text>
       )}
-      {coming.length > 0 && <OnlyInAppLine centered />}
+      {coming.length > 0 && <CuesOffLine centered />}
     </View>
   );
 }

@@ -6,24 +6,23 @@ import { Text } from '@/components/Text';
 import { corner, space } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
 import { useApp } from '@/hooks/useApp';
-import { soundsOnlyInApp } from '@/state/stores/consentStore';
+import { useCuesOffText } from './useCuesOffText';
 
 /** Draws nothing unless cues are off. Before the user has been asked, that matters only if one is set. */
 export function CuesOffNotice({ isCueSet }: { isCueSet: boolean }): ReactElement | null {
   const { consent, services } = useApp();
-  const areOff = useStore(consent, (state) =>
-    isCueSet ? soundsOnlyInApp(state) : state.permission === 'denied',
-  );
+  const isUnasked = useStore(consent, (state) => state.permission === 'undetermined');
+  const text = useCuesOffText();
   const styles = useStyles();
-  if (!areOff) return null;
+  if (!text || (isUnasked && !isCueSet)) return null;
   return (
     <View style={styles.notice}>
       <View>
         <Text variant="label" centered>
-          Cues are off in system settings
+          {text.cause}
         </Text>
         <Text variant="caption" color="mutedText" centered>
-          They sound only while Leeway is open.
+          {text.effect}
         </Text>
       </View>
       <Chip label="Open Settings" onPress={services.cueConsent.openSystemSettings} />

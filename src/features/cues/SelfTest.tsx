@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -10,7 +11,8 @@ import { useTimeAt } from '@/hooks/useTimeAt';
 import { CueAdvice } from './CueAdvice';
 import { CuesOffNotice } from './CuesOffNotice';
 
-const AT_ONCE_SEC = 1;
+/** Android sets no alarm less than five seconds ahead. */
+const AT_ONCE_SEC = Platform.OS === 'android' ? 5 : 1;
 const TIME_TO_LOCK_SEC = 10;
 
 export function SelfTest(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/components/theme';
-import { OnlyInAppLine } from '@/features/cues/OnlyInAppLine';
+import { CuesOffLine } from '@/features/cues/CuesOffLine';
 import { TimeCueRow } from '@/features/cues/TimeCueRow';
 import { Body } from '@/features/screenFrame/Body';
 import { TabFooter } from '@/features/screenFrame/TabFrame';
@@ -22,7 +22,7 @@ export function LaunchpadLayout({
     <>
       <Body style={styles.body}>
         <TimeCueRow>
-          <OnlyInAppLine />
+          <CuesOffLine />
         </TimeCueRow>
         {children}
       </Body>

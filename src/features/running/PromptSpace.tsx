@@ -5,7 +5,7 @@ import { MIN_TARGET, PINNED_TEXT_SCALE, space, TEXT_STYLES } from '@/components/
 import type { LiveBlock } from '@/domain/block/block';
 import { ComingCues } from '@/features/cues/ComingCues';
 import { useApp } from '@/hooks/useApp';
-import { soundsOnlyInApp } from '@/state/stores/consentStore';
+import { areCuesOff } from '@/state/stores/consentStore';
 import { PromptAnswers } from './PromptAnswers';
 
 const { body, caption } = TEXT_STYLES;
@@ -13,7 +13,7 @@ const { body, caption } = TEXT_STYLES;
 /** Holds whatever comes and goes. Its height does not depend on that, so nothing else moves. */
 export function PromptSpace({ block }: { block: LiveBlock }): ReactElement {
   const textScale = Math.min(PINNED_TEXT_SCALE, useWindowDimensions().fontScale);
-  const linesAboutCues = useStore(useApp().consent, soundsOnlyInApp) ? 3 : 1;
+  const linesAboutCues = useStore(useApp().consent, areCuesOff) ? 3 : 1;
   const linesOfPrompt = textScale > 1 ? 2 : 1;
   const textHeight =
     (linesOfPrompt * body.lineHeight + linesAboutCues * caption.lineHeight) * textScale;

@@ -22,8 +22,10 @@ export async function androidPermission(sound: CueSound): Promise<CuePermission>
   ]);
   if (!status.granted) return toCuePermission(status);
   const isMuted = channel !== null && channel.importance < AndroidImportance.DEFAULT;
-  const isHeldBack = isStoppedByFilter(status.android?.interruptionFilter, channel);
-  return mayUseAlarms && !isMuted && !isHeldBack ? 'granted' : 'denied';
+  if (isMuted || !mayUseAlarms) return 'denied';
+  return isStoppedByFilter(status.android?.interruptionFilter, channel)
+    ? 'doNotDisturb'
+    : 'granted';
 }
 
 function isStoppedByFilter(

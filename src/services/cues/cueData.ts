@@ -1,4 +1,4 @@
-import type { CueMessage } from '@/domain/cue/cue';
+import { GIVES_WAY_WITHIN_MS, type CueMessage } from '@/domain/cue/cue';
 import { REPEAT_MS, REPEATS_AHEAD_MIN } from '@/domain/cue/repeatableCue';
 import { MINUTE_MS, type Instant } from '@/domain/time/time';
 import type { CueData } from '../../../modules/system-alarms';
@@ -16,6 +16,12 @@ export function toCueData(at: Instant, message: CueMessage): CueData {
     firstAtMs: at - repeatNumber * REPEAT_MS,
     openUrl,
     ...(stop && { stopUrl: stop.url }),
-    ...(again && { followUp: { ...again.followUp, ...(ceilingRepeats && { repeats }) } }),
+    ...(again && {
+      followUp: {
+        ...again.followUp,
+        replacesWithinMs: GIVES_WAY_WITHIN_MS,
+        ...(ceilingRepeats && { repeats }),
+      },
+    }),
   };
 }

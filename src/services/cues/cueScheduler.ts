@@ -1,7 +1,8 @@
 import type { CueLevel, CueMessage, CueSound } from '@/domain/cue/cue';
 import type { Instant } from '@/domain/time/time';
 
-export type CuePermission = 'granted' | 'denied' | 'undetermined';
+/** Only Android can tell that Do Not Disturb would keep a cue quiet. */
+export type CuePermission = 'granted' | 'denied' | 'undetermined' | 'doNotDisturb';
 
 export interface CueScheduler {
   /** Replaces any cue with the same id. */

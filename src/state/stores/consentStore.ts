@@ -24,7 +24,7 @@ export interface ConsentStore extends Readable<ConsentState> {
 }
 
 /** Also when permission is "undetermined", which is what Android reports after a first refusal. */
-export function soundsOnlyInApp({ permission, isPromptShowing }: ConsentState): boolean {
+export function areCuesOff({ permission, isPromptShowing }: ConsentState): boolean {
   return permission !== 'granted' && !isPromptShowing;
 }
 

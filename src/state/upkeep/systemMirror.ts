@@ -5,7 +5,7 @@ import { isRepeat, type CuePlan } from '@/domain/cuePlan/cuePlan';
 import { SECOND_MS, type Instant } from '@/domain/time/time';
 import { createWakeUp } from '@/services/device/clock';
 import type { Stores } from '../stores/allStores';
-import { soundsOnlyInApp } from '../stores/consentStore';
+import { areCuesOff } from '../stores/consentStore';
 import type { StoreContext } from '../stores/context';
 import { createCueLedger } from './cueLedger';
 
@@ -31,7 +31,7 @@ export function createSystemMirror(context: StoreContext, stores: Stores): Syste
   function shouldStayAwake(plan: CuePlan, now: Instant): boolean {
     const { live } = block.getState();
     if (live?.state === 'running' && !mayBeForgotten(live, now)) return true;
-    return soundsOnlyInApp(consent.getState()) && plan.coming.some((cue) => !isRepeat(cue));
+    return areCuesOff(consent.getState()) && plan.coming.some((cue) => !isRepeat(cue));
   }
 
   async function updateScreens(plan: CuePlan, now: Instant): Promise<void> {

@@ -78,6 +78,7 @@ test('the module is handed all that it needs in order to post and answer a cue',
       followUp: {
         id: `${block.id}.again`,
         afterMs: 300_000,
+        replacesWithinMs: 60_000,
         body: expect.stringContaining('This is the cue you asked for'),
       },
     },
@@ -149,10 +150,10 @@ test.each([
   ['notifications not yet allowed', 'undetermined', { granted: false }],
   ['the channel blocked', 'denied', { importance: NONE }],
   ['the channel set to silent', 'denied', { importance: LOW }],
-  ['Do Not Disturb', 'denied', { filter: 2 }],
+  ['Do Not Disturb', 'doNotDisturb', { filter: 2 }],
   ['Do Not Disturb that lets the channel through', 'granted', { filter: 2, bypassDnd: true }],
-  ['total silence', 'denied', { filter: 3, bypassDnd: true }],
-  ['alarms only', 'denied', { filter: 4, bypassDnd: true }],
+  ['total silence', 'doNotDisturb', { filter: 3, bypassDnd: true }],
+  ['alarms only', 'doNotDisturb', { filter: 4, bypassDnd: true }],
   ['exact alarms taken away', 'denied', { exactAlarms: false }],
 ])('with %s, the permission is "%s"', async (_, permission, system) => {
   setSystem(system);
