@@ -3,7 +3,17 @@ const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
 /** From top to bottom. A folder of `src/` imports only from those after it. */
-const LAYERS = ['app', 'features', 'components', 'hooks', 'state', 'services', 'data', 'domain'];
+const LAYERS = [
+  'app',
+  'features',
+  'components',
+  'hooks',
+  'state',
+  'services',
+  'data',
+  'logger',
+  'domain',
+];
 
 const TESTS = ['test/**', 'bench/**', '**/__tests__/**'];
 

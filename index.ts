@@ -10,6 +10,7 @@ import { phoneDisplay } from '@/services/device/display';
 import { appForeground } from '@/services/device/foreground';
 import { deviceHourCycle } from '@/services/device/hourCycle';
 import { folderInbox } from '@/services/device/inbox';
+import { readInstallId } from '@/services/device/installId';
 import { phonePhotos } from '@/services/device/photos';
 import { randomBytes } from '@/services/device/randomBytes';
 import { createPlatformServices } from '@/services/platformServices';
@@ -32,6 +33,7 @@ registerApp({
   yieldToScreen,
   randomBytes,
   newId: randomUUID,
+  installId: readInstallId(),
   // Android can open the app twice in one process, and a shared connection closes with the first.
   connectToDatabase: () => openDatabaseAsync('leeway.db', { useNewConnection: true }),
   cueConsent: phoneCueConsent,

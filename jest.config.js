@@ -1,7 +1,7 @@
 // A zone with daylight saving, so that the tests of it mean the same on every machine.
 process.env.TZ = 'Europe/Berlin';
 
-const ES_MODULES = 'p-limit|yocto-queue|@noble|@scure';
+const ES_MODULES = 'p-limit|yocto-queue|@noble|@scure|uuid';
 const REACT_NATIVE = 'react-native|@react-native|@?expo|@gorhom|standard-navigation';
 
 const shared = {

@@ -28,6 +28,8 @@ registerApp({
   yieldToScreen,
   randomBytes,
   newId: randomUUID,
+  // A new one for each page load, which is harmless.
+  installId: randomUUID().slice(-12),
   connectToDatabase: connectToPreviewDatabase,
   cuePlayer,
   ...createPreviewCues(timeTravel, cuePlayer),

@@ -5,6 +5,7 @@ import { defineTable } from './table';
 export const countdownsTable = defineTable<Countdown>({
   name: 'countdowns',
   columns: ['id', 'name', 'lengthSec', 'sound', 'startsAt', 'endsAt', 'nextRingAt', 'dismissedAt'],
+  deletion: { isDeleted: (countdown) => countdown.dismissedAt !== null, blanks: { name: '' } },
 });
 
 export function listActiveCountdowns(sql: Sql): Promise<Countdown[]> {

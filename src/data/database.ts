@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
+import { dropFreeSpace, emptyLogIfErased, noteErasure } from './erasure';
 import { MIGRATIONS } from './migrations';
+import { eraseDeleted } from './migrations/010-erase-deleted';
 import type { Sql, SqlValue } from './sql';
 import { StorageError } from './storageError';
 
@@ -22,6 +24,9 @@ export async function openDatabase(connection: Sql): Promise<Database> {
   const inTurn = pLimit(1);
   const listeners = new Set<() => void>();
   await migrate(sql);
+  // A migration may have erased text, or the app may have been killed just after a deletion.
+  noteErasure(sql);
+  await emptyLogIfErased(sql);
 
   return {
     read: (work) => inTurn(() => work(sql)),
@@ -55,8 +60,10 @@ async function migrate(sql: Sql): Promise<void> {
   const applied = row?.user_version ?? 0;
   if (applied > MIGRATIONS.length) throw new NewerDatabaseError();
 
-  await sql.execAsync('PRAGMA journal_mode = WAL');
+  await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   if (applied === MIGRATIONS.length) return;
+  // Until then `secure_delete` was off, so the free space may hold deleted text.
+  if (applied > 0 && applied <= MIGRATIONS.indexOf(eraseDeleted)) await dropFreeSpace(sql);
   await transact(sql, async () => {
     for (const migration of MIGRATIONS.slice(applied)) await sql.execAsync(migration);
     await sql.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
@@ -68,6 +75,7 @@ async function transact<T>(sql: Sql, work: Work<T>): Promise<T> {
   try {
     const result = await work(sql);
     await sql.execAsync('COMMIT');
+    await emptyLogIfErased(sql);
     return result;
   } catch (error) {
     // SQLite has already rolled back after some errors, such as a full disk.

@@ -1,12 +1,14 @@
-import { rescueText, storedForm, type Note } from '@/domain/note/note';
-import { nextUpdatedAt } from '@/domain/record/record';
-import type { Instant } from '@/domain/time/time';
+import { copyIfLost } from '@/domain/archive/merge';
+import { storedForm, type Note } from '@/domain/note/note';
+import { editCounted, firstVersion, type Stamp } from '@/domain/record/editCounts';
 import type { Sql } from './sql';
 import { defineSyncedTable } from './syncedTable';
 
 export const notesTable = defineSyncedTable<Note>({
   name: 'notes',
-  columns: ['id', 'body', 'updatedAt'],
+  columns: ['id', 'body', 'updatedAt', 'edits'],
+  jsonColumns: ['edits'],
+  deletion: { isDeleted: (note) => note.body === '', blanks: {} },
 });
 
 export async function findNote(sql: Sql, id: string): Promise<Note | null> {
@@ -18,17 +20,28 @@ export async function findNote(sql: Sql, id: string): Promise<Note | null> {
 export async function writeNote(
   sql: Sql,
   { id, body, replaces }: { id: string; body: string; replaces: string },
-  newId: () => string,
-  now: Instant,
+  stamp: Stamp,
 ): Promise<void> {
   const stored = await findNote(sql, id);
-  const written = {
-    id,
-    body: storedForm(body),
-    updatedAt: nextUpdatedAt(stored?.updatedAt ?? 0, now),
-  };
-  const rescued = stored && stored.body !== replaces ? rescueText(stored, written, newId, now) : [];
-  await notesTable.save(sql, [written, ...rescued]);
+  const text = { body: storedForm(body) };
+  const written = stored
+    ? editCounted(stored, text, stamp)
+    : { id, ...text, ...firstVersion(stamp) };
+  await notesTable.save(sql, [written]);
+  if (stored && stored.body !== replaces) await addCopies(sql, [copyIfLost(stored, written)]);
+}
+
+/** Stores the copies whose ids are unknown, so that a deleted one stays gone. Returns how many. */
+export async function addCopies(sql: Sql, candidates: (Note | undefined)[]): Promise<number> {
+  const copies = candidates.filter((copy) => copy !== undefined);
+  if (copies.length === 0) return 0;
+  const known = await notesTable.findByIds(
+    sql,
+    copies.map(({ id }) => id),
+  );
+  const unknown = copies.filter((copy) => !known.some(({ id }) => id === copy.id));
+  await notesTable.save(sql, unknown);
+  return unknown.length;
 }
 
 /** A page of notes, last edited first, that carries on from `last`. */
@@ -37,16 +50,6 @@ export function listNotes(sql: Sql, last: Note | undefined, limit: number): Prom
     sql,
     "WHERE body <> '' AND (updatedAt, id) < (?, ?) ORDER BY updatedAt DESC, id DESC LIMIT ?",
     [last?.updatedAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? '', limit],
-  );
-}
-
-/** Those of these notes that wait to be sent to the user's other devices. */
-export function findUnsentNotes(sql: Sql, ids: string[]): Promise<Note[]> {
-  return notesTable.select(
-    sql,
-    `WHERE id IN (SELECT value FROM json_each(?))
-     AND EXISTS (SELECT 1 FROM outbox WHERE type = 'notes' AND outbox.id = notes.id)`,
-    [JSON.stringify(ids)],
   );
 }
 

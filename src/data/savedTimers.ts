@@ -5,6 +5,7 @@ import { defineSyncedTable } from './syncedTable';
 export const savedTimersTable = defineSyncedTable<SavedTimer>({
   name: 'savedTimers',
   columns: ['id', 'name', 'lengthSec', 'sound', 'lastUsedAt', 'deletedAt', 'updatedAt'],
+  deletion: { isDeleted: (timer) => timer.deletedAt !== null, blanks: { name: '' } },
 });
 
 export function listSavedTimers(sql: Sql): Promise<SavedTimer[]> {

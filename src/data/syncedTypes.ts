@@ -1,6 +1,10 @@
 import type { z } from 'zod';
+import { mergeByTime, mergeNotes, mergeTasks, type Merged } from '@/domain/archive/merge';
 import {
   endedBlockSchema,
+  erasedBlockSchema,
+  erasedTaskSchema,
+  erasedTimerSchema,
   instantSchema,
   noteSchema,
   savedTimerSchema,
@@ -33,18 +37,31 @@ export const SYNCED_TYPES = [
 
 export type SyncedType = (typeof SYNCED_TYPES)[number];
 
-export const SYNCED: Record<
-  SyncedType,
-  { table: SyncedTable<StoredRecord>; schema: z.ZodType<StoredRecord> }
-> = {
-  tasks: { table: tasksTable, schema: taskSchema },
-  taskOrder: { table: taskOrderTable, schema: taskOrderSchema },
-  blocks: { table: endedBlocksTable, schema: endedBlockSchema },
-  savedTimers: { table: savedTimersTable, schema: savedTimerSchema },
-  notes: { table: notesTable, schema: noteSchema },
+export interface RecordKind<T extends StoredRecord = StoredRecord> {
+  table: SyncedTable<T>;
+  /** What the relay may bring. */
+  schema: z.ZodType<T>;
+  merge(a: T, b: T): Merged<T>;
+}
+
+export const SYNCED: Record<SyncedType, RecordKind> = {
+  tasks: { table: tasksTable, schema: taskSchema.or(erasedTaskSchema), merge: mergeTasks },
+  taskOrder: { table: taskOrderTable, schema: taskOrderSchema, merge: mergeByTime },
   settings: {
     table: settingsTable,
     schema: settingRecordSchema(SYNCED_SETTINGS, instantSchema),
+    merge: mergeByTime,
+  },
+  savedTimers: {
+    table: savedTimersTable,
+    schema: savedTimerSchema.or(erasedTimerSchema),
+    merge: mergeByTime,
+  },
+  notes: { table: notesTable, schema: noteSchema, merge: mergeNotes },
+  blocks: {
+    table: endedBlocksTable,
+    schema: endedBlockSchema.or(erasedBlockSchema),
+    merge: mergeByTime,
   },
 };
 

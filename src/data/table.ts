@@ -1,13 +1,17 @@
 import { editRecord, type StoredRecord } from '@/domain/record/record';
 import type { Instant } from '@/domain/time/time';
+import { noteErasure } from './erasure';
 import type { Sql, SqlValue } from './sql';
 
 export interface Table<T> {
   /** `clause` is whatever follows FROM. Users' text goes in `params`, never in the clause. */
   select(sql: Sql, clause: string, params?: SqlValue[]): Promise<T[]>;
   findByIds(sql: Sql, ids: string[]): Promise<T[]>;
-  /** Inserts or updates any number of records with one call into native code. */
+  /** Inserts or updates any number of records with one call. A deleted one is stored without its text. */
   save(sql: Sql, records: T[]): Promise<void>;
+  isDeleted(record: T): boolean;
+  /** The record as `save` stores it. */
+  eraseIfDeleted(record: T): T;
 }
 
 /** The name of a field of `T`, or of any of its variants. */
@@ -18,10 +22,15 @@ export interface TableDefinition<T> {
   columns: readonly Column<T>[];
   /** Those of the columns that are stored as JSON text. */
   jsonColumns?: Column<T>[];
+  /** For records that the user can delete: how to tell, and the blanks that replace their text. */
+  deletion?: { isDeleted(record: T): boolean; blanks: Partial<T> };
 }
 
 export function defineTable<T extends { id: string }>(definition: TableDefinition<T>): Table<T> {
-  const { name, columns, jsonColumns = [] } = definition;
+  const { name, columns, jsonColumns = [], deletion } = definition;
+  const isDeleted = (record: T): boolean => deletion?.isDeleted(record) ?? false;
+  const eraseIfDeleted = (record: T): T =>
+    isDeleted(record) ? { ...record, ...deletion?.blanks } : record;
   const fields = columns.map(
     (column) => `value ${jsonColumns.includes(column) ? '->' : '->>'} '${column}'`,
   );
@@ -49,8 +58,12 @@ export function defineTable<T extends { id: string }>(definition: TableDefinitio
     findByIds: (sql, ids) =>
       select(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]),
     async save(sql, records) {
-      if (records.length > 0) await sql.runAsync(upsert, [JSON.stringify(records)]);
+      if (records.length === 0) return;
+      await sql.runAsync(upsert, [JSON.stringify(records.map(eraseIfDeleted))]);
+      if (records.some(isDeleted)) noteErasure(sql);
     },
+    isDeleted,
+    eraseIfDeleted,
   };
 }
 
@@ -73,18 +86,4 @@ export function editById<T extends StoredRecord>(
   now: Instant,
 ): Promise<void> {
   return updateById(sql, table, id, (record) => editRecord(record, changes, now));
-}
-
-/** Each of `records` beside the stored record with its id, if there is one. */
-export async function pairWithStored<T extends StoredRecord>(
-  sql: Sql,
-  table: Table<T>,
-  records: T[],
-): Promise<{ incoming: T; stored: T | undefined }[]> {
-  const found = await table.findByIds(
-    sql,
-    records.map((record) => record.id),
-  );
-  const byId = new Map(found.map((record) => [record.id, record]));
-  return records.map((incoming) => ({ incoming, stored: byId.get(incoming.id) }));
 }

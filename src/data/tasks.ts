@@ -1,12 +1,25 @@
+import type { Stamp } from '@/domain/record/editCounts';
 import { nextUpdatedAt } from '@/domain/record/record';
-import { createTask, moveTask, sortTasks, type Task, type TaskOrder } from '@/domain/task/task';
+import {
+  createTask,
+  DELETED,
+  moveTask,
+  sortTasks,
+  type Task,
+  type TaskOrder,
+} from '@/domain/task/task';
 import type { Instant } from '@/domain/time/time';
 import type { Sql } from './sql';
 import { defineSyncedTable } from './syncedTable';
 
 export const tasksTable = defineSyncedTable<Task>({
   name: 'tasks',
-  columns: ['id', 'title', 'firstMove', 'status', 'createdAt', 'updatedAt'],
+  columns: ['id', 'title', 'firstMove', 'status', 'createdAt', 'updatedAt', 'edits'],
+  jsonColumns: ['edits'],
+  deletion: {
+    isDeleted: (task) => task.status === DELETED,
+    blanks: { title: '', firstMove: null },
+  },
 });
 
 /** Holds one row, and none until the user first changes the order. */
@@ -34,9 +47,11 @@ export function listDoneTasks(sql: Sql, last: Task | undefined, limit: number): 
 export async function appendTask(
   sql: Sql,
   fields: Pick<Task, 'id' | 'title'>,
-  now: Instant,
+  stamp: Stamp,
 ): Promise<void> {
-  await tasksTable.save(sql, [createTask(fields, await listOpenTasks(sql), now)]);
+  await tasksTable.save(sql, [createTask(fields, stamp)]);
+  // Its date alone puts it last, unless some clock has been wrong.
+  await placeTask(sql, fields.id, Infinity, stamp.now);
 }
 
 /** A position past the last puts the task at the end. */
@@ -55,7 +70,7 @@ export async function placeTask(
 }
 
 export function listAllTasks(sql: Sql): Promise<Task[]> {
-  return tasksTable.select(sql, 'ORDER BY createdAt, id');
+  return tasksTable.select(sql, 'WHERE status <> ? ORDER BY createdAt, id', [DELETED]);
 }
 
 export function listTaskOrders(sql: Sql): Promise<TaskOrder[]> {

@@ -5,7 +5,7 @@ import { createAndroidScheduler } from './cues/androidScheduler';
 import { removeLegacyCues } from './cues/legacyCues';
 import type { Clock } from './device/clock';
 import { createLauncherShortcut } from './device/launcher';
-import { logError } from './device/log';
+import { logError } from '@/logger/logError';
 import type { PlatformServices } from './services';
 
 export function createPlatformServices(clock: Clock): PlatformServices {

@@ -26,6 +26,8 @@ export interface Services {
   hourCycle: () => HourCycle;
   yieldToScreen: () => Promise<void>;
   newId: () => string;
+  /** Names this install in the edit counts of tasks and notes. */
+  installId: string;
   randomBytes: RandomBytes;
   connectToDatabase: () => Promise<Sql>;
   cueScheduler: CueScheduler;

@@ -24,6 +24,7 @@ export async function openApp(services: Services): Promise<App> {
     db,
     notices,
     save: createSave(db, notices),
+    stamp: () => ({ installId: services.installId, now: services.clock.now() }),
     reloadStores: () => reloadStores(stores),
     runUpkeep: () => upkeep.run(),
   };

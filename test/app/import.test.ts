@@ -40,12 +40,15 @@ describe('merging', () => {
   });
 
   test('never deletes a task that is open here', async () => {
-    const { tasks } = await merge(
-      { tasks: [task] },
-      { tasks: [{ ...task, status: 'archived', updatedAt: 3000 }] },
+    const phone = await launchWith({ tasks: [task] });
+    const files = await exportOf({ tasks: [{ ...task, status: 'done', updatedAt: 3000 }] });
+
+    await importInto(
+      phone,
+      withListedEdit(files, 'tasks.json', (text) => text.replace('"done"', '"archived"')),
     );
 
-    expect(tasks).toMatchObject([{ status: 'open' }]);
+    expect(phone.storage.rows('tasks')).toMatchObject([{ status: 'open' }]);
   });
 
   test('brings back a record deleted here, as a new edit', async () => {
@@ -68,6 +71,28 @@ describe('merging', () => {
     );
 
     expect(notes.map(({ body }) => body).sort()).toEqual(['Here', 'Imported']);
+  });
+
+  test('keeps an imported text that loses to a later edit here, once however often it is imported', async () => {
+    const note = aNote({ body: 'Here', edits: { here: 1 }, updatedAt: 3000 });
+    const phone = await launchWith({ notes: [note] });
+    const files = await exportOf({
+      notes: [{ ...note, body: 'Imported', edits: { there: 1 }, updatedAt: 2000 }],
+    });
+
+    await importInto(phone, files);
+    await importInto(phone, files);
+
+    expect(phone.storage.rows('notes')).toMatchObject([{ body: 'Here' }, { body: 'Imported' }]);
+  });
+
+  test('gives a task that was renamed here the first move that was typed elsewhere', async () => {
+    const { tasks } = await merge(
+      { tasks: [{ ...task, title: 'Renamed', edits: { here: 1 } }] },
+      { tasks: [{ ...task, firstMove: 'Open it', edits: { there: 1 }, updatedAt: 1000 }] },
+    );
+
+    expect(tasks).toMatchObject([{ title: 'Renamed', firstMove: 'Open it' }]);
   });
 
   test('names the saved timers left out beyond twelve, which are the least recently used', async () => {
@@ -161,7 +186,7 @@ describe('a file is rejected by name, with the archive left as it was, when it i
     ],
     [
       'of a newer format',
-      replaced('{"kind": "tasks", "formatVersion": 2}'),
+      replaced('{"kind": "tasks", "formatVersion": 3}'),
       /newer version of Leeway/,
     ],
     [

@@ -147,6 +147,26 @@ test("the launcher's shortcut opens the field, ready for dictation", async () =>
   expect(screen.getByLabelText('New task')).toHaveProp('autoFocus', true);
 });
 
+test.each([
+  ['marks it done', 'done'],
+  ['deletes it', 'archived'],
+])('text typed into a task while another device %s is kept', async (_, status) => {
+  const { storage, voice, foreground } = await openWithTasks();
+  await tap(/Add a first move/);
+  await type('First move', 'Find the basket');
+
+  storage.sqlite.run("UPDATE tasks SET status = ? WHERE title = 'Laundry'", [status]);
+  // Any arrival makes the app read its tasks again, as a pull does.
+  voice.add('Said to the assistant');
+  await actAndSettle(() => foreground.setVisible(true));
+  await tap('Save');
+
+  expect(storage.rows('tasks')[0]).toMatchObject({
+    title: 'Laundry',
+    firstMove: 'Find the basket',
+  });
+});
+
 describe('the editor', () => {
   beforeEach(async () => {
     await openTasks();

@@ -11,8 +11,11 @@ import { FakeCuePlayer, FakeDisplay, FakeForeground, FakeLockScreen } from './fa
 import { FakeSecretStore, Storage } from './fakes/storage';
 
 /** A phone: everything that is still there after the app has been killed. */
-export function createDevice({ now = () => Date.now(), relay = null as Services['relay'] } = {}) {
-  const storage = new Storage();
+export function createDevice({
+  now = () => Date.now(),
+  relay = null as Services['relay'],
+  storage = new Storage(),
+} = {}) {
   const cues = new FakeCueScheduler(now);
   const fakes = {
     foreground: new FakeForeground(),
@@ -39,6 +42,7 @@ export function createDevice({ now = () => Date.now(), relay = null as Services[
     voiceInbox: voice.list,
     randomBytes: (length) => new Uint8Array(randomBytes(length)),
     newId: randomUUID,
+    installId: randomUUID().slice(-12),
     connectToDatabase: async () => storage.connect(),
     cueScheduler: cues,
     cueConsent: cues,

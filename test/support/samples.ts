@@ -15,6 +15,7 @@ export function aTask(fields: Partial<Task> = {}): Task {
     status: 'open',
     createdAt,
     updatedAt: createdAt,
+    edits: { sample: 1 },
     ...fields,
   };
 }
@@ -52,5 +53,11 @@ export function aSavedTimer(fields: Partial<SavedTimer> = {}): SavedTimer {
 }
 
 export function aNote(fields: Partial<Note> = {}): Note {
-  return { id: randomUUID(), body: 'A thought', updatedAt: at('09:00:00'), ...fields };
+  return {
+    id: randomUUID(),
+    body: 'A thought',
+    updatedAt: at('09:00:00'),
+    edits: { sample: 1 },
+    ...fields,
+  };
 }

@@ -136,10 +136,7 @@ test('a wiped relay is sent everything again', async () => {
 });
 
 test('a relay restored from a backup is sent what it lost, even after others have pushed to it', async () => {
-  const { records } = network.context.store;
-  const group = await records.findGroup(a.app.sync.getState().membership.groupId);
-  const backup = createMemoryStore();
-  await backup.records.commitPush(null, group, await records.listRecords(group, 0));
+  const backup = await network.dumpRelay(a);
   await rename(a, 'After the backup');
   await a.sync();
 
@@ -148,6 +145,20 @@ test('a relay restored from a backup is sent what it lost, even after others hav
   await syncInTurn(b, a, b);
 
   expect(b.titles()).toEqual(['After the backup', 'Email']);
+});
+
+test('a relay restored from an older dump brings back no old draft and no deleted note', async () => {
+  const [kept, deleted] = [await a.app.notes.open('new'), await a.app.notes.open('new')];
+  await Promise.all([kept.write('Old draft'), deleted.write('Secret')]);
+  await syncInTurn(a, b);
+  const dump = await network.dumpRelay(a);
+  await Promise.all([kept.write('Final'), deleted.remove()]);
+  await syncInTurn(a, b);
+
+  network.context.store = dump;
+  await syncInTurn(b, a, b);
+
+  expect([a.noteTexts(), b.noteTexts()]).toEqual([['Final'], ['Final']]);
 });
 
 test('blobs swapped between records are skipped, and the rest arrive', async () => {

@@ -59,6 +59,7 @@ describe('a fresh install', () => {
     phone.send = offline;
 
     await phone.turnOn();
+    await phone.sync();
 
     expect(phone.app.sync.getState().membership).not.toBeNull();
   });

@@ -1,6 +1,6 @@
 import { archiveOf } from '../support/archives';
 import { aNote, aTask } from '../support/samples';
-import { createNetwork, eventually, syncInTurn } from './network';
+import { createNetwork, eventually, offline, syncInTurn } from './network';
 
 const [laundry, email] = [
   aTask({ title: 'Laundry', createdAt: 1, updatedAt: 1 }),
@@ -27,23 +27,68 @@ async function addThird(clockAheadMs) {
 }
 
 test('a task deleted while the other device is offline stays deleted on both', async () => {
-  const offline = await addThird(-60_000);
-  await offline.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+  const away = await addThird(-60_000);
+  await away.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
   await a.app.tasks.remove(laundry);
 
-  await syncInTurn(a, offline, a);
+  await syncInTurn(a, away, a);
 
-  expect([a.titles(), offline.titles()]).toEqual([['Email'], ['Email']]);
+  expect([a.titles(), away.titles()]).toEqual([['Email'], ['Email']]);
 });
 
 test('a task edited after it was deleted elsewhere comes back, as the later change', async () => {
-  const offline = await addThird(60_000);
+  const away = await addThird(60_000);
   await a.app.tasks.remove(laundry);
-  await offline.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+  await away.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
 
-  await syncInTurn(a, offline, a);
+  await syncInTurn(a, away, a);
 
   expect(a.titles()).toEqual(['Laundry today', 'Email']);
+});
+
+test('a first move typed on one device survives a rename on the other', async () => {
+  await a.app.tasks.edit(laundry.id, { title: 'Laundry', firstMove: 'Find the basket' });
+  const later = await addThird(60_000);
+  await later.app.tasks.edit(laundry.id, { title: 'Washing', firstMove: null });
+
+  await syncInTurn(a, later, a);
+
+  expect(a.app.tasks.getState().open[0]).toMatchObject({
+    title: 'Washing',
+    firstMove: 'Find the basket',
+  });
+});
+
+test('a device that rejoins takes 20 edited notes and a deletion, and adds nothing', async () => {
+  const notes = Array.from({ length: 21 }, (_, index) => aNote({ body: `Draft ${index}` }));
+  const [stays, leaves] = await network.addPair({ notes });
+  await leaves.app.sync.turnOff();
+  for (const [index, { id }] of notes.entries()) {
+    await (await stays.app.notes.open(id)).write(index === 0 ? '' : `Fixed ${index}`);
+  }
+  await stays.sync();
+
+  await leaves.app.sync.join(stays.secretStore.secret);
+  await leaves.sync();
+
+  expect(leaves.noteTexts()).toEqual(Array(20).fill(expect.stringMatching(/^Fixed/)));
+});
+
+describe('after a task was added while a clock read 2099, the next', () => {
+  beforeEach(async () => {
+    const wrong = await addThird(Date.UTC(2099, 0) - Date.now());
+    await wrong.app.tasks.add('From 2099');
+    await syncInTurn(wrong, a);
+    await a.app.tasks.add('From today');
+  });
+
+  test('is dated today', () => {
+    expect(a.storage.rows('tasks').at(-1).createdAt).toBeLessThanOrEqual(Date.now());
+  });
+
+  test('still goes at the end', () => {
+    expect(a.titles().slice(-2)).toEqual(['From 2099', 'From today']);
+  });
 });
 
 test('the order of tasks syncs, and a task that it does not name goes at its end', async () => {
@@ -146,14 +191,28 @@ describe('a note', () => {
     ]);
   });
 
-  test('with an unsent edit outlives a later deletion', async () => {
+  test('that is deleted later than an edit made apart is gone, and the edit is kept as a copy', async () => {
     const fast = await addThird(60_000);
     await write(b, 'Eggs');
     await write(fast, '');
 
     await syncInTurn(fast, b, fast);
 
-    expect(fast.storage.rows('notes')).toMatchObject([{ id: note.id, body: 'Eggs' }]);
+    expect(fast.storage.rows('notes')).toMatchObject([{ id: note.id, body: '' }, { body: 'Eggs' }]);
+  });
+
+  test('edited on a phone that was restored from its own backup, before it pulls, keeps both texts', async () => {
+    const backup = a.backUp();
+    await write(a, "A week's writing");
+    await a.sync();
+
+    a.send = offline;
+    await a.restoreFrom(backup);
+    await write(a, 'New edit');
+    a.send = fetch;
+    await syncInTurn(a, b);
+
+    expect(b.noteTexts()).toEqual(["A week's writing", 'New edit']);
   });
 
   test('that is open on both, with a line added in turn, stays one note with every line', async () => {

@@ -1,5 +1,6 @@
 // Real app instances and the stand-in relay, talking over HTTP in real time.
 
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createRelayClient } from '@/services/sync/relayClient';
 import { openApp } from '@/state/app';
@@ -57,9 +58,16 @@ export async function createNetwork() {
           .map((note) => note.body)
           .filter(Boolean)
           .sort(),
-      async restart() {
+      backUp: () => device.storage.backUp(),
+      /** A restored phone has its database and its key, and is a new install. */
+      restoreFrom(backup) {
+        device.services.installId = randomUUID().slice(-12);
+        return phone.restart(() => device.storage.restore(backup));
+      },
+      async restart(meanwhile = () => {}) {
         phone.app.close();
         device.storage.disconnect();
+        meanwhile();
         phone.app = await openApp(device.services);
       },
     };
@@ -76,8 +84,18 @@ export async function createNetwork() {
     return [a, b];
   }
 
+  /** A copy of what the relay holds for the phone's sync. Put it in `context.store` to restore it. */
+  async function dumpRelay(phone) {
+    const { records } = context.store;
+    const group = await records.findGroup(phone.app.sync.getState().membership.groupId);
+    const dump = createMemoryStore();
+    if (group) await dump.records.commitPush(null, group, await records.listRecords(group, 0));
+    return dump;
+  }
+
   return {
     context,
+    dumpRelay,
     addPhone,
     addPair,
     setMode: (mode: string) => fetch(`${address}/mode/${mode}`, { method: 'POST' }),

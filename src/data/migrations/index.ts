@@ -6,6 +6,8 @@ import { watch } from './005-watch';
 import { runningOver } from './006-running-over';
 import { taskIndexes } from './007-task-indexes';
 import { outbox } from './008-outbox';
+import { editCounts } from './009-edit-counts';
+import { eraseDeleted } from './010-erase-deleted';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
 export const MIGRATIONS: readonly string[] = [
@@ -17,4 +19,6 @@ export const MIGRATIONS: readonly string[] = [
   runningOver,
   taskIndexes,
   outbox,
+  editCounts,
+  eraseDeleted,
 ];

@@ -13,7 +13,7 @@ import {
   taskSchema,
 } from './recordSchemas';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MANIFEST_NAME = 'manifest.json';
 
@@ -58,7 +58,7 @@ export const exportedNote = z.codec(
   noteSchema,
   {
     decode: ({ links, ...note }) => note,
-    encode: (note) => ({ ...note, links: linksIn(note.body) }),
+    encode: (note) => ({ ...note, edits: note.edits ?? null, links: linksIn(note.body) }),
   },
 );
 

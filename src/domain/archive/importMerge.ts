@@ -1,25 +1,14 @@
-// An import merges by id and never erases, and a second import of the same files changes nothing.
+// Where an import goes beyond the rules in merge.ts.
 
-import { nextUpdatedAt, type StoredRecord } from '../record/record';
-import type { Instant } from '../time/time';
 import { isSameTimer, MAX_SAVED_TIMERS, type SavedTimer } from '../countdown/timer';
+import { editCounted, highestCounts, isCounted, type Stamp } from '../record/editCounts';
+import { editRecord, type StoredRecord } from '../record/record';
 
-/** What to store for an imported record, or null if what is here stands. */
-export function mergeImported<T extends StoredRecord>(
-  incoming: T,
-  local: T | undefined,
-  isDeleted: (record: T) => boolean,
-  now: Instant,
-): T | null {
-  if (!local) return incoming;
-  if (isDeleted(incoming)) return null;
-  // As a new edit, or sync would delete it again.
-  if (isDeleted(local))
-    return {
-      ...incoming,
-      updatedAt: nextUpdatedAt(Math.max(local.updatedAt, incoming.updatedAt), now),
-    };
-  return incoming.updatedAt > local.updatedAt ? incoming : null;
+/** Brings back a record that was deleted here, as an edit of both versions, or sync would delete it again. */
+export function bringBack<T extends StoredRecord>(deleted: T, imported: T, stamp: Stamp): T {
+  const record = { ...imported, updatedAt: Math.max(deleted.updatedAt, imported.updatedAt) };
+  if (!isCounted(deleted) || !isCounted(imported)) return editRecord(record, {}, stamp.now);
+  return editCounted({ ...record, edits: highestCounts(deleted, imported) }, {}, stamp);
 }
 
 /** Takes the most recently used timers while there is room. A twin of a kept timer needs none. */

@@ -25,6 +25,11 @@ function textUpTo(limit: number): z.ZodString {
   return z.string().refine((text) => fitsIn(limit, text));
 }
 
+const editsSchema = z
+  .record(z.string().regex(/^[0-9a-z]{1,32}$/), z.int().min(0))
+  .nullable()
+  .default(null);
+
 export const taskSchema = z.object({
   id: z.uuid(),
   title: textUpTo(MAX_TITLE_LENGTH).min(1),
@@ -32,6 +37,7 @@ export const taskSchema = z.object({
   status: z.enum(['open', 'done', DELETED]),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  edits: editsSchema,
 }) satisfies z.ZodType<Task>;
 
 export const taskOrderSchema = z.object({
@@ -76,7 +82,22 @@ export const noteSchema = z.object({
   id: z.uuid(),
   body: textUpTo(MAX_NOTE_LENGTH),
   updatedAt: instantSchema,
+  edits: editsSchema,
 }) satisfies z.ZodType<Note>;
+
+// Sync also carries deletions, whose text has been erased.
+export const erasedTaskSchema = taskSchema.extend({
+  title: z.literal(''),
+  status: z.literal(DELETED),
+});
+export const erasedBlockSchema = endedBlockSchema.extend({
+  taskTitle: z.literal(''),
+  deletedAt: instantSchema,
+});
+export const erasedTimerSchema = savedTimerSchema.extend({
+  name: z.literal(''),
+  deletedAt: instantSchema,
+});
 
 export function settingRecordSchema(
   names: SettingName[],

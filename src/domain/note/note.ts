@@ -1,12 +1,11 @@
-import type { StoredRecord } from '../record/record';
+import type { CountedRecord } from '../record/editCounts';
 import { countText } from '../text/countText';
 import { countCharacters, fitsIn, isBlank, shortenTo } from '../text/input';
-import type { Instant } from '../time/time';
 
 export const MAX_NOTE_LENGTH = 20_000;
 const PREVIEW_LENGTH = 300;
 
-export interface Note extends StoredRecord {
+export interface Note extends CountedRecord {
   /** Empty once the note is deleted. */
   body: string;
 }
@@ -27,16 +26,4 @@ export function storedForm(body: string): string {
 export function previewOf(body: string): { title: string; rest: string } {
   const [title = '', ...rest] = shortenTo(PREVIEW_LENGTH, body.trim()).split('\n');
   return { title, rest: rest.join(' ').trim() };
-}
-
-/** A second note for text that another version is about to replace, unless nothing would be lost. */
-export function rescueText(
-  losing: Note,
-  winning: Pick<Note, 'body'>,
-  newId: () => string,
-  now: Instant,
-): Note[] {
-  return winning.body.includes(losing.body)
-    ? []
-    : [{ id: newId(), body: losing.body, updatedAt: now }];
 }

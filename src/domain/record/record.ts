@@ -6,7 +6,7 @@ export interface StoredRecord {
   updatedAt: Instant;
 }
 
-/** An edit is always later than what it replaces, so a slow clock cannot lose it in a merge. */
+/** An edit is always dated after the version that it replaces, even on a slow clock. */
 export function nextUpdatedAt(previous: Instant, now: Instant): Instant {
   return Math.max(now, previous + 1);
 }

@@ -1,3 +1,4 @@
+import { editCounted, firstVersion, type CountedRecord, type Stamp } from '../record/editCounts';
 import type { StoredRecord } from '../record/record';
 import { isBlank, parseLine, type Parsed } from '../text/input';
 import type { Instant } from '../time/time';
@@ -13,7 +14,7 @@ export interface TaskText {
   firstMove: string | null;
 }
 
-export interface Task extends StoredRecord, TaskText {
+export interface Task extends CountedRecord, TaskText {
   status: 'open' | 'done' | typeof DELETED;
   createdAt: Instant;
 }
@@ -33,10 +34,20 @@ export function parseFirstMove(typed: string): Parsed<string | null> {
   return isBlank(typed) ? { ok: true, value: null } : parseLine(typed, MAX_FIRST_MOVE_LENGTH);
 }
 
-/** The task is dated after every open one, which puts it last whatever the clock says. */
-export function createTask(fields: Pick<Task, 'id' | 'title'>, open: Task[], now: Instant): Task {
-  const createdAt = open.reduce((latest, task) => Math.max(latest, task.createdAt + 1), now);
-  return { ...fields, firstMove: null, status: 'open', createdAt, updatedAt: createdAt };
+export function createTask(fields: Pick<Task, 'id' | 'title'>, stamp: Stamp): Task {
+  return {
+    ...fields,
+    firstMove: null,
+    status: 'open',
+    createdAt: stamp.now,
+    ...firstVersion(stamp),
+  };
+}
+
+/** A deleted task has no text, so only an edit that gives it a title applies, and opens it again. */
+export function editTask(task: Task, changes: Partial<Task>, stamp: Stamp): Task {
+  if (task.status !== DELETED) return editCounted(task, changes, stamp);
+  return changes.title ? editCounted(task, { status: 'open', ...changes }, stamp) : task;
 }
 
 /** Tasks that the order does not name go at its end, oldest first. */

@@ -1,24 +1,23 @@
 // Which records go in which file of an export.
 
 import type { z } from 'zod';
-import { endedBlocksTable, listAllHistory } from '@/data/blocks';
+import { listAllHistory } from '@/data/blocks';
 import { listAllNotes } from '@/data/notes';
 import { listSavedTimersByName } from '@/data/savedTimers';
 import { settingsTable } from '@/data/settings';
 import type { Sql } from '@/data/sql';
-import { listAllTasks, listTaskOrders, taskOrderTable, tasksTable } from '@/data/tasks';
+import type { SyncedType } from '@/data/syncedTypes';
+import { listAllTasks, listTaskOrders } from '@/data/tasks';
 import * as format from '@/domain/archive/exportFormat';
 import type { StoredRecord } from '@/domain/record/record';
 import { EXPORTED_SETTINGS } from '@/domain/settings/settings';
-import { mergeInto, mergeNotes, mergeTimers, type MergeContext } from './merging';
 
 /** One array in a file. */
 export interface RecordList<T extends StoredRecord = StoredRecord> {
   key: string;
+  type: SyncedType;
   codec: z.ZodType<T>;
   read(sql: Sql): Promise<T[]>;
-  /** Returns how many records it added or changed. */
-  merge(incoming: T[], context: MergeContext): Promise<number>;
 }
 
 export interface FileKind {
@@ -37,15 +36,15 @@ export const FILE_KINDS: FileKind[] = [
     lists: [
       {
         key: 'tasks',
+        type: 'tasks',
         codec: format.exportedTask,
         read: listAllTasks,
-        merge: mergeInto(tasksTable, (task) => task.status === 'archived'),
       },
       {
         key: 'order',
+        type: 'taskOrder',
         codec: format.exportedTaskOrder,
         read: listTaskOrders,
-        merge: mergeInto(taskOrderTable),
       },
     ],
   },
@@ -56,9 +55,9 @@ export const FILE_KINDS: FileKind[] = [
     lists: [
       {
         key: 'blocks',
+        type: 'blocks',
         codec: format.exportedBlock,
         read: listAllHistory,
-        merge: mergeInto(endedBlocksTable, (block) => block.deletedAt !== null),
       },
     ],
   },
@@ -69,9 +68,9 @@ export const FILE_KINDS: FileKind[] = [
     lists: [
       {
         key: 'savedTimers',
+        type: 'savedTimers',
         codec: format.exportedTimer,
         read: listSavedTimersByName,
-        merge: mergeTimers,
       },
     ],
   },
@@ -82,9 +81,9 @@ export const FILE_KINDS: FileKind[] = [
     lists: [
       {
         key: 'notes',
+        type: 'notes',
         codec: format.exportedNote,
         read: listAllNotes,
-        merge: mergeNotes,
       },
     ],
   },
@@ -95,9 +94,9 @@ export const FILE_KINDS: FileKind[] = [
     lists: [
       {
         key: 'settings',
+        type: 'settings',
         codec: format.exportedSetting,
         read: (sql) => settingsTable.findByIds(sql, EXPORTED_SETTINGS),
-        merge: mergeInto(settingsTable),
       },
     ],
   },

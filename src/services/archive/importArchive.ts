@@ -1,10 +1,10 @@
 import type { Database } from '@/data/database';
+import { mergeImported } from '@/data/merging';
 import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
 import type { Services } from '../services';
 import type { PickedFile } from './exportFiles';
 import { inBatches, type ReportProgress } from './batches';
 import type { FileKind } from './contents';
-import type { MergeContext } from './merging';
 import { readChecksums, readFile, readRecords, Rejection, type ReadFile } from './readFile';
 
 const CHANGED = `It does not match its checksum in ${MANIFEST_NAME}. It was changed, or is from another export.`;
@@ -71,31 +71,33 @@ export async function importArchive(
 async function importFile(
   file: DataFile,
   db: Database,
-  { clock, newId }: Services,
+  { clock, installId }: Services,
   report: ReportProgress,
 ): Promise<ImportedFile> {
   const { fileKind } = file;
   const lists = await Promise.all(
     fileKind.lists.map(async (list) => ({
-      merge: list.merge,
+      type: list.type,
       records: await readRecords(file, list, report),
     })),
   );
 
   return db.write(async (sql) => {
-    const context: MergeContext = { sql, now: clock.now(), newId, timersLeftOut: [] };
-    const counts: number[] = [];
-    for (const { merge, records } of lists) {
-      const merged = await inBatches(records, `Importing ${file.name}`, report, (batch) =>
-        merge(batch, context),
+    const stamp = { installId, now: clock.now() };
+    const counts = [];
+    for (const { type, records } of lists) {
+      counts.push(
+        await inBatches(records, `Importing ${file.name}`, report, (batch) =>
+          mergeImported(sql, type, batch, stamp),
+        ),
       );
-      counts.push(merged.reduce((sum, count) => sum + count, 0));
     }
+    const [batches = []] = counts;
     return {
       name: file.name,
       noun: fileKind.noun,
-      count: counts[0] ?? 0,
-      timersLeftOut: context.timersLeftOut,
+      count: batches.reduce((sum, { changed }) => sum + changed, 0),
+      timersLeftOut: batches.flatMap((batch) => batch.timersLeftOut),
     };
   });
 }

@@ -1,5 +1,5 @@
 import { createLiveActivity } from 'expo-widgets';
-import { logError } from '../device/log';
+import { logError } from '@/logger/logError';
 import { BlockActivity } from './BlockActivity';
 import type { LockScreen } from './lockScreen';
 

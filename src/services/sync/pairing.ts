@@ -6,7 +6,7 @@ import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { RelayRefusal, type Mailbox } from '@/domain/sync/relayProtocol';
-import { logError } from '../device/log';
+import { logError } from '@/logger/logError';
 import { openBlob, sealBlob, type RandomBytes, type Seal } from './blob';
 import { deriveKey } from './keys';
 import type { Relay } from './relayClient';

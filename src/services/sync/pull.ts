@@ -1,17 +1,19 @@
+import { mergePulled } from '@/data/merging';
+import type { Sql } from '@/data/sql';
+import type { TypedRecord } from '@/data/syncedTypes';
 import type { SealedRecord } from '@/domain/sync/relayProtocol';
-import { logError } from '../device/log';
+import { logError } from '@/logger/logError';
 import { mapInSlices } from '../device/slices';
 import { NewerFormatError } from './blob';
-import { mergePulled } from './mergePulled';
 import { commitProgress, readProgress, type Round } from './roundContext';
-import { openRecord, type SyncRecord } from './sealing';
+import { openRecord } from './sealing';
 
 export async function pullAll(round: Round): Promise<void> {
   const { relay, keys, yieldToScreen } = round;
   let { cursor, newestFormatSeen } = await readProgress(round);
 
   /** One record that cannot be read must not hold up the others. */
-  function openOrSkip(sealed: SealedRecord): SyncRecord[] {
+  function openOrSkip(sealed: SealedRecord): TypedRecord[] {
     try {
       return [openRecord(sealed, keys)];
     } catch (error) {
@@ -26,10 +28,15 @@ export async function pullAll(round: Round): Promise<void> {
     if (page.cursor === cursor) return;
     const pulled = (await mapInSlices(page.records, openOrSkip, yieldToScreen)).flat();
     cursor = page.cursor;
-    await commitProgress(round, { cursor, newestFormatSeen }, (sql) =>
-      mergePulled(sql, pulled, round),
-    );
+    await commitProgress(round, { cursor, newestFormatSeen }, (sql) => mergePage(sql, pulled));
     if (page.records.length > 0) await round.onPage(page);
     if (!page.hasMore) return;
+  }
+}
+
+async function mergePage(sql: Sql, pulled: TypedRecord[]): Promise<void> {
+  for (const type of new Set(pulled.map((item) => item.type))) {
+    const records = pulled.filter((item) => item.type === type).map(({ record }) => record);
+    await mergePulled(sql, type, records);
   }
 }

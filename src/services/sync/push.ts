@@ -88,9 +88,7 @@ async function seal(round: Round, type: SyncedType, entries: OutboxEntry[]): Pro
     entries,
     (entry) => {
       const record = byId.get(entry.id);
-      return record
-        ? [{ entry, ...sealRecord({ type, record, writer: round.deviceId }, keys, randomBytes) }]
-        : [];
+      return record ? [{ entry, ...sealRecord({ type, record }, keys, randomBytes) }] : [];
     },
     yieldToScreen,
   );

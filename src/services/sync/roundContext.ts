@@ -13,7 +13,6 @@ export interface Round {
   relay: Relay;
   keys: SyncKeys;
   deviceId: string;
-  newId: () => string;
   randomBytes: RandomBytes;
   yieldToScreen: () => Promise<void>;
   /** Called after each page that held records has been stored. */

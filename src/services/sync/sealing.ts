@@ -8,21 +8,15 @@ import { openBlob, sealBlob, type RandomBytes, type Seal } from './blob';
 import type { SyncKeys } from './keys';
 
 /** Raise this when what a blob holds changes. Each device then pulls from the start. */
-export const RECORD_FORMAT = 1;
-
-export interface SyncRecord extends TypedRecord {
-  /** The device that sent it. */
-  writer: string;
-}
+export const RECORD_FORMAT = 2;
 
 const contentSchema = z.object({
   type: z.enum(SYNCED_TYPES),
-  writer: z.string(),
   record: z.unknown(),
 });
 
 export function sealRecord(
-  content: SyncRecord,
+  content: TypedRecord,
   keys: SyncKeys,
   randomBytes: RandomBytes,
 ): SealedRecord {
@@ -36,10 +30,10 @@ export function sealRecord(
 }
 
 /** Throws for a blob that does not decrypt or validate. */
-export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): SyncRecord {
+export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): TypedRecord {
   const text = new TextDecoder().decode(openBlob(sealFor(id, keys), blob));
-  const { type, writer, record } = contentSchema.parse(JSON.parse(text));
-  return { type, writer, record: SYNCED[type].schema.parse(record) };
+  const { type, record } = contentSchema.parse(JSON.parse(text));
+  return { type, record: SYNCED[type].schema.parse(record) };
 }
 
 function sealFor(relayId: string, keys: SyncKeys): Seal {

@@ -1,4 +1,5 @@
 import type { Database } from '@/data/database';
+import type { Stamp } from '@/domain/record/editCounts';
 import type { Services } from '@/services/services';
 import type { NoticeStore } from './noticeStore';
 import type { Save } from './save';
@@ -9,6 +10,8 @@ export interface StoreContext {
   db: Database;
   notices: NoticeStore;
   save: Save;
+  /** For an edit of a task or a note that is made now. */
+  stamp: () => Stamp;
   /** For a change that reaches beyond its own store, such as an import. */
   reloadStores: () => Promise<void>;
   /** Makes the system's cues and lock screen match the stores. A store calls it after a change. */

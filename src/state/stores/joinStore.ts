@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import { CODE_LIFE_MS } from '@/domain/sync/relayProtocol';
 import { SECOND_MS, type Instant } from '@/domain/time/time';
 import { sleep } from '@/services/device/clock';
-import { logError } from '@/services/device/log';
+import { logError } from '@/logger/logError';
 import { deriveSyncKeys } from '@/services/sync/keys';
 import { closePairing, hostPairing, joinPairing, type PairingSteps } from '@/services/sync/pairing';
 import { joinMessage, NO_SUCH_SYNC, RELAY_AWAY } from './joinMessages';

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import { UNDO_WINDOW_MS } from '@/domain/block/blockLife';
 import type { Instant } from '@/domain/time/time';
 import { runAfter, type Clock } from '@/services/device/clock';
-import { logError } from '@/services/device/log';
+import { logError } from '@/logger/logError';
 import type { Unsubscribe } from '@/services/device/subscription';
 import type { Readable } from './readable';
 

@@ -24,7 +24,7 @@ export interface OpenNote extends Readable<OpenNoteState> {
 }
 
 export function createOpenNote(
-  { services, db, save, notices }: StoreContext,
+  { db, save, stamp, notices }: StoreContext,
   { id, body: openedBody }: Pick<Note, 'id' | 'body'>,
   reloadList: () => Promise<void>,
 ): OpenNote {
@@ -40,9 +40,7 @@ export function createOpenNote(
     const { body } = store.getState();
     const isSaved =
       body === savedBody ||
-      (await save((sql) =>
-        writeNote(sql, { id, body, replaces: savedBody }, services.newId, services.clock.now()),
-      ));
+      (await save((sql) => writeNote(sql, { id, body, replaces: savedBody }, stamp())));
     if (isSaved) savedBody = body;
     store.setState({ isSaved });
     return isSaved;

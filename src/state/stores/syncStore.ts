@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { countWaiting } from '@/data/outbox';
 import { storageAdvice, StorageError } from '@/data/storageError';
 import { findSyncState, type SyncState } from '@/data/syncState';
-import { logError } from '@/services/device/log';
+import { logError } from '@/logger/logError';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import { findKeys, joinGroup, leaveGroup } from '@/services/sync/membership';
 import { createSyncSchedule } from '@/services/sync/syncSchedule';

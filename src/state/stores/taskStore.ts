@@ -1,10 +1,10 @@
 import { createStore } from 'zustand';
 import { findLastBlockOf, matchLiveBlockToTask } from '@/data/blocks';
 import type { Sql } from '@/data/sql';
-import { editById } from '@/data/table';
+import { updateById } from '@/data/table';
 import { appendTask, listDoneTasks, listOpenTasks, placeTask, tasksTable } from '@/data/tasks';
 import type { EndedBlock } from '@/domain/block/block';
-import { DELETED, type Task, type TaskText } from '@/domain/task/task';
+import { DELETED, editTask, type Task, type TaskText } from '@/domain/task/task';
 import { bindToDatabase } from './bindToDatabase';
 import type { StoreContext } from './context';
 import { createPagedList, type PagedList } from './pagedList';
@@ -54,7 +54,7 @@ export function createTaskStore(context: StoreContext): TaskStore {
   async function edit(id: string, changes: Partial<Task>, position?: number): Promise<boolean> {
     let hasChangedBlock = false;
     const saved = await change(async (sql) => {
-      await editById(sql, tasksTable, id, changes, clock.now());
+      await updateById(sql, tasksTable, id, (task) => editTask(task, changes, context.stamp()));
       if (position !== undefined) await placeTask(sql, id, position, clock.now());
       hasChangedBlock = await matchLiveBlockToTask(sql);
     });
@@ -80,7 +80,7 @@ export function createTaskStore(context: StoreContext): TaskStore {
     done,
     reload,
     keepDraft: (draft) => store.setState({ draft }),
-    add: (title) => change((sql) => appendTask(sql, { id: newId(), title }, clock.now())),
+    add: (title) => change((sql) => appendTask(sql, { id: newId(), title }, context.stamp())),
     edit,
     move: (id, position) => change((sql) => placeTask(sql, id, position, clock.now())),
     markDone: (task) => takeOffList(task, 'Done', { status: 'done' }, { status: 'open' }),

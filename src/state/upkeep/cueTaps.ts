@@ -12,7 +12,7 @@ import {
   type CueTap,
 } from '@/domain/cuePlan/cueTap';
 import type { Arrival } from '@/services/device/inbox';
-import { logError } from '@/services/device/log';
+import { logError } from '@/logger/logError';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import type { StoreContext } from '../stores/context';
 import { drainInbox } from './drainInbox';

@@ -5,7 +5,7 @@ import { questionAt } from '@/domain/block/runningOver';
 import { planCues, type CuePlan } from '@/domain/cuePlan/cuePlan';
 import { soonestAfter, type Instant } from '@/domain/time/time';
 import { createWakeUp } from '@/services/device/clock';
-import { logError } from '@/services/device/log';
+import { logError } from '@/logger/logError';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import type { Stores } from '../stores/allStores';
 import type { StoreContext } from '../stores/context';

@@ -1,4 +1,4 @@
-import { notesTable } from '@/data/notes';
+import { writeNote } from '@/data/notes';
 import type { Sql } from '@/data/sql';
 import { appendTask, tasksTable } from '@/data/tasks';
 import { shortenTo, toOneLine } from '@/domain/text/input';
@@ -15,19 +15,22 @@ export async function startVoiceEntry(
   context: StoreContext,
   { notes, tasks }: Stores,
 ): Promise<Unsubscribe> {
-  const { clock, foreground, voiceInbox } = context.services;
+  const { foreground, voiceInbox } = context.services;
 
   async function addTask(sql: Sql, { id, text }: Arrival): Promise<void> {
     const spoken = toOneLine(text);
     const [alreadyAdded] = await tasksTable.findByIds(sql, [id]);
     if (spoken === '' || alreadyAdded) return;
     const title = shortenTo(MAX_TITLE_LENGTH, spoken);
-    await appendTask(sql, { id, title }, clock.now());
+    await appendTask(sql, { id, title }, context.stamp());
     // Nobody is there to shorten it, so all that was said is kept as a note.
-    if (title !== spoken)
-      await notesTable.save(sql, [
-        { id, body: shortenTo(MAX_NOTE_LENGTH, spoken), updatedAt: clock.now() },
-      ]);
+    if (title !== spoken) {
+      await writeNote(
+        sql,
+        { id, body: shortenTo(MAX_NOTE_LENGTH, spoken), replaces: '' },
+        context.stamp(),
+      );
+    }
   }
 
   function receive(): Promise<void> {

@@ -4,12 +4,19 @@ import type { SecretStore } from '@/services/sync/secretStore';
 
 /** A real SQLite that outlives the app, as a phone's storage does. */
 export class Storage {
-  readonly sqlite = new Database();
+  readonly sqlite: Database;
   /** How often the app has called in. On a phone, each call crosses into native code. */
   calls = 0;
   private connection = 0;
   private isNextCommitRefused = false;
   private lastCall = Infinity;
+
+  /** In memory, unless it is given a file. */
+  constructor(path?: string) {
+    this.sqlite = new Database(path);
+    // This build of SQLite has a write-ahead log only in this mode.
+    this.sqlite.exec('PRAGMA locking_mode = EXCLUSIVE');
+  }
 
   connect(): Sql {
     const mine = ++this.connection;
@@ -52,6 +59,22 @@ export class Storage {
 
   rows(table: string) {
     return this.sqlite.all(`SELECT * FROM ${table}`);
+  }
+
+  backUp() {
+    const tables = this.sqlite.all(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+    );
+    return tables.map(({ name }) => ({ name, rows: this.rows(name) }));
+  }
+
+  restore(backup) {
+    for (const { name, rows } of backup) {
+      this.sqlite.exec(`DELETE FROM ${name}`);
+      for (const values of rows.map(Object.values)) {
+        this.sqlite.run(`INSERT INTO ${name} VALUES (${values.map(() => '?').join()})`, values);
+      }
+    }
   }
 
   private exec(source: string) {

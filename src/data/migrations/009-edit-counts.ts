@@ -1,0 +1,10 @@
+export const editCounts = `
+  ALTER TABLE tasks ADD COLUMN edits TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE notes ADD COLUMN edits TEXT NOT NULL DEFAULT 'null';
+
+  -- No other device has seen an edit that waits to be sent, so it counts as made apart from theirs.
+  UPDATE tasks SET edits = json_object(lower(hex(randomblob(6))), 1)
+  WHERE status <> 'archived' AND id IN (SELECT id FROM outbox WHERE type = 'tasks');
+  UPDATE notes SET edits = json_object(lower(hex(randomblob(6))), 1)
+  WHERE body <> '' AND id IN (SELECT id FROM outbox WHERE type = 'notes');
+`;
