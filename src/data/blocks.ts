@@ -126,8 +126,8 @@ export function listHistory(
   );
 }
 
-export function listAllHistory(sql: Sql): Promise<EndedBlock[]> {
-  return endedBlocksTable.select(
+export function listHistoryIds(sql: Sql): Promise<string[]> {
+  return endedBlocksTable.selectIds(
     sql,
     "WHERE state = 'ended' AND deletedAt IS NULL ORDER BY startedAt, id",
   );

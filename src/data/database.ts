@@ -11,6 +11,10 @@ export interface Database {
   read<T>(work: Work<T>): Promise<T>;
   /** Runs `work` as one transaction. */
   write<T>(work: Work<T>): Promise<T>;
+  /** As `write`, for a change that the user has just made. */
+  writeForUser<T>(work: Work<T>): Promise<T>;
+  /** A long transaction asks this between its steps, so that it can give way. */
+  isUserWaiting(): boolean;
   /** Calls `listener` after each transaction that commits, until the returned function is called. */
   onWrite(listener: () => void): () => void;
 }
@@ -23,18 +27,26 @@ export async function openDatabase(connection: Sql): Promise<Database> {
   // There is one connection, so a query run during a transaction would become part of it.
   const inTurn = pLimit(1);
   const listeners = new Set<() => void>();
+  let usersWrites = 0;
   await migrate(sql);
   // A migration may have erased text, or the app may have been killed just after a deletion.
   noteErasure(sql);
   await emptyLogIfErased(sql);
 
+  async function write<T>(work: Work<T>): Promise<T> {
+    const result = await inTurn(() => transact(sql, work));
+    listeners.forEach((listener) => listener());
+    return result;
+  }
+
   return {
     read: (work) => inTurn(() => work(sql)),
-    async write(work) {
-      const result = await inTurn(() => transact(sql, work));
-      listeners.forEach((listener) => listener());
-      return result;
+    write,
+    writeForUser(work) {
+      usersWrites += 1;
+      return write(work).finally(() => (usersWrites -= 1));
     },
+    isUserWaiting: () => usersWrites > 0,
     onWrite(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -53,6 +53,6 @@ export function listNotes(sql: Sql, last: Note | undefined, limit: number): Prom
   );
 }
 
-export function listAllNotes(sql: Sql): Promise<Note[]> {
-  return notesTable.select(sql, "WHERE body <> '' ORDER BY updatedAt, id");
+export function listNoteIds(sql: Sql): Promise<string[]> {
+  return notesTable.selectIds(sql, "WHERE body <> '' ORDER BY updatedAt, id");
 }

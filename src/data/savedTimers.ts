@@ -12,6 +12,6 @@ export function listSavedTimers(sql: Sql): Promise<SavedTimer[]> {
   return savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY lastUsedAt DESC, id');
 }
 
-export function listSavedTimersByName(sql: Sql): Promise<SavedTimer[]> {
-  return savedTimersTable.select(sql, 'WHERE deletedAt IS NULL ORDER BY name, id');
+export function listSavedTimerIds(sql: Sql): Promise<string[]> {
+  return savedTimersTable.selectIds(sql, 'WHERE deletedAt IS NULL ORDER BY name, id');
 }

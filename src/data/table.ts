@@ -1,11 +1,14 @@
 import { editRecord, type StoredRecord } from '@/domain/record/record';
 import type { Instant } from '@/domain/time/time';
+import { logError } from '@/logger/logError';
 import { noteErasure } from './erasure';
 import type { Sql, SqlValue } from './sql';
 
 export interface Table<T> {
   /** `clause` is whatever follows FROM. Users' text goes in `params`, never in the clause. */
   select(sql: Sql, clause: string, params?: SqlValue[]): Promise<T[]>;
+  /** The ids alone, which are quick to read even of a whole table. */
+  selectIds(sql: Sql, clause: string, params?: SqlValue[]): Promise<string[]>;
   findByIds(sql: Sql, ids: string[]): Promise<T[]>;
   /** Inserts or updates any number of records with one call. A deleted one is stored without its text. */
   save(sql: Sql, records: T[]): Promise<void>;
@@ -43,7 +46,7 @@ export function defineTable<T extends { id: string }>(definition: TableDefinitio
     SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
 
   function toRecord(row: Record<string, unknown>): T {
-    for (const column of jsonColumns) row[column] = JSON.parse(String(row[column]));
+    for (const column of jsonColumns) row[column] = parseColumn(String(row[column]));
     return row as T;
   }
 
@@ -55,6 +58,11 @@ export function defineTable<T extends { id: string }>(definition: TableDefinitio
 
   return {
     select,
+    async selectIds(sql, clause, params = []) {
+      const query = `SELECT json_group_array(id) AS ids FROM (SELECT id FROM ${name} ${clause})`;
+      const [row] = await sql.getAllAsync<{ ids: string }>(query, params);
+      return JSON.parse(row?.ids ?? '[]') as string[];
+    },
     findByIds: (sql, ids) =>
       select(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]),
     async save(sql, records) {
@@ -65,6 +73,16 @@ export function defineTable<T extends { id: string }>(definition: TableDefinitio
     isDeleted,
     eraseIfDeleted,
   };
+}
+
+/** Null for damaged JSON, so that one row cannot keep the others from being read. */
+function parseColumn(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    logError('A stored value is damaged.', error);
+    return null;
+  }
 }
 
 /** Replaces a stored record with what `change` makes of it. An unknown id changes nothing. */

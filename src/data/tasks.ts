@@ -32,7 +32,8 @@ export const taskOrderTable = defineSyncedTable<TaskOrder>({
 export async function listOpenTasks(sql: Sql): Promise<Task[]> {
   const open = await tasksTable.select(sql, "WHERE status = 'open'");
   const [order] = await taskOrderTable.select(sql, '');
-  return sortTasks(open, order?.taskIds ?? []);
+  // A damaged order counts as none.
+  return sortTasks(open, Array.isArray(order?.taskIds) ? order.taskIds : []);
 }
 
 /** A page of done tasks, last done first, that carries on from `last`. */
@@ -69,10 +70,10 @@ export async function placeTask(
   await taskOrderTable.save(sql, [{ id: 'open', taskIds, updatedAt }]);
 }
 
-export function listAllTasks(sql: Sql): Promise<Task[]> {
-  return tasksTable.select(sql, 'WHERE status <> ? ORDER BY createdAt, id', [DELETED]);
+export function listTaskIds(sql: Sql): Promise<string[]> {
+  return tasksTable.selectIds(sql, 'WHERE status <> ? ORDER BY createdAt, id', [DELETED]);
 }
 
-export function listTaskOrders(sql: Sql): Promise<TaskOrder[]> {
-  return taskOrderTable.select(sql, '');
+export function listTaskOrderIds(sql: Sql): Promise<string[]> {
+  return taskOrderTable.selectIds(sql, '');
 }

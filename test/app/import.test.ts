@@ -1,5 +1,6 @@
 import { archiveOf, deviceWith, generatedArchive } from '../support/archives';
-import { launch } from '../support/headless';
+import { createDevice } from '../support/device';
+import { launch, passTo } from '../support/headless';
 import { muteWarnings } from '../support/quiet';
 import { anEndedBlock, aNote, aSavedTimer, aTask } from '../support/samples';
 import { at } from '../support/time';
@@ -109,9 +110,16 @@ describe('merging', () => {
     expect(result.imported).toContainEqual({
       name: 'saved-timers.json',
       noun: 'saved timer',
-      count: 1,
+      changed: 1,
+      copies: 0,
       timersLeftOut: ['Bread'],
     });
+  });
+
+  test('does not count a record that looks the same afterwards', async () => {
+    const { result } = await merge({ tasks: [task] }, { tasks: [{ ...task, updatedAt: 3000 }] });
+
+    expect(result.imported[0]).toMatchObject({ name: 'tasks.json', changed: 0 });
   });
 
   test('a second time changes nothing', async () => {
@@ -175,6 +183,20 @@ describe('a file is rejected by name, with the archive left as it was, when it i
       'truncated',
       (files) => withEdit(files, 'tasks.json', (text) => text.slice(0, 120)),
       /cut short/,
+    ],
+    ['a zip', replaced('PK\x03\x04...'), /Unzip it/],
+    [
+      '60 MB of empty records',
+      replaced(`{"kind":"tasks","formatVersion":2,"tasks":[${'{},'.repeat(20e6)}{}]}`),
+      /more entries/,
+    ],
+    [
+      'listed, with one record of 900,000 parts',
+      (files) =>
+        withListedEdit(files, 'tasks.json', (text) =>
+          text.replace('"order": [', `"order": [{"taskIds":[${'{},'.repeat(9e5)}{}]}`),
+        ),
+      /at order\[0\]\.$/,
     ],
     ['empty', replaced(''), /cut short/],
     ['a spreadsheet', replaced('title,status\nFirst,open'), /not part of a Leeway export/],
@@ -246,4 +268,51 @@ test('importing 20,000 blocks makes at most 200 database calls', async () => {
 
   expect(phone.storage.rows('blocks')).toHaveLength(20_000);
   expect(phone.storage.calls - callsBefore).toBeLessThanOrEqual(200);
+});
+
+describe('during an import that takes ten seconds,', () => {
+  async function stopDuringImport() {
+    const files = await exportOf({ blocks: generatedArchive(4000).blocks });
+    const device = createDevice();
+    const isStoring = () => phone.app.transfers.getState().transfer.step?.startsWith('Importing');
+    device.services.yieldToScreen = async () =>
+      isStoring() && new Promise((done) => setTimeout(done, 1000));
+    const phone = await launch(device);
+    await phone.app.block.start(aTask(), 25);
+    void importInto(phone, files);
+    await passTo(at('10:00:02.500'));
+    void phone.app.block.stop();
+    await passTo(at('10:00:03.500'));
+    return phone;
+  }
+
+  test('Stop shows after the step that is under way, and not after the whole file', async () => {
+    const { app } = await stopDuringImport();
+
+    expect(app.block.getState().live).toMatchObject({
+      state: 'stopping',
+      endedAt: at('10:00:02.500'),
+    });
+  });
+
+  test('Undo counts from its tap', async () => {
+    const { app } = await stopDuringImport();
+
+    await passTo(at('10:00:12.400'));
+    void app.block.undoStop();
+    await passTo(at('10:01:00'));
+
+    expect(app.block.getState().live).toMatchObject({
+      state: 'running',
+      undoGaps: [{ lengthMs: 9900 }],
+    });
+  });
+
+  test('the file still goes in whole', async () => {
+    const { storage } = await stopDuringImport();
+
+    await passTo(at('10:01:00'));
+
+    expect(storage.rows('blocks')).toHaveLength(4001);
+  });
 });

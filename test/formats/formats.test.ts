@@ -6,7 +6,7 @@ import { createDevice } from '../support/device';
 import { launch } from '../support/headless';
 import { importInto } from '../support/transfers';
 
-const FOLDERS = ['test/formats/1'];
+const FOLDERS = ['test/formats/1', 'test/formats/2'];
 
 const ARCHIVE = {
   tasks: [{ title: 'Café accounts 🌱', firstMove: 'Open the folder' }],

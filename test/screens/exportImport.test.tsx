@@ -59,6 +59,24 @@ test('without the manifest nothing is imported, and the message asks for it', as
   expect(device.storage.rows('tasks')).toEqual([]);
 });
 
+test.each([
+  ['all but notes.json', (name) => name !== 'notes.json', /also has notes\.json\./],
+  ['only the manifest', (name) => name === 'manifest.json', /also has tasks\.json, blocks\.json,/],
+])('with %s picked, the report names the files still to pick', async (_, isPicked, names) => {
+  await importFiles(files.filter((file) => isPicked(file.name)));
+
+  expect(screen.getByText(names)).toBeOnTheScreen();
+});
+
+test('a report is gone when the sheet is next opened', async () => {
+  await importFiles(files);
+
+  await tap('Close');
+  await tap('Export and import');
+
+  expect(screen.queryByText('Imported')).toBeNull();
+});
+
 test.each(['Export to a folder', 'Import files'])(
   'cancelling the picker of "%s" leaves the sheet as it was',
   async (button) => {

@@ -17,6 +17,10 @@ export const FORMAT_VERSION = 2;
 
 export const MANIFEST_NAME = 'manifest.json';
 
+/** The largest file that an import takes. */
+export const MAX_FILE_MB = 64;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
+
 /** People read these files, so instants are written as dates. */
 const date = z.codec(z.iso.datetime({ offset: true }), instantSchema, {
   decode: (text) => Date.parse(text),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -14,6 +14,9 @@ import { Progress } from './Progress';
 export function ExportImportSheet(): ReactElement {
   const { transfers } = useApp();
   const { transfer } = useStore(transfers);
+
+  useEffect(() => transfers.clearReport, [transfers]);
+
   return (
     <SheetFrame title="Export and import">
       <Body>
@@ -33,7 +36,7 @@ export function ExportImportSheet(): ReactElement {
             <Card>
               <RowText
                 label="Import"
-                detail={`Pick the files of an export, with its ${MANIFEST_NAME}. Nothing that is here is erased.`}
+                detail={`Pick all the files of an export, with its ${MANIFEST_NAME}. They are added to what is here.`}
               />
               <Button label="Import files" kind="soft" onPress={transfers.importFromFiles} />
             </Card>

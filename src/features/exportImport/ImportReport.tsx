@@ -6,8 +6,14 @@ import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
 import { countText } from '@/domain/text/countText';
 import { MAX_SAVED_TIMERS } from '@/domain/countdown/timer';
 import type { ImportResult } from '@/services/archive/importArchive';
+import type { ImportedFile } from '@/services/archive/importFile';
 
-export function ImportReport({ hasManifest, imported, rejected }: ImportResult): ReactElement {
+export function ImportReport({
+  hasManifest,
+  imported,
+  rejected,
+  notPicked,
+}: ImportResult): ReactElement {
   const timersLeftOut = imported.flatMap((file) => file.timersLeftOut);
   return (
     <>
@@ -16,6 +22,14 @@ export function ImportReport({ hasManifest, imported, rejected }: ImportResult):
           <RowText
             label="Nothing was imported"
             detail={`Pick ${MANIFEST_NAME} together with the other files. It holds their checksums.`}
+          />
+        </Card>
+      )}
+      {notPicked.length > 0 && (
+        <Card>
+          <RowText
+            label="Still to pick"
+            detail={`This export also has ${notPicked.join(', ')}. To import the rest, pick it together with ${MANIFEST_NAME}.`}
           />
         </Card>
       )}
@@ -31,12 +45,8 @@ export function ImportReport({ hasManifest, imported, rejected }: ImportResult):
       {imported.length > 0 && (
         <Section title="Imported">
           <Card>
-            {imported.map(({ name, noun, count }, index) => (
-              <RowText
-                key={index}
-                label={name}
-                detail={count > 0 ? countText(count, noun) : 'Nothing new'}
-              />
+            {imported.map((file, index) => (
+              <RowText key={index} label={file.name} detail={describe(file)} />
             ))}
             {timersLeftOut.length > 0 && (
               <RowText
@@ -49,4 +59,12 @@ export function ImportReport({ hasManifest, imported, rejected }: ImportResult):
       )}
     </>
   );
+}
+
+function describe({ noun, changed, copies }: ImportedFile): string {
+  const parts = [
+    ...(changed > 0 ? [countText(changed, noun)] : []),
+    ...(copies > 0 ? [`${countText(copies, 'other version')} kept in Notes`] : []),
+  ];
+  return parts.join(' · ') || 'Nothing new';
 }

@@ -1,23 +1,23 @@
 // Which records go in which file of an export.
 
 import type { z } from 'zod';
-import { listAllHistory } from '@/data/blocks';
-import { listAllNotes } from '@/data/notes';
-import { listSavedTimersByName } from '@/data/savedTimers';
-import { settingsTable } from '@/data/settings';
+import { listHistoryIds } from '@/data/blocks';
+import { listNoteIds } from '@/data/notes';
+import { listSavedTimerIds } from '@/data/savedTimers';
 import type { Sql } from '@/data/sql';
 import type { SyncedType } from '@/data/syncedTypes';
-import { listAllTasks, listTaskOrders } from '@/data/tasks';
+import { listTaskIds, listTaskOrderIds } from '@/data/tasks';
 import * as format from '@/domain/archive/exportFormat';
 import type { StoredRecord } from '@/domain/record/record';
 import { EXPORTED_SETTINGS } from '@/domain/settings/settings';
 
 /** One array in a file. */
-export interface RecordList<T extends StoredRecord = StoredRecord> {
+export interface RecordList {
   key: string;
   type: SyncedType;
-  codec: z.ZodType<T>;
-  read(sql: Sql): Promise<T[]>;
+  codec: z.ZodType<StoredRecord>;
+  /** Those that are exported, in the file's order. */
+  listIds(sql: Sql): Promise<string[]>;
 }
 
 export interface FileKind {
@@ -38,13 +38,13 @@ export const FILE_KINDS: FileKind[] = [
         key: 'tasks',
         type: 'tasks',
         codec: format.exportedTask,
-        read: listAllTasks,
+        listIds: listTaskIds,
       },
       {
         key: 'order',
         type: 'taskOrder',
         codec: format.exportedTaskOrder,
-        read: listTaskOrders,
+        listIds: listTaskOrderIds,
       },
     ],
   },
@@ -57,7 +57,7 @@ export const FILE_KINDS: FileKind[] = [
         key: 'blocks',
         type: 'blocks',
         codec: format.exportedBlock,
-        read: listAllHistory,
+        listIds: listHistoryIds,
       },
     ],
   },
@@ -70,7 +70,7 @@ export const FILE_KINDS: FileKind[] = [
         key: 'savedTimers',
         type: 'savedTimers',
         codec: format.exportedTimer,
-        read: listSavedTimersByName,
+        listIds: listSavedTimerIds,
       },
     ],
   },
@@ -83,7 +83,7 @@ export const FILE_KINDS: FileKind[] = [
         key: 'notes',
         type: 'notes',
         codec: format.exportedNote,
-        read: listAllNotes,
+        listIds: listNoteIds,
       },
     ],
   },
@@ -96,7 +96,7 @@ export const FILE_KINDS: FileKind[] = [
         key: 'settings',
         type: 'settings',
         codec: format.exportedSetting,
-        read: (sql) => settingsTable.findByIds(sql, EXPORTED_SETTINGS),
+        listIds: () => Promise.resolve(EXPORTED_SETTINGS),
       },
     ],
   },

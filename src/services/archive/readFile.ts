@@ -3,14 +3,22 @@ import {
   fileHeadSchema,
   FORMAT_VERSION,
   manifestSchema,
+  MAX_FILE_BYTES,
+  MAX_FILE_MB,
   type FileContent,
 } from '@/domain/archive/exportFormat';
 import type { StoredRecord } from '@/domain/record/record';
-import type { ExportFiles, PickedFile } from './exportFiles';
-import { inBatches, type ReportProgress } from './batches';
+import { mapInSlices } from '../device/slices';
+import type { ReportProgress } from './batches';
 import { FILE_KINDS, type FileKind, type RecordList } from './contents';
+import type { Bytes, ExportFiles, PickedFile } from './exportFiles';
 
-const MAX_FILE_MB = 64;
+const DECODED_AT_A_TIME = 64 * 1024;
+
+// A value takes far more memory than its text, and each fault that a schema finds takes more still.
+// No file or record that Leeway writes comes near either limit.
+const MAX_VALUES = 3_000_000;
+const MAX_ENTRY_LENGTH = 512 * 1024;
 
 const NOT_AN_EXPORT = 'It is not part of a Leeway export.';
 
@@ -25,11 +33,20 @@ export interface ReadFile {
   fileKind: FileKind | undefined;
 }
 
-export async function readFile(picked: PickedFile, { sha256 }: ExportFiles): Promise<ReadFile> {
-  if (picked.size > MAX_FILE_MB * 1024 * 1024)
-    throw new Rejection(`It is larger than ${MAX_FILE_MB} MB.`);
+export async function readFile(
+  picked: PickedFile,
+  sha256: ExportFiles['sha256'],
+  report: ReportProgress,
+): Promise<ReadFile> {
+  if (picked.size > MAX_FILE_BYTES) throw new Rejection(`It is larger than ${MAX_FILE_MB} MB.`);
   const bytes = await picked.read();
-  const head = fileHeadSchema.safeParse(parseJson(new TextDecoder().decode(bytes)));
+  if (String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04') {
+    throw new Rejection('It is a zip file. Unzip it, then pick the files that were inside.');
+  }
+  const text = await decode(bytes, (share) => report(`Reading ${picked.name}`, share));
+  await report(`Reading ${picked.name}`, 1);
+
+  const head = fileHeadSchema.safeParse(parseJson(text));
   if (!head.success) throw new Rejection(NOT_AN_EXPORT);
   if (head.data.formatVersion > FORMAT_VERSION) {
     throw new Rejection('It was made by a newer version of Leeway. Update the app to import it.');
@@ -39,22 +56,44 @@ export async function readFile(picked: PickedFile, { sha256 }: ExportFiles): Pro
   return { name: picked.name, sha256: await sha256(bytes), content: head.data, fileKind };
 }
 
-export function readChecksums(manifest: ReadFile): string[] {
-  return validate(manifestSchema.shape.files, manifest.content.files, ['files']).map(
-    (file) => file.sha256,
-  );
+export function readListedFiles(manifest: ReadFile): { name: string; sha256: string }[] {
+  return validate(manifestSchema.shape.files, manifest.content.files, ['files']);
 }
 
-export async function readRecords(
+export function readRecords(
   file: ReadFile,
   { key, codec }: RecordList,
   report: ReportProgress,
 ): Promise<StoredRecord[]> {
-  const entries = validate(z.array(z.unknown()), file.content[key], [key]);
-  const batches = await inBatches(entries, `Checking ${file.name}`, report, (batch, offset) =>
-    batch.map((entry, index) => validate(codec, entry, [key, offset + index])),
+  const entries = file.content[key];
+  if (!Array.isArray(entries)) throw unusable([key]);
+  return mapInSlices<unknown, StoredRecord>(
+    entries,
+    (entry, index) => validate(codec, entry, [key, index]),
+    (share) => report(`Checking ${file.name}`, share),
   );
-  return batches.flat();
+}
+
+async function decode(bytes: Bytes, report: (share: number) => Promise<void>): Promise<string> {
+  const decoder = new TextDecoder();
+  const offsets = Array.from(
+    { length: Math.ceil(bytes.length / DECODED_AT_A_TIME) },
+    (_, index) => index * DECODED_AT_A_TIME,
+  );
+  let valueCount = 0;
+
+  function decodePiece(offset: number): string {
+    const piece = decoder.decode(bytes.subarray(offset, offset + DECODED_AT_A_TIME), {
+      stream: true,
+    });
+    // In JSON, one of these stands before every value but the outermost.
+    valueCount += piece.match(/[{[,]/g)?.length ?? 0;
+    if (valueCount > MAX_VALUES)
+      throw new Rejection('It holds more entries than Leeway can import.');
+    return piece;
+  }
+
+  return (await mapInSlices(offsets, decodePiece, report)).join('');
 }
 
 function parseJson(text: string): unknown {
@@ -68,8 +107,12 @@ function parseJson(text: string): unknown {
 }
 
 function validate<T>(schema: z.ZodType<T>, value: unknown, place: PropertyKey[]): T {
+  if (JSON.stringify(value ?? null).length > MAX_ENTRY_LENGTH) throw unusable(place);
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const path = z.core.toDotPath([...place, ...(result.error.issues[0]?.path ?? [])]);
-  throw new Rejection(`It holds something that Leeway cannot use, at ${path}.`);
+  throw unusable([...place, ...(result.error.issues[0]?.path ?? [])]);
+}
+
+function unusable(place: PropertyKey[]): Rejection {
+  return new Rejection(`It holds something that Leeway cannot use, at ${z.core.toDotPath(place)}.`);
 }

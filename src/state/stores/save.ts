@@ -16,7 +16,7 @@ export function createSave(db: Database, notices: NoticeStore): Save {
 
   return async (work, show) => {
     try {
-      const stored = await db.write(work);
+      const stored = await db.writeForUser(work);
       await show?.(stored);
       notices.withdraw(refusal);
       return true;
