@@ -4,6 +4,7 @@ import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { TitledCard } from '@/components/TitledCard';
 import { REPEATS_AHEAD_MIN } from '@/domain/cue/repeatableCue';
+import { REGULAR_CUES_REST_AFTER_HOURS } from '@/domain/cuePlan/blockCues';
 import { SHORTCUTS } from '@/domain/settings/shortcuts';
 import { Body } from '@/features/screenFrame/Body';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
@@ -15,31 +16,53 @@ export function HelpSheet(): ReactElement {
       <Body>
         <TitledCard title="Starting">
           <Text>
-            Pick one task and one length, then tap Start. If starting is the hard part, choose Two
-            minutes. Stopping there is a real ending.
+            Pick one task and one length, then tap Start. That begins a block: one stretch of work,
+            until you tap Stop. After Stop you have ten seconds to undo.
           </Text>
           <Text>
-            A first move is the smallest way in. With Runway on in Settings, it stays on screen
-            until you are ready.
+            If starting is the hard part, choose Two minutes. This is the two-minute door: after two
+            minutes you can stop, or go on for longer.
+          </Text>
+          <Text>
+            A first move is a small first step. With Runway on in Settings, it stays on screen until
+            you are ready.
           </Text>
         </TitledCard>
         <TitledCard title="Running over">
           <Text>
-            At the planned end you get a cue, and the block carries on. Leeway never ends it for
-            you. “Cue me” asks for another cue a little later.
+            At the planned end you get one cue, and the block carries on. Leeway never ends it for
+            you. More cues come only if you ask for them.
           </Text>
-          <Text>After Stop you have ten seconds to undo.</Text>
           <Text>
-            If you forgot a block, Leeway asks “Still going?” and lets you say when you stopped. You
-            can also change the end time in History.
+            “Cue me in 5 min” asks for one more. Under “Cues and length” you can ask for a cue every
+            10, 20 or 30 minutes while you are over. Those stop after{' '}
+            {REGULAR_CUES_REST_AFTER_HOURS} hours with no answer from you.
+          </Text>
+          <Text>
+            For a meeting, use “Cue me at” there. That cue still comes if you stop the block first.
+          </Text>
+          <Text>
+            Before the planned end, “Length” changes the plan. After it, “Go on” records this block
+            and starts another with a full ring.
+          </Text>
+        </TitledCard>
+        <TitledCard title="If you forgot to stop">
+          <Text>
+            An hour after the planned end, Leeway asks “Are you still working?”. Tap “No, I
+            stopped…” to say when. You can also change any block’s end time in History.
           </Text>
         </TitledCard>
         <TitledCard title="Cues">
-          <Text>A block’s cue never goes above your ceiling, and never overrides silent mode.</Text>
           <Text>
-            Level 4 repeats until you answer. While Leeway is not on screen, it repeats for up to{' '}
-            {REPEATS_AHEAD_MIN} minutes.
+            A cue is a buzz or a sound. The cue ceiling in Settings is the loudest that a block’s
+            cue may be. It never overrides silent mode.
           </Text>
+          <Text>
+            Level 4 repeats until you tap Silence.
+            {isApple &&
+              ` While Leeway is not on screen, it repeats for up to ${REPEATS_AHEAD_MIN} minutes.`}
+          </Text>
+          <Text>“Cue me” and “Silence” on the notification work without unlocking the phone.</Text>
         </TitledCard>
         <TitledCard title="Countdowns">
           <Text>
@@ -71,7 +94,7 @@ export function HelpSheet(): ReactElement {
           {SHORTCUTS.map(({ key, label }) => (
             <Fact key={key} name={label} value={`${isApple ? 'Option' : 'Alt'} + ${key}`} />
           ))}
-          <Text color="mutedText">Shortcuts rest while you are typing.</Text>
+          <Text color="mutedText">Shortcuts do nothing while you are typing.</Text>
         </TitledCard>
       </Body>
     </SheetFrame>

@@ -54,9 +54,13 @@ export function PrivacySheet(): ReactElement {
         </TitledCard>
         <TitledCard title="Deleting">
           <Text>
-            Deleting a note erases its text. A deleted task, block or timer is hidden but stays in
-            the archive, so that your other devices learn of it. Uninstalling Leeway removes the
-            archive from this device.
+            Deleting a task, a note, a block or a timer erases its text from this device, and so
+            does dismissing a countdown. With sync on, it is erased from the relay and your other
+            devices too. A deleted task’s blocks stay in History under its title.
+          </Text>
+          <Text>
+            Exports and backups that were made earlier keep what they hold. Uninstalling Leeway
+            removes your tasks, History, timers and notes from this device.
           </Text>
         </TitledCard>
       </Body>

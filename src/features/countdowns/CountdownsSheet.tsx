@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '@/components/Tappable';
-import { column, corner, space } from '@/components/theme';
+import { column, corner } from '@/components/theme';
 import { createStylesHook } from '@/components/useColors';
 import { GrabBar } from '@/features/screenFrame/GrabBar';
 import { CountdownList } from './CountdownList';
