@@ -172,6 +172,18 @@ describe('a cue every 20 minutes while over', () => {
 
     expect(cues.firedTimes()).toEqual(['10:25:00', '10:44:10']);
   });
+
+  test('that has given way does not come back when "Cue me" is tapped again', async () => {
+    const { app, cues } = await launchWithBlock({ regularCueMin: 20 });
+    await passTo(at('10:39:10'));
+    await app.cues.cueAgain();
+
+    await passTo(at('10:44:20'));
+    await app.cues.cueAgain();
+    await passTo(at('10:50:00'));
+
+    expect(cues.firedTimes()).toEqual(['10:25:00', '10:44:10', '10:49:20']);
+  });
 });
 
 describe('the buzz before the end', () => {

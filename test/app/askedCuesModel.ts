@@ -28,7 +28,11 @@ export class AskedCues {
     if (name === 'undo' && before?.state === 'stopping' && this.ofBlock?.isOver === false) {
       this.ofBlock.at += now - before.stopTappedAt;
     }
-    if (name === 'cueAgain' && wasOver) this.ofBlock = askedFor(now + 5 * MINUTE_MS);
+    if (name === 'cueAgain' && wasOver) {
+      const quietUntil = this.ofBlock?.at <= now ? this.ofBlock.at + MINUTE_MS : now;
+      this.mostWorkedSec = Math.max(this.mostWorkedSec, workedSec(after, quietUntil));
+      this.ofBlock = askedFor(now + 5 * MINUTE_MS);
+    }
     if (name === 'cancelNextCue' && wasOver) this.ofBlock = null;
     if (name === 'cueAt') this.ofTime = askedFor(now + (value + 1) * 1000);
     if (name === 'cancelCueAt') this.ofTime = null;

@@ -95,6 +95,12 @@ describe('with one damaged row,', () => {
     expect(app.settings.getState().cueCeiling).toBe(2);
   });
 
+  test('a "Cue me at" with no time reads as none', async () => {
+    const { app } = await launchDamaged("UPDATE settings SET id = 'timeCue', value = '{}'");
+
+    expect(app.settings.getState().timeCue).toBeNull();
+  });
+
   test.each(["'['", "'7'"])(
     'the order %s leaves the tasks in the order of their dates',
     async (value) => {

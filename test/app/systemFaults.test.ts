@@ -105,3 +105,49 @@ test.each([20, 60])(
     expect(cues.fireDue()).toMatchObject([{ message: { title: 'This is your cue' } }]);
   },
 );
+
+test('a system that takes longer than the time limit for every call sounds the cue once', async () => {
+  const { app, cues } = await launch();
+  slowDown(cues, 3500);
+
+  await app.block.start(aTask(), 2);
+  await passTo(at('10:10:00'));
+
+  expect(cues.firedTimes()).toEqual(['10:02:00']);
+});
+
+test('a test cue that is refused once, and so comes due before its next try, still sounds', async () => {
+  const { app, cues } = await launch();
+  jest.spyOn(cues, 'schedule').mockRejectedValueOnce(new Error('refused'));
+
+  await app.cues.startSelfTest(1);
+  await passTo(at('10:01:00'));
+
+  expect(cues.fireDue()).toHaveLength(1);
+});
+
+test('a cue that sounds while a launch waits for the database is not sent again', async () => {
+  const phone = await launchWithBlock();
+  const { all } = phone.storage.sqlite;
+  jest.spyOn(phone.storage.sqlite, 'all').mockImplementation(function (query, params) {
+    const rows = all.call(this, query, params);
+    return query.includes('heldCues') ? new Promise((done) => setTimeout(done, 200, rows)) : rows;
+  });
+
+  await phone.reopenAt(at('10:24:59.900'));
+  await passTo(at('10:26:00'));
+
+  expect(phone.cues.firedTimes()).toEqual(['10:25:00']);
+});
+
+test('a lock screen call that is never answered does not hold up the next', async () => {
+  const { app, lockScreen } = await launchWithBlock();
+  jest.spyOn(lockScreen, 'show').mockReturnValueOnce(new Promise(() => {}));
+  await app.settings.change({ showSeconds: false });
+  await idle();
+
+  await app.block.stop();
+  await passTo(at('10:00:05'));
+
+  expect(lockScreen.shown).toBeNull();
+});

@@ -107,3 +107,13 @@ test('a block opened over a sheet with unsaved text goes back to that sheet when
 
   expect(screen.getByLabelText('Task')).toHaveDisplayValue('');
 });
+
+test('when the clock is set back with Running open, every line follows', async () => {
+  await leaveUntil(device, at('10:20:00'));
+
+  jest.setSystemTime(at('10:10:00'));
+  await watchUntil(at('10:10:02'));
+
+  expect(screen.getByText('15 min left')).toBeOnTheScreen();
+  expect(screen.getByText('It is 10:10')).toBeOnTheScreen();
+});

@@ -1,10 +1,11 @@
 // What a block offers once its plan has passed, and what the user's answers do to it.
 
+import { GIVES_WAY_WITHIN_MS } from '../cue/cue';
 import { cueAt, silenceCue } from '../cue/repeatableCue';
 import { DOOR_LENGTH_MIN } from '../time/length';
 import { HOUR_MS, MINUTE_MS, type Instant } from '../time/time';
 import type { LiveBlock } from './block';
-import { plannedEnd } from './blockTime';
+import { plannedEnd, workedSec } from './blockTime';
 
 /** What the reserved space on Running offers while no cue is repeating. */
 export type Prompt = 'question' | 'door' | 'cueMe' | 'stoppedEarlier';
@@ -43,7 +44,16 @@ export function confirmStillWorking(block: LiveBlock, now: Instant): LiveBlock {
 
 /** "Cue me in 5 min". It takes the place of the last cue, and so ends that one's repeats. */
 export function askForCue(block: LiveBlock, at: Instant, now: Instant): LiveBlock {
-  return isOver(block, now) ? { ...block, cue: cueAt(at), answeredAt: now } : block;
+  if (!isOver(block, now)) return block;
+  // A regular cue that gave way to the last cue must not come back now that it is replaced.
+  const { cue } = block;
+  const quietUpToSec = cue && cue.at <= now ? workedSec(block, cue.at + GIVES_WAY_WITHIN_MS) : 0;
+  return {
+    ...block,
+    cue: cueAt(at),
+    cuedUpToSec: Math.max(block.cuedUpToSec, quietUpToSec),
+    answeredAt: now,
+  };
 }
 
 export function cancelNextCue(block: LiveBlock, now: Instant): LiveBlock {

@@ -1,3 +1,4 @@
+import { isValid } from 'date-fns/isValid';
 import { MINUTE_MS, SECOND_MS, type Instant } from '../time/time';
 import { REPEATING_LEVEL, type Cue, type CueLevel, type CueMessage } from './cue';
 
@@ -13,6 +14,11 @@ export interface RepeatableCue {
   at: Instant;
   /** It has sounded for the last time, whatever becomes of the ceiling or the clock. */
   isFinished: boolean;
+}
+
+export function isRepeatableCue(value: unknown): boolean {
+  const { at } = Object(value) as Partial<RepeatableCue>;
+  return typeof at === 'number' && isValid(at);
 }
 
 export function cueAt(at: Instant): RepeatableCue {

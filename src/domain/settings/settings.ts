@@ -1,5 +1,5 @@
 import { CUE_LEVELS } from '../cue/cue';
-import type { RepeatableCue } from '../cue/repeatableCue';
+import { isRepeatableCue, type RepeatableCue } from '../cue/repeatableCue';
 import type { StoredRecord } from '../record/record';
 
 export const RING_AGAIN_CHOICES_MIN = [1, 3, 5, 10, 15] as const;
@@ -23,8 +23,8 @@ function oneOf<const Value>(
 }
 
 /** Something that the app keeps for itself on this device. It is null until then. */
-function remembered<Value>(type: 'string' | 'number' | 'object'): Setting<Value | null> {
-  return { initial: null, reach: 'device', allows: (value) => typeof value === type };
+function remembered<Value>(allows: Setting<Value>['allows']): Setting<Value | null> {
+  return { initial: null, reach: 'device', allows };
 }
 
 const SETTINGS = {
@@ -36,10 +36,10 @@ const SETTINGS = {
   runway: oneOf([true, false], false, 'synced'),
   showSeconds: oneOf([true, false], true, 'exported'),
   theme: oneOf(['system', 'light', 'dark'], 'system', 'exported'),
-  bgPhotoName: remembered<string>('string'),
-  lastLengthMin: remembered<number>('number'),
+  bgPhotoName: remembered<string>((name) => typeof name === 'string'),
+  lastLengthMin: remembered<number>(Number.isInteger),
   /** "Cue me at", which belongs to no block. */
-  timeCue: remembered<RepeatableCue>('object'),
+  timeCue: remembered<RepeatableCue>(isRepeatableCue),
 };
 
 export type SettingName = keyof typeof SETTINGS;

@@ -18,6 +18,7 @@ export interface Clock {
 export function createClock(now: () => Instant, foreground: Foreground): Clock {
   const followers = new Set<{ job: TimedJob; dueAt: Instant }>();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastWokenAt = now();
 
   function setTimer(): void {
     clearTimeout(timer);
@@ -29,8 +30,11 @@ export function createClock(now: () => Instant, foreground: Foreground): Clock {
 
   function wake(dueBy: Instant): void {
     const time = now();
+    // After the clock is set back, the time that each job asked for may be hours away.
+    const wakeUpTo = time < lastWokenAt ? Infinity : Math.max(dueBy, time);
+    lastWokenAt = time;
     for (const follower of [...followers]) {
-      if (followers.has(follower) && follower.dueAt <= Math.max(dueBy, time)) {
+      if (followers.has(follower) && follower.dueAt <= wakeUpTo) {
         follower.dueAt = follower.job(time) ?? Infinity;
       }
     }

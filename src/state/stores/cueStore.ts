@@ -4,7 +4,13 @@ import { readSettings, updateSetting } from '@/data/settings';
 import type { LiveBlock } from '@/domain/block/block';
 import { askForCue, silenceBlock } from '@/domain/block/runningOver';
 import type { CueLevel } from '@/domain/cue/cue';
-import { cueAt, finishIfSounded, silenceCue } from '@/domain/cue/repeatableCue';
+import {
+  comingAt,
+  cueAt,
+  finishIfSounded,
+  silenceCue,
+  type RepeatableCue,
+} from '@/domain/cue/repeatableCue';
 import { noteSoundedCues } from '@/domain/cuePlan/blockCues';
 import { timeCueText } from '@/domain/cuePlan/timeOfDayCues';
 import { MINUTE_MS, SECOND_MS, type Instant } from '@/domain/time/time';
@@ -28,7 +34,7 @@ export interface CueStore extends Readable<CueState> {
   silence(): Promise<boolean>;
   /** "Cue me at". */
   setTimeCue(at: Instant): Promise<boolean>;
-  cancelTimeCue(): Promise<void>;
+  cancelTimeCue(): Promise<boolean>;
   /** Stores which cues have sounded, so that no change of ceiling or clock brings one back. */
   noteSounded(): Promise<void>;
   startSelfTest(delaySec: number): Promise<void>;
@@ -83,6 +89,18 @@ export function createCueStore(
     await reloadCues();
   }
 
+  async function replaceTimeCue(timeCue: RepeatableCue | null, verb: string): Promise<boolean> {
+    const replacedAt = comingAt(settings.getState().timeCue, clock.now());
+    const saved = await settings.change({ timeCue });
+    if (saved && replacedAt !== null) {
+      notices.offerUndo({
+        text: `${verb}: ${timeCueText(replacedAt, clock.now(), hourCycle())}`,
+        undo: () => settings.change({ timeCue: cueAt(replacedAt) }),
+      });
+    }
+    return saved;
+  }
+
   function showSelfTest(selfTestAt: Instant | null): void {
     store.setState({ selfTestAt });
     runUpkeep();
@@ -101,16 +119,9 @@ export function createCueStore(
     silence: () => answer(silenceBlock),
     setTimeCue(at) {
       void consent.askPermission();
-      return settings.change({ timeCue: cueAt(at) });
+      return replaceTimeCue(cueAt(at), 'Replaced');
     },
-    async cancelTimeCue() {
-      const { timeCue } = settings.getState();
-      if (!timeCue || !(await settings.change({ timeCue: null }))) return;
-      notices.offerUndo({
-        text: `Cancelled: ${timeCueText(timeCue.at, clock.now(), hourCycle())}`,
-        undo: () => settings.change({ timeCue }),
-      });
-    },
+    cancelTimeCue: () => replaceTimeCue(null, 'Cancelled'),
     noteSounded,
     async startSelfTest(delaySec) {
       await consent.askPermission();

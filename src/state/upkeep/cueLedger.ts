@@ -2,12 +2,12 @@ import pLimit from 'p-limit';
 import { forgetHeldCues, listHeldCues, noteHeldCues } from '@/data/heldCues';
 import type { Cue } from '@/domain/cue/cue';
 import type { CuePlan } from '@/domain/cuePlan/cuePlan';
-import { SECOND_MS } from '@/domain/time/time';
-import { runAfter } from '@/services/device/clock';
+import { MINUTE_MS, type Instant } from '@/domain/time/time';
 import type { Consent } from '../stores/consentStore';
 import type { StoreContext } from '../stores/context';
+import { withTimeLimit } from './timeLimit';
 
-const ANSWER_WITHIN_MS = 3 * SECOND_MS;
+const CALLS_AT_ONCE = 8;
 
 export interface CueLedger {
   /**
@@ -20,67 +20,67 @@ export interface CueLedger {
 export function createCueLedger({ services, db, runUpkeep }: StoreContext): CueLedger {
   const { clock, cueScheduler } = services;
   const inTurn = pLimit(1);
-  // Starts empty, so a launch schedules everything anew: Android's force-stop drops all alarms.
-  const sent = new Map<string, string>();
-  /** Cues that wait for their turn to be sent. One that comes due meanwhile is still sent. */
-  const waitingIds = new Set<string>();
-  /** Cues whose call was answered after it had been given up, so the system may hold them. */
-  const lateIds = new Set<string>();
+  const limitCalls = pLimit(CALLS_AT_ONCE);
+  /**
+   * The system's last answer for each cue: what it took, or null if it refused. It starts empty, so
+   * a launch schedules everything anew, since Android's force-stop drops all alarms.
+   */
+  const answers = new Map<string, { at: Instant; description: string } | null>();
   let plan: CuePlan = { coming: [], due: [] };
   let consent: Consent | undefined;
+  /** When each cue was to sound, as of the last plan in which it was still to come. */
+  const promisedFor = new Map<string, Instant>();
 
   // How a cue is delivered depends on consent, so a change of that is a change of the cue.
   const describe = (cue: Cue): string => JSON.stringify([cue, consent]);
-  const isUnsent = (cue: Cue): boolean => sent.get(cue.id) !== describe(cue);
 
-  function withTimeLimit(id: string, call: Promise<void>): Promise<void> {
-    return new Promise((resolve, reject) => {
-      const stopWaiting = runAfter(clock, ANSWER_WITHIN_MS, () => {
-        reject(new Error(`The system did not answer for the cue ${id}.`));
-        call.then(() => matchAgain(id), reject);
-      });
-      void call.then(resolve, reject).finally(stopWaiting);
-    });
-  }
-
-  function matchAgain(id: string): void {
-    sent.delete(id);
-    lateIds.add(id);
-    runUpkeep();
+  /** A cue that came due while it waited for its turn, or after a refusal, is sent a little late. */
+  function wasMissed(due: Cue, heldIds: string[]): boolean {
+    if (promisedFor.get(due.id) !== due.at || clock.now() - due.at > MINUTE_MS) return false;
+    return answers.has(due.id) ? answers.get(due.id)?.at !== due.at : !heldIds.includes(due.id);
   }
 
   async function schedule(cue: Cue): Promise<void> {
     const { id, at, level, sound, message } = cue;
-    sent.set(id, describe(cue));
-    waitingIds.delete(id);
+    const description = describe(cue);
+    answers.delete(id);
     try {
-      await withTimeLimit(id, cueScheduler.schedule(id, at, level, sound, message));
+      await cueScheduler.schedule(id, at, level, sound, message);
+      answers.set(id, { at, description });
     } catch (error) {
-      sent.delete(id);
+      answers.set(id, null);
       throw error;
     }
   }
 
   async function cancel(id: string): Promise<string> {
-    sent.delete(id);
-    await withTimeLimit(id, cueScheduler.cancel(id));
-    lateIds.delete(id);
+    await cueScheduler.cancel(id);
+    answers.delete(id);
     return id;
+  }
+
+  function callSystem<T>(call: () => Promise<T>): Promise<T> {
+    return limitCalls(() => withTimeLimit(clock, call(), runUpkeep));
   }
 
   async function makeCalls(): Promise<void> {
     const heldIds = await db.read(listHeldCues);
     const { coming, due } = plan;
     const wantedIds = new Set([...coming, ...due].map((cue) => cue.id));
-    const unwantedIds = [...new Set([...heldIds, ...lateIds])].filter((id) => !wantedIds.has(id));
-    const unsent = [...due.filter((cue) => waitingIds.has(cue.id)), ...coming.filter(isUnsent)];
-    waitingIds.clear();
+    const unwantedIds = [...new Set([...heldIds, ...answers.keys()])].filter(
+      (id) => !wantedIds.has(id),
+    );
+    const unsent = [
+      ...due.filter((cue) => wasMissed(cue, heldIds)),
+      ...coming.filter((cue) => answers.get(cue.id)?.description !== describe(cue)),
+    ];
+    for (const id of promisedFor.keys()) if (!wantedIds.has(id)) promisedFor.delete(id);
 
     const newIds = unsent.map((cue) => cue.id).filter((id) => !heldIds.includes(id));
     if (newIds.length > 0) await db.write((sql) => noteHeldCues(sql, newIds));
     const [cancelled, scheduled] = await Promise.all([
-      Promise.allSettled(unwantedIds.map(cancel)),
-      Promise.allSettled(unsent.map(schedule)),
+      Promise.allSettled(unwantedIds.map((id) => callSystem(() => cancel(id)))),
+      Promise.allSettled(unsent.map((cue) => callSystem(() => schedule(cue)))),
     ]);
     const goneIds = cancelled.flatMap((call) => (call.status === 'fulfilled' ? [call.value] : []));
     if (goneIds.length > 0) await db.write((sql) => forgetHeldCues(sql, goneIds));
@@ -93,7 +93,7 @@ export function createCueLedger({ services, db, runUpkeep }: StoreContext): CueL
     match(newPlan, newConsent) {
       plan = newPlan;
       consent = newConsent;
-      for (const cue of plan.coming.filter(isUnsent)) waitingIds.add(cue.id);
+      for (const cue of plan.coming) promisedFor.set(cue.id, cue.at);
       return inTurn(makeCalls);
     },
   };

@@ -8,6 +8,7 @@ import type { Stores } from '../stores/allStores';
 import { areCuesOff } from '../stores/consentStore';
 import type { StoreContext } from '../stores/context';
 import { createCueLedger } from './cueLedger';
+import { withTimeLimit } from './timeLimit';
 
 const RETRY_MS = 5 * SECOND_MS;
 
@@ -53,7 +54,7 @@ export function createSystemMirror(context: StoreContext, stores: Stores): Syste
       try {
         await Promise.all([
           ledger.match(plan, { permission, alarmsAllowed }),
-          inTurn(() => updateScreens(plan, now)),
+          inTurn(() => withTimeLimit(clock, updateScreens(plan, now))),
         ]);
         wasRefused = false;
         notices.withdraw(NOT_MIRRORED);

@@ -2,7 +2,7 @@ import type { LiveBlock } from '@/domain/block/block';
 import { canUndo, UNDO_WINDOW_MS } from '@/domain/block/blockLife';
 import { plannedEnd } from '@/domain/block/blockTime';
 import { questionAt } from '@/domain/block/runningOver';
-import { planCues, type CuePlan } from '@/domain/cuePlan/cuePlan';
+import { isRepeat, planCues, type CuePlan } from '@/domain/cuePlan/cuePlan';
 import { soonestAfter, type Instant } from '@/domain/time/time';
 import { createWakeUp } from '@/services/device/clock';
 import { logError } from '@/logger/logError';
@@ -76,12 +76,12 @@ export function createUpkeep(context: StoreContext, stores: Stores): Upkeep {
 
 function nextRunAt(live: LiveBlock | null, plan: CuePlan, now: Instant): Instant | null {
   const cueTimes = plan.coming
-    .filter((cue) => cue.message.repeatNumber % REPEATS_BETWEEN_RUNS === 0)
+    .filter((cue) => !isRepeat(cue) || cue.message.repeatNumber % REPEATS_BETWEEN_RUNS === 0)
     .map((cue) => cue.at);
   if (live?.state === 'running')
     return soonestAfter(now, [...cueTimes, plannedEnd(live), questionAt(live)]);
-  // The second instant is another try, in case storage refuses the outcome.
-  if (live?.state === 'stopping')
-    return soonestAfter(now, [...cueTimes, live.undoDeadline, now + UNDO_WINDOW_MS]);
-  return soonestAfter(now, cueTimes);
+  if (live?.state !== 'stopping') return soonestAfter(now, cueTimes);
+  // In case storage refuses the block's outcome.
+  const nextTryAt = now + UNDO_WINDOW_MS;
+  return soonestAfter(now, [...cueTimes, live.undoDeadline, nextTryAt]);
 }
