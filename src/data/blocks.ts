@@ -40,6 +40,7 @@ export const endedBlocksTable = defineSyncedTable<EndedBlock>({
   name: 'blocks',
   columns: ENDED_COLUMNS,
   jsonColumns: ['undoGaps'],
+  emptiedColumns: LIVE_COLUMNS,
   deletion: { isDeleted: (block) => block.deletedAt !== null, blanks: { taskTitle: '' } },
   syncsIf: "state = 'ended'",
 });

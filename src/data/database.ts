@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { dropFreeSpace, emptyLogIfErased, noteErasure } from './erasure';
+import { dropFreeSpace, emptyLogIfErased, markErased } from './erasure';
 import { MIGRATIONS } from './migrations';
 import { eraseDeleted } from './migrations/010-erase-deleted';
 import type { Sql, SqlValue } from './sql';
@@ -30,7 +30,7 @@ export async function openDatabase(connection: Sql): Promise<Database> {
   let usersWrites = 0;
   await migrate(sql);
   // A migration may have erased text, or the app may have been killed just after a deletion.
-  noteErasure(sql);
+  markErased(sql);
   await emptyLogIfErased(sql);
 
   async function write<T>(work: Work<T>): Promise<T> {

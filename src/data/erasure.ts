@@ -6,7 +6,7 @@ import type { Sql } from './sql';
 
 const connectionsWithErasedText = new WeakSet<Sql>();
 
-export function noteErasure(sql: Sql): void {
+export function markErased(sql: Sql): void {
   connectionsWithErasedText.add(sql);
 }
 

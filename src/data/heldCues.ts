@@ -1,4 +1,4 @@
-// The ids of the cues that the system may hold. An id is noted before its cue is scheduled and
+// The ids of the cues that the system may hold. An id is stored before its cue is scheduled and
 // forgotten after it is cancelled, so a kill at any point leaves no cue that the app cannot find.
 
 import type { Sql } from './sql';
@@ -8,7 +8,7 @@ export async function listHeldCues(sql: Sql): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
-export async function noteHeldCues(sql: Sql, ids: string[]): Promise<void> {
+export async function rememberHeldCues(sql: Sql, ids: string[]): Promise<void> {
   await sql.runAsync('INSERT OR IGNORE INTO heldCues SELECT value FROM json_each(?)', [
     JSON.stringify(ids),
   ]);

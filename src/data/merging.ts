@@ -3,6 +3,7 @@
 import { bringBack, fitTimers } from '@/domain/archive/importMerge';
 import { isSameVersion, looksTheSame, type Merged } from '@/domain/archive/merge';
 import type { SavedTimer } from '@/domain/countdown/timer';
+import type { Note } from '@/domain/note/note';
 import type { Stamp } from '@/domain/record/editCounts';
 import type { StoredRecord } from '@/domain/record/record';
 import { matchLiveBlockToTask } from './blocks';
@@ -42,16 +43,10 @@ export async function mergePulled(
     };
   });
 
-  await table.saveFromRelay(
-    sql,
-    results.filter(({ isOnRelay }) => isOnRelay).map(({ record }) => record),
-  );
-  await store(
-    sql,
-    type,
-    results.filter(({ isOnRelay }) => !isOnRelay),
-    results,
-  );
+  await table.saveFromRelay(sql, recordsOf(results.filter(({ isOnRelay }) => isOnRelay)));
+  await table.save(sql, recordsOf(results.filter(({ isOnRelay }) => !isOnRelay)));
+  await addCopies(sql, copiesOf(results));
+  if (type === 'tasks') await matchLiveBlockToTask(sql);
 }
 
 /** An import never deletes, and brings back what was deleted here. */
@@ -78,7 +73,9 @@ export async function mergeImported(
   });
 
   const changes = results.filter(({ stored, record }) => !stored || !isSameVersion(stored, record));
-  const copies = await store(sql, type, changes, results);
+  await table.save(sql, recordsOf(changes));
+  const copies = await addCopies(sql, copiesOf(results));
+  if (type === 'tasks') await matchLiveBlockToTask(sql);
   return {
     changed: changes.filter(({ stored, record }) => !stored || !looksTheSame(stored, record))
       .length,
@@ -100,20 +97,10 @@ function merge(type: SyncedType, { incoming, stored }: Meeting): Merged<StoredRe
   return stored ? SYNCED[type].merge(stored, incoming) : { record: incoming };
 }
 
-/** Returns how many copies were new. */
-async function store(
-  sql: Sql,
-  type: SyncedType,
-  changes: Merged<StoredRecord>[],
-  all: Merged<StoredRecord>[],
-): Promise<number> {
-  await SYNCED[type].table.save(
-    sql,
-    changes.map(({ record }) => record),
-  );
-  if (type === 'tasks') await matchLiveBlockToTask(sql);
-  return addCopies(
-    sql,
-    all.map(({ copy }) => copy),
-  );
+function recordsOf(results: Merged<StoredRecord>[]): StoredRecord[] {
+  return results.map(({ record }) => record);
+}
+
+function copiesOf(results: Merged<StoredRecord>[]): Note[] {
+  return results.flatMap(({ copy }) => copy ?? []);
 }

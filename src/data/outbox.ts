@@ -57,6 +57,6 @@ export async function removeEntries(sql: Sql, entries: OutboxEntry[]): Promise<v
   ]);
 }
 
-export async function noteNoRoom(sql: Sql, { serial }: OutboxEntry): Promise<void> {
+export async function markNoRoom(sql: Sql, { serial }: OutboxEntry): Promise<void> {
   await sql.runAsync('UPDATE outbox SET foundNoRoom = TRUE WHERE serial = ?', [serial]);
 }

@@ -1,7 +1,7 @@
 import { editRecord, type StoredRecord } from '@/domain/record/record';
 import type { Instant } from '@/domain/time/time';
 import { logError } from '@/logger/logError';
-import { noteErasure } from './erasure';
+import { markErased } from './erasure';
 import type { Sql, SqlValue } from './sql';
 
 export interface Table<T> {
@@ -25,12 +25,14 @@ export interface TableDefinition<T> {
   columns: readonly Column<T>[];
   /** Those of the columns that are stored as JSON text. */
   jsonColumns?: Column<T>[];
+  /** Further columns of the table, which saving a record empties. */
+  emptiedColumns?: readonly string[];
   /** For records that the user can delete: how to tell, and the blanks that replace their text. */
   deletion?: { isDeleted(record: T): boolean; blanks: Partial<T> };
 }
 
 export function defineTable<T extends { id: string }>(definition: TableDefinition<T>): Table<T> {
-  const { name, columns, jsonColumns = [], deletion } = definition;
+  const { name, columns, jsonColumns = [], emptiedColumns = [], deletion } = definition;
   const isDeleted = (record: T): boolean => deletion?.isDeleted(record) ?? false;
   const eraseIfDeleted = (record: T): T =>
     isDeleted(record) ? { ...record, ...deletion?.blanks } : record;
@@ -43,7 +45,7 @@ export function defineTable<T extends { id: string }>(definition: TableDefinitio
     SELECT ${fields.join(', ')}
     FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE
-    SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
+    SET ${[...columns, ...emptiedColumns].map((column) => `${column} = excluded.${column}`).join(', ')}`;
 
   function toRecord(row: Record<string, unknown>): T {
     for (const column of jsonColumns) row[column] = parseColumn(String(row[column]));
@@ -68,7 +70,7 @@ export function defineTable<T extends { id: string }>(definition: TableDefinitio
     async save(sql, records) {
       if (records.length === 0) return;
       await sql.runAsync(upsert, [JSON.stringify(records.map(eraseIfDeleted))]);
-      if (records.some(isDeleted)) noteErasure(sql);
+      if (records.some(isDeleted)) markErased(sql);
     },
     isDeleted,
     eraseIfDeleted,

@@ -1,16 +1,21 @@
+import { mergeTypedText } from '@/domain/archive/merge';
 import type { Stamp } from '@/domain/record/editCounts';
 import { nextUpdatedAt } from '@/domain/record/record';
 import {
   createTask,
   DELETED,
+  editTask,
   moveTask,
   sortTasks,
   type Task,
   type TaskOrder,
+  type TaskText,
 } from '@/domain/task/task';
 import type { Instant } from '@/domain/time/time';
+import { addCopies } from './notes';
 import type { Sql } from './sql';
 import { defineSyncedTable } from './syncedTable';
+import { updateById } from './table';
 
 export const tasksTable = defineSyncedTable<Task>({
   name: 'tasks',
@@ -53,6 +58,28 @@ export async function appendTask(
   await tasksTable.save(sql, [createTask(fields, stamp)]);
   // Its date alone puts it last, unless some clock has been wrong.
   await placeTask(sql, fields.id, Infinity, stamp.now);
+}
+
+export function editTaskById(
+  sql: Sql,
+  id: string,
+  changes: Partial<Task>,
+  stamp: Stamp,
+): Promise<void> {
+  return updateById(sql, tasksTable, id, (task) => editTask(task, changes, stamp));
+}
+
+export async function saveTypedText(
+  sql: Sql,
+  id: string,
+  { typed, seen }: { typed: TaskText; seen: TaskText },
+  stamp: Stamp,
+): Promise<void> {
+  const [stored] = await tasksTable.findByIds(sql, [id]);
+  if (!stored) return;
+  const { record, copy } = mergeTypedText(stored, typed, seen);
+  await tasksTable.save(sql, [editTask(stored, record, stamp)]);
+  await addCopies(sql, [copy]);
 }
 
 /** A position past the last puts the task at the end. */

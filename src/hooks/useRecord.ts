@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import type { WatchRecord } from '@/state/stores/watchRecord';
+import type { ObserveRecord } from '@/state/stores/observeRecord';
 
 /** Undefined until the record has been read. */
-export function useRecord<T>(watch: WatchRecord<T>, id: string): T | undefined {
+export function useRecord<T>(observe: ObserveRecord<T>, id: string): T | undefined {
   const [found, setFound] = useState<{ id: string; record: T }>();
-  useEffect(() => watch(id, (record) => setFound({ id, record })), [watch, id]);
+  useEffect(() => observe(id, (record) => setFound({ id, record })), [observe, id]);
   return found?.id === id ? found.record : undefined;
 }

@@ -5,6 +5,8 @@ export interface TypedValue<T> {
   /** To spread onto a `Field`. */
   field: { value: string; message: string | null; onChangeText: (text: string) => void };
   isEdited: boolean;
+  /** The text that the user saw before they typed. */
+  seen: string;
   /** What the text means so far. */
   parsed: Parsed<T>;
   /** Reads what was typed. If it will not do, the field says why until the next keystroke. */
@@ -13,13 +15,14 @@ export interface TypedValue<T> {
 
 /** The state of one field. It follows `initial` until the user types. */
 export function useTypedValue<T>(parse: (typed: string) => Parsed<T>, initial = ''): TypedValue<T> {
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typed, setTyped] = useState<{ text: string; over: string } | null>(null);
   const [message, setMessage] = useState<string | null>(null);
-  const value = typed ?? initial;
+  const value = typed?.text ?? initial;
+  const seen = typed?.over ?? initial;
   const parsed = parse(value);
 
   function onChangeText(text: string): void {
-    setTyped(text);
+    setTyped({ text, over: seen });
     setMessage(null);
   }
 
@@ -30,5 +33,5 @@ export function useTypedValue<T>(parse: (typed: string) => Parsed<T>, initial = 
     return result;
   }
 
-  return { field: { value, message, onChangeText }, isEdited: typed !== null, parsed, read };
+  return { field: { value, message, onChangeText }, isEdited: typed !== null, seen, parsed, read };
 }

@@ -43,7 +43,7 @@ export async function openApp(services: Services): Promise<App> {
     upkeep.start(),
     await stores.sync.start(),
     stores.join.reset,
-    notices.dismiss,
+    () => notices.getState().offers.forEach(notices.giveUpOffer),
   ]);
   return { ...stores, services, close };
 }

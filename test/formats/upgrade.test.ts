@@ -10,7 +10,7 @@ import { launch } from '../support/headless';
 const keys = deriveSyncKeys(new Uint8Array(16));
 
 /** `onRelay` gives the one record of format 1 that the relay holds. */
-async function updateAndSync(change, onRelay) {
+async function updateAndSync(change, onRelay, { wasPulled = true } = {}) {
   const pushed = [];
   const relay = {
     pull: async () => ({ records: [{ id: 'id', blob }], cursor: 'last', hasMore: false }),
@@ -22,7 +22,10 @@ async function updateAndSync(change, onRelay) {
   const device = createDevice({ relay });
   const { storage, secretStore, services } = device;
   storage.sqlite.exec(readFileSync('test/formats/1/database.sql', 'utf8'));
-  storage.sqlite.run("INSERT INTO syncState VALUES ('device', ?, 1, 'last', 1)", [keys.groupId]);
+  storage.sqlite.run("INSERT INTO syncState VALUES ('device', ?, 1, ?, 1)", [
+    keys.groupId,
+    wasPulled ? 'last' : 'earlier',
+  ]);
   storage.sqlite.exec(change);
   secretStore.secret = new Uint8Array(16);
   const content = Buffer.from(JSON.stringify({ ...onRelay(storage), writer: 'other' }));
@@ -37,10 +40,14 @@ async function updateAndSync(change, onRelay) {
 }
 
 test("an edit that still waited to be sent survives another device's later one", async () => {
-  const { storage } = await updateAndSync("UPDATE notes SET body = 'Unsent'", (stored) => {
-    const [note] = stored.rows('notes');
-    return { type: 'notes', record: { ...note, body: 'Later', updatedAt: note.updatedAt + 1 } };
-  });
+  const { storage } = await updateAndSync(
+    "UPDATE notes SET body = 'Unsent'",
+    (stored) => {
+      const [note] = stored.rows('notes');
+      return { type: 'notes', record: { ...note, body: 'Later', updatedAt: note.updatedAt + 1 } };
+    },
+    { wasPulled: false },
+  );
 
   expect(storage.rows('notes')).toMatchObject([{ body: 'Later' }, { body: 'Unsent' }]);
 });
@@ -55,4 +62,13 @@ test('a deleted task whose text is still on the relay is sent again without it',
   );
 
   expect(pushed).toMatchObject([{ status: 'archived', title: '', firstMove: null }]);
+});
+
+test('an edit that still waited to be sent replaces the version before it, with no copy', async () => {
+  const { storage } = await updateAndSync("UPDATE notes SET body = 'Unsent'", (stored) => {
+    const [note] = stored.rows('notes');
+    return { type: 'notes', record: { ...note, body: 'Old draft', updatedAt: note.updatedAt - 1 } };
+  });
+
+  expect(storage.rows('notes')).toMatchObject([{ body: 'Unsent' }]);
 });

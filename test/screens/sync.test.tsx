@@ -1,12 +1,16 @@
 import { RelayRefusal } from '@/domain/sync/relayProtocol';
+import { sealBlob } from '@/services/sync/blob';
+import { deriveSyncKeys } from '@/services/sync/keys';
+import { RelayUnreachable } from '@/services/sync/relayClient';
 import { createDevice } from '../support/device';
 import { muteWarnings } from '../support/quiet';
 import { enter, killAndReopenAt, openLeeway, screen, tap, watchUntil } from '../support/user';
 
 let relay;
+let opened;
 
 async function openSync(device = createDevice({ relay })) {
-  await openLeeway(device);
+  opened = await openLeeway(device);
   await enter("What's one thing?", 'Laundry');
   await tap('Settings');
   await tap('Sync');
@@ -72,16 +76,25 @@ test('after "Turn off", it says that turning on starts a separate sync', async (
 });
 
 const pageWith = (blob, hasMore) => ({ records: [{ id: 'id', blob }], cursor: 'next', hasMore });
+const blobOfLaterFormat = () =>
+  sealBlob(
+    { key: deriveSyncKeys(opened.secretStore.secret).encryptionKey, label: 'id', format: 99 },
+    new Uint8Array(),
+    opened.services.randomBytes,
+  );
 const never = () => new Promise(() => {});
 
 test.each([
   ['Up to date', () => {}],
-  ['Waiting for the relay', () => relay.pull.mockRejectedValue(new TypeError('offline'))],
+  ['Waiting for the relay', () => relay.pull.mockRejectedValue(new RelayUnreachable('offline'))],
   [
     'Still receiving',
     () => relay.pull.mockResolvedValueOnce(pageWith('AQ==', true)).mockImplementation(never),
   ],
-  ['Update Leeway', () => relay.pull.mockResolvedValueOnce(pageWith('/w==', false))],
+  [
+    'Update Leeway',
+    () => relay.pull.mockImplementationOnce(async () => pageWith(blobOfLaterFormat(), false)),
+  ],
 ])('the sheet can say "%s"', async (label, arrange) => {
   arrange();
 
@@ -92,7 +105,7 @@ test.each([
 
 test('"The relay could not be reached" goes once it has been', async () => {
   await turnOn();
-  relay.offerCode = () => Promise.reject(new TypeError('offline'));
+  relay.offerCode = () => Promise.reject(new RelayUnreachable('offline'));
   await tap('Pair device');
   expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
 
@@ -130,7 +143,7 @@ test('it says when it last synced', async () => {
 });
 
 test('with the relay away, it says how many changes wait', async () => {
-  relay.pull.mockRejectedValue(new TypeError('Network request failed'));
+  relay.pull.mockRejectedValue(new RelayUnreachable('Network request failed'));
 
   await turnOn();
 

@@ -88,17 +88,38 @@ test('Undo of "Delete task" keeps a first move that was just typed', async () =>
   expect(screen.getByText('First move: Find the basket')).toBeOnTheScreen();
 });
 
-test('an Undo that storage refuses stays on offer until it is mended', async () => {
-  muteWarnings();
-  await tap('Mark done');
-  device.storage.refuseWrites();
-  await tap('Undo');
+describe('minutes after an Undo that storage refused,', () => {
+  beforeEach(async () => {
+    muteWarnings();
+    await tap('Mark done');
+    device.storage.refuseWrites();
+    await tap('Undo');
+    await tap('OK');
+    await watchUntil(at('10:03:00'));
+    device.storage.acceptWrites();
+  });
 
-  await watchUntil(at('10:03:00'));
-  device.storage.acceptWrites();
-  await tap('Undo');
+  test('it is still on offer', async () => {
+    await tap('Undo');
 
-  expect(screen.getByText('Laundry')).toBeOnTheScreen();
+    expect(screen.getByText('Laundry')).toBeOnTheScreen();
+  });
+
+  test('it can be given up', async () => {
+    await tap('Do not undo');
+
+    expect(screen.queryByLabelText('Undo')).toBeNull();
+  });
+
+  test("it does not take the place of a Stop's Undo", async () => {
+    await type('Minutes', '25');
+    await tap('Start');
+
+    await tap('Stop');
+    await watchUntil(at('10:03:09'));
+
+    expect(screen.getByText(/^Stopped after/)).toBeOnTheScreen();
+  });
 });
 
 test('a cancelled countdown that is brought back rings when it would have', async () => {
@@ -131,7 +152,7 @@ test('Undo makes no thirteenth saved timer', async () => {
 test('a note that was emptied a letter at a time and closed comes back whole', async () => {
   await tap('Notes');
   await tap('Shopping');
-  for (const text of ['Shoppin', 'Sho', 'S', '']) await type('Text', text);
+  for (const text of ['Shoppin', 'Sho', 'S', '', 'm', '']) await type('Text', text);
   await tap('Close');
 
   await tap('Undo');

@@ -267,7 +267,7 @@ test('a round that storage refuses does not blame the relay', async () => {
 
   await a.sync();
 
-  expect(a.app.sync.getState().lastRound.name).toBe('notStored');
+  expect(a.app.sync.getState().lastRound.name).toBe('stuckHere');
 });
 
 test('a request for records is given the time that a full page takes at 128 kbit/s', async () => {

@@ -1,5 +1,5 @@
 import { archiveOf } from '../support/archives';
-import { aNote, aTask } from '../support/samples';
+import { anEndedBlock, aNote, aTask } from '../support/samples';
 import { createNetwork, eventually, offline, syncInTurn } from './network';
 
 const [laundry, email] = [
@@ -226,4 +226,38 @@ describe('a note', () => {
 
     expect(b.noteTexts()).toEqual(['Shopping\n0\n1\n2\n3']);
   });
+});
+
+describe('a first move that is saved from an editor that was open during a pull', () => {
+  async function saveAfter(changeElsewhere) {
+    await b.app.tasks.edit(laundry.id, changeElsewhere);
+    await syncInTurn(b, a);
+    await a.app.tasks.saveTyped(laundry.id, { title: 'Laundry', firstMove: 'Mine' }, laundry);
+  }
+
+  test("leaves the other device's new title", async () => {
+    await saveAfter({ title: 'Washing' });
+
+    expect(a.app.tasks.getState().open[0]).toMatchObject({ title: 'Washing', firstMove: 'Mine' });
+    expect(a.noteTexts()).toEqual(['Shopping']);
+  });
+
+  test("keeps the other device's first move as a note", async () => {
+    await saveAfter({ firstMove: 'Theirs' });
+
+    expect(a.noteTexts()).toContainEqual(expect.stringContaining('First move: Theirs'));
+  });
+});
+
+test('a live block that a pull ends keeps no first move', async () => {
+  await a.app.block.start({ ...laundry, firstMove: 'Find the basket' }, 25);
+  const { id } = a.app.block.getState().live;
+  const other = await network.addPhone({
+    blocks: [{ ...anEndedBlock(), id, updatedAt: Date.now() + 1000 }],
+  });
+  await other.app.sync.join(a.secretStore.secret);
+
+  await syncInTurn(other, a);
+
+  expect(a.storage.rows('blocks')).toMatchObject([{ state: 'ended', firstMove: null }]);
 });

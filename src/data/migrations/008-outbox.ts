@@ -2,6 +2,7 @@ const TABLES = ['tasks', 'taskOrder', 'blocks', 'savedTimers', 'notes', 'setting
 
 export const outbox = `
   ${TABLES.map((table) => `DROP TRIGGER queue_${table}_insert; DROP TRIGGER queue_${table}_update;`).join('\n')}
+  DROP TRIGGER unqueue_reopened_block;
 
   CREATE TEMP TABLE waiting AS SELECT type, id FROM outbox;
   DROP TABLE outbox;

@@ -3,8 +3,9 @@ export const editCounts = `
   ALTER TABLE notes ADD COLUMN edits TEXT NOT NULL DEFAULT 'null';
 
   -- No other device has seen an edit that waits to be sent, so it counts as made apart from theirs.
-  UPDATE tasks SET edits = json_object(lower(hex(randomblob(6))), 1)
+  -- legacyEdits.ts completes these counts.
+  UPDATE tasks SET edits = json_object('unsent' || lower(hex(randomblob(6))), 1)
   WHERE status <> 'archived' AND id IN (SELECT id FROM outbox WHERE type = 'tasks');
-  UPDATE notes SET edits = json_object(lower(hex(randomblob(6))), 1)
+  UPDATE notes SET edits = json_object('unsent' || lower(hex(randomblob(6))), 1)
   WHERE body <> '' AND id IN (SELECT id FROM outbox WHERE type = 'notes');
 `;

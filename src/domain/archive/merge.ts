@@ -5,7 +5,7 @@ import { v5 as uuidFromName } from 'uuid';
 import type { Note } from '../note/note';
 import { descendsFrom, highestCounts, type CountedRecord } from '../record/editCounts';
 import type { StoredRecord } from '../record/record';
-import { DELETED, type Task } from '../task/task';
+import { DELETED, type Task, type TaskText } from '../task/task';
 
 export interface Merged<T> {
   record: T;
@@ -40,6 +40,23 @@ export function mergeTasks(a: Task, b: Task): Merged<Task> {
     if (loser.title === record.title && keepsFirstMove) return { record };
     return { record, copy: copyOf(loser, describeTask(loser)) };
   });
+}
+
+/**
+ * The text to store when an editor is saved, given what the user had `seen`. The stored task may
+ * have changed meanwhile: a field that they left alone keeps that change, and any other is copied.
+ */
+export function mergeTypedText(stored: Task, typed: TaskText, seen: TaskText): Merged<TaskText> {
+  if (stored.status === DELETED) return { record: typed };
+  const record = {
+    title: typed.title === seen.title ? stored.title : typed.title,
+    firstMove: typed.firstMove === seen.firstMove ? stored.firstMove : typed.firstMove,
+  };
+  const isLost = (field: keyof TaskText): boolean =>
+    ![null, seen[field], record[field]].includes(stored[field]);
+  return isLost('title') || isLost('firstMove')
+    ? { record, copy: copyOf(stored, describeTask(stored)) }
+    : { record };
 }
 
 export function isSameVersion(a: StoredRecord, b: StoredRecord): boolean {

@@ -25,8 +25,8 @@ export function blockCues(block: LiveBlock | null, settings: Settings, now: Inst
   return [...ownCues(block, settings, now), ...automatic];
 }
 
-/** Notes in the block which of its cues have sounded. Returns the same block if none is new. */
-export function noteSoundedCues(block: LiveBlock, settings: Settings, now: Instant): LiveBlock {
+/** Marks in the block which of its cues have sounded. Returns the same block if none is new. */
+export function markSoundedCues(block: LiveBlock, settings: Settings, now: Instant): LiveBlock {
   if (block.state !== 'running') return block;
   const cue = finishIfSounded(block.cue, settings.cueCeiling, now);
   const cuedUpToSec = Math.max(block.cuedUpToSec, lastAutomaticCueSec(block, settings, now));

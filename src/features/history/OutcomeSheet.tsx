@@ -19,7 +19,7 @@ import { EndTimeForm } from './EndTimeForm';
 
 export function OutcomeSheet(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const placed = useRecord(useApp().history.watchBlock, id);
+  const placed = useRecord(useApp().history.observeBlock, id);
   if (placed === null) return <CloseSheet />;
   return (
     <SheetFrame title="Block">

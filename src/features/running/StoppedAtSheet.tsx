@@ -12,7 +12,7 @@ import { useRecord } from '@/hooks/useRecord';
 export function StoppedAtSheet(): ReactElement {
   const { block, history } = useApp();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const placed = useRecord(history.watchBlock, id);
+  const placed = useRecord(history.observeBlock, id);
   if (placed === null) return <CloseSheet />;
 
   async function stopAt(endedAt: Instant): Promise<void> {

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { corner, MIN_TARGET, space } from '@/components/theme';
@@ -36,7 +37,7 @@ export function NoticeBar({ rows }: { rows: BarRow[] }): ReactElement {
   );
 }
 
-function NoticeRow({ text, action, onPress }: BarRow): ReactElement {
+function NoticeRow({ text, action, onPress, onGiveUp }: BarRow): ReactElement {
   const { display } = useApp().services;
   const styles = useStyles();
 
@@ -52,6 +53,7 @@ function NoticeRow({ text, action, onPress }: BarRow): ReactElement {
           {action}
         </Text>
       </Tappable>
+      {onGiveUp && <IconButton label="Do not undo" icon="close" onPress={onGiveUp} />}
     </View>
   );
 }

@@ -9,6 +9,8 @@ export interface BarRow {
   text: string;
   action: 'OK' | 'Undo' | 'Silence';
   onPress: () => unknown;
+  /** For an Undo that will not go by itself. */
+  onGiveUp?: () => void;
 }
 
 /** The newest thing that can be undone, which may be a Stop. */
@@ -21,9 +23,13 @@ export function useUndoRow(): BarRow | null {
     const text = `Stopped after ${spanText(workedSec(live, live.endedAt))}`;
     return { text, action: 'Undo', onPress: block.undoStop };
   }
-  return offer
-    ? { text: offer.text, action: 'Undo', onPress: () => notices.takeOffer(offer) }
-    : null;
+  if (!offer) return null;
+  return {
+    text: offer.text,
+    action: 'Undo',
+    onPress: () => notices.takeOffer(offer),
+    onGiveUp: offer.wasRefused ? () => notices.giveUpOffer(offer) : undefined,
+  };
 }
 
 export function useMessageRow(): BarRow | null {

@@ -30,7 +30,7 @@ export function syncStatusText({ membership, lastRound, waitingCount }: SyncStat
         label: 'The relay is full',
         detail: 'New things stay on this device. Changes that take no more room still sync.',
       };
-    case 'notStored':
-      return { label: 'Waiting for storage', detail: lastRound.advice };
+    case 'stuckHere':
+      return { label: 'Held up on this device', detail: lastRound.advice };
   }
 }

@@ -39,7 +39,11 @@ export function TaskEditor({
   async function save(): Promise<boolean> {
     const [newTitle, newFirstMove] = [title.read(), firstMove.read()];
     if (!newTitle.ok || !newFirstMove.ok) return false;
-    return tasks.edit(task.id, { title: newTitle.value, firstMove: newFirstMove.value });
+    return tasks.saveTyped(
+      task.id,
+      { title: newTitle.value, firstMove: newFirstMove.value },
+      { title: title.seen, firstMove: firstMove.seen || null },
+    );
   }
 
   /** Undo brings back what was typed, as far as it could have been saved. */

@@ -33,9 +33,11 @@ export function sealBlob(seal: Seal, content: Uint8Array, randomBytes: RandomByt
 export function openBlob(seal: Seal, blob: string): Uint8Array {
   const bytes = base64.decode(blob);
   const format = bytes[0] ?? 0;
-  if (format > seal.format) throw new NewerFormatError(format);
   const nonce = bytes.subarray(1, 1 + NONCE_BYTES);
-  return cipherFor({ ...seal, format }, nonce).decrypt(bytes.subarray(1 + NONCE_BYTES));
+  const content = cipherFor({ ...seal, format }, nonce).decrypt(bytes.subarray(1 + NONCE_BYTES));
+  // Only now, when it is certain that one of the user's devices wrote that byte.
+  if (format > seal.format) throw new NewerFormatError(format);
+  return content;
 }
 
 function cipherFor({ key, label, format }: Seal, nonce: Uint8Array): Cipher {

@@ -30,7 +30,7 @@ export async function joinGroup(
       },
     ]);
     await queueEverything(sql);
-    // Last and inside the transaction, so that if either store refuses, neither has changed.
+    // Last and inside the transaction, so that a refusal by the secure store changes nothing.
     await secretStore.write(secret);
   });
 }

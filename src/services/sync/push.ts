@@ -1,4 +1,4 @@
-import { listEntries, noteNoRoom, removeEntries, type OutboxEntry } from '@/data/outbox';
+import { listEntries, markNoRoom, removeEntries, type OutboxEntry } from '@/data/outbox';
 import { SYNCED, SYNCED_TYPES, type SyncedType } from '@/data/syncedTypes';
 import {
   blobBytes,
@@ -35,7 +35,7 @@ export async function pushAll(round: Round): Promise<PushResult> {
       .slice(0, singleTriesLeft)) {
       singleTriesLeft -= 1;
       if (!(await push(round, [outgoing])))
-        await round.db.write((sql) => noteNoRoom(sql, outgoing.entry));
+        await round.db.write((sql) => markNoRoom(sql, outgoing.entry));
     }
   }
 

@@ -2,7 +2,10 @@ import type { z } from 'zod';
 import * as protocol from '@/domain/sync/relayProtocol';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/time';
 
-/** A call rejects with a `RelayRefusal` if the relay said no, and with another error if it never answered. */
+/** No answer came, or none that was the relay's. */
+export class RelayUnreachable extends Error {}
+
+/** A call rejects with a `RelayRefusal` or a `RelayUnreachable`. */
 export interface Relay {
   pull(token: string, cursor: string | null): Promise<protocol.Page>;
   push(token: string, push: protocol.Push): Promise<{ cursor: string }>;
@@ -22,7 +25,15 @@ interface Call {
 }
 
 export function createRelayClient(address: string, send: typeof fetch = fetch): Relay {
-  async function call<T>(
+  function call<T>(path: string, replySchema: z.ZodType<T>, details: Call): Promise<T> {
+    return request(path, replySchema, details).catch((cause: unknown) => {
+      throw cause instanceof protocol.RelayRefusal
+        ? cause
+        : new RelayUnreachable(String(cause), { cause });
+    });
+  }
+
+  async function request<T>(
     path: string,
     replySchema: z.ZodType<T>,
     { token, body }: Call,

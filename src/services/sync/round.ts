@@ -1,3 +1,4 @@
+import { completeUnsentCounts } from '@/data/legacyEdits';
 import { queueEverything } from '@/data/syncedTypes';
 import { RelayRefusal } from '@/domain/sync/relayProtocol';
 import { pullAll } from './pull';
@@ -9,14 +10,10 @@ const MAX_TRIES = 5;
 
 /** Pulls every page, then pushes all that waits. It can be cut off anywhere and lose nothing. */
 export async function runRound(round: Round): Promise<PushResult> {
-  const { recordFormat } = await readProgress(round);
-  if (recordFormat !== RECORD_FORMAT) {
-    await commitProgress(round, { cursor: null, recordFormat: RECORD_FORMAT });
-  }
-
   for (let tries = 1; ; tries++) {
     try {
       await pullAll(round);
+      await pullAgainAfterUpdate(round);
       const result = await pushAll(round);
       await commitProgress(round, { lastSyncedAt: round.clock.now() });
       return result;
@@ -28,4 +25,11 @@ export async function runRound(round: Round): Promise<PushResult> {
       else if (reason !== 'staleCursor') throw error;
     }
   }
+}
+
+/** The earlier version of the app skipped whatever it could not read. */
+async function pullAgainAfterUpdate(round: Round): Promise<void> {
+  if ((await readProgress(round)).recordFormat === RECORD_FORMAT) return;
+  await commitProgress(round, { cursor: null, recordFormat: RECORD_FORMAT }, completeUnsentCounts);
+  await pullAll(round);
 }

@@ -1,5 +1,6 @@
 import { blocksTable, findLiveBlock } from '@/data/blocks';
 import { countdownsTable } from '@/data/countdowns';
+import { unqueue } from '@/data/outbox';
 import type { Sql } from '@/data/sql';
 import { updateById } from '@/data/table';
 import { claimWatchCommand } from '@/data/watchCommands';
@@ -34,7 +35,14 @@ async function apply(sql: Sql, command: WatchCommand): Promise<void> {
       );
     default: {
       const [named] = await blocksTable.findByIds(sql, [command.block.id]);
-      return blocksTable.save(sql, applyBlockCommand(command, named, await findLiveBlock(sql)));
+      const blocks = applyBlockCommand(command, named, await findLiveBlock(sql));
+      // A late Undo reopens an ended block, and a live block does not sync.
+      await unqueue(
+        sql,
+        'blocks',
+        blocks.filter(({ state }) => state !== 'ended').map(({ id }) => id),
+      );
+      return blocksTable.save(sql, blocks);
     }
   }
 }

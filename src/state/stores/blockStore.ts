@@ -39,6 +39,7 @@ export interface BlockStore extends Readable<BlockState> {
   goOn(lengthMin: number): Promise<boolean>;
   confirmStillWorking(): Promise<boolean>;
   cancelNextCue(): Promise<boolean>;
+  /** Begins the ten seconds to undo. The upkeep then calls `endIfUndoExpired`. */
   stop(): Promise<boolean>;
   /** Says when a block really ended, whether it is running, stopping or has ended meanwhile. */
   stopAt(id: string, endedAt: Instant): Promise<boolean>;
@@ -59,6 +60,7 @@ export function createBlockStore(
 ): BlockStore {
   const { clock, newId } = context.services;
   const store = createStore<BlockState>(() => ({ live: null }));
+  // Each change is stored, read back and then handed to `show`.
   const { reload, change } = bindToDatabase(context, findLiveBlock, show);
 
   async function show(live: LiveBlock | null): Promise<void> {
@@ -75,7 +77,9 @@ export function createBlockStore(
   }
 
   /** For a change that sets a length running. The Launchpad offers that length next time. */
-  async function run(work: (sql: Sql, now: Instant) => Promise<unknown>): Promise<boolean> {
+  async function changeAndRememberLength(
+    work: (sql: Sql, now: Instant) => Promise<unknown>,
+  ): Promise<boolean> {
     const now = clock.now();
     const saved = await change(async (sql) => {
       await work(sql, now);
@@ -99,19 +103,24 @@ export function createBlockStore(
     ...store,
     reload,
     start: (task, lengthMin) =>
-      run(async (sql, now) => {
+      changeAndRememberLength(async (sql, now) => {
         if (await findLiveBlock(sql)) return;
         const begin = settings.getState().runway ? enterRunway : startBlock;
         await blocksTable.save(sql, [
           begin({ id: newId(), task, plannedSec: lengthMin * 60 }, now),
         ]);
       }),
-    ready: () => run((sql, now) => updateLiveBlock(sql, (live) => beginRunning(live, now))),
+    ready: () =>
+      changeAndRememberLength((sql, now) =>
+        updateLiveBlock(sql, (live) => beginRunning(live, now)),
+      ),
     leaveRunway: () => change(deleteRunwayBlock),
     changeLength: (lengthMin) =>
-      run((sql, now) => updateLiveBlock(sql, (live) => changeLength(live, lengthMin, now))),
+      changeAndRememberLength((sql, now) =>
+        updateLiveBlock(sql, (live) => changeLength(live, lengthMin, now)),
+      ),
     goOn: (lengthMin) =>
-      run(async (sql, now) => {
+      changeAndRememberLength(async (sql, now) => {
         const live = await findLiveBlock(sql);
         if (!live || !canGoOn(live, now)) return;
         await blocksTable.save(sql, goOn(live, { id: newId(), plannedSec: lengthMin * 60 }, now));

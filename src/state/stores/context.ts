@@ -14,6 +14,6 @@ export interface StoreContext {
   stamp: () => Stamp;
   /** For a change that reaches beyond its own store, such as an import. */
   reloadStores: () => Promise<void>;
-  /** Makes the system's cues and lock screen match the stores. A store calls it after a change. */
+  /** `run` in upkeep/upkeep.ts, which makes the system's cues and lock screen match the stores. */
   runUpkeep: () => void;
 }

@@ -11,7 +11,7 @@ import {
   silenceCue,
   type RepeatableCue,
 } from '@/domain/cue/repeatableCue';
-import { noteSoundedCues } from '@/domain/cuePlan/blockCues';
+import { markSoundedCues } from '@/domain/cuePlan/blockCues';
 import { timeCueText } from '@/domain/cuePlan/timeOfDayCues';
 import { MINUTE_MS, SECOND_MS, type Instant } from '@/domain/time/time';
 import type { BlockStore } from './blockStore';
@@ -36,7 +36,7 @@ export interface CueStore extends Readable<CueState> {
   setTimeCue(at: Instant): Promise<boolean>;
   cancelTimeCue(): Promise<boolean>;
   /** Stores which cues have sounded, so that no change of ceiling or clock brings one back. */
-  noteSounded(): Promise<void>;
+  markSounded(): Promise<void>;
   startSelfTest(delaySec: number): Promise<void>;
   endSelfTest(): void;
 }
@@ -70,15 +70,15 @@ export function createCueStore(
     const { live } = block.getState();
     const { timeCue, cueCeiling } = settings.getState();
     if (finishIfSounded(timeCue, cueCeiling, now) !== timeCue) return true;
-    return live !== null && noteSoundedCues(live, settings.getState(), now) !== live;
+    return live !== null && markSoundedCues(live, settings.getState(), now) !== live;
   }
 
-  async function noteSounded(): Promise<void> {
+  async function markSounded(): Promise<void> {
     const now = clock.now();
     if (!hasNewlySounded(now)) return;
     await db.write(async (sql) => {
       const stored = await readSettings(sql);
-      await updateLiveBlock(sql, (live) => noteSoundedCues(live, stored, now));
+      await updateLiveBlock(sql, (live) => markSoundedCues(live, stored, now));
       await updateSetting(
         sql,
         'timeCue',
@@ -122,7 +122,7 @@ export function createCueStore(
       return replaceTimeCue(cueAt(at), 'Replaced');
     },
     cancelTimeCue: () => replaceTimeCue(null, 'Cancelled'),
-    noteSounded,
+    markSounded,
     async startSelfTest(delaySec) {
       await consent.askPermission();
       showSelfTest(clock.now() + delaySec * SECOND_MS);

@@ -7,11 +7,11 @@ import type { Instant } from '@/domain/time/time';
 import type { StoreContext } from './context';
 import { createPagedList, type PagedList } from './pagedList';
 import type { TaskStore } from './taskStore';
-import { watchRecord, type WatchRecord } from './watchRecord';
+import { observeRecord, type ObserveRecord } from './observeRecord';
 
 export interface HistoryStore extends PagedList<EndedBlock> {
   /** Any block, live or ended, whether or not its page is loaded. */
-  watchBlock: WatchRecord<PlacedBlock | null>;
+  observeBlock: ObserveRecord<PlacedBlock | null>;
   /** Loads pages until every block from `day` on is there. */
   loadBackTo(day: Instant): Promise<void>;
   changeEnd(id: string, endedAt: Instant): Promise<boolean>;
@@ -59,7 +59,7 @@ export function createHistoryStore(
   return {
     ...list,
     reload,
-    watchBlock: watchRecord(db, findPlacedBlock),
+    observeBlock: observeRecord(db, findPlacedBlock),
     async loadBackTo(day) {
       while (mayLackBlocksOf(day)) await list.loadMore();
     },

@@ -11,11 +11,13 @@ export interface Undoable {
   text: string;
   /** Resolves to false if it could not be put back. */
   undo: () => Promise<boolean>;
-  onExpired?: () => void;
+  /** Called when the time is up, or the user gives up an Undo that was refused. */
+  onGivenUp?: () => void;
 }
 
 export interface UndoOffer extends Undoable {
   expiresAt: Instant;
+  /** It then stays until it succeeds or is given up, since it may hold the only copy of a text. */
   wasRefused: boolean;
 }
 
@@ -38,6 +40,7 @@ export interface NoticeStore extends Readable<NoticeState> {
   dismiss(): void;
   offerUndo(undoable: Undoable): void;
   takeOffer(offer: UndoOffer): Promise<void>;
+  giveUpOffer(offer: UndoOffer): void;
 }
 
 export function createNoticeStore(clock: Clock): NoticeStore {
@@ -53,26 +56,25 @@ export function createNoticeStore(clock: Clock): NoticeStore {
     if (store.getState().message === message) store.setState({ message: null });
   }
 
-  function addOffer(undoable: Undoable, wasRefused: boolean): void {
-    const offer = { ...undoable, expiresAt: clock.now() + UNDO_WINDOW_MS, wasRefused };
-    expiries.set(
-      offer,
-      runAfter(clock, UNDO_WINDOW_MS, () => expire(offer)),
-    );
-    store.setState({ offers: [...expiries.keys()] });
+  function addOffer(offer: UndoOffer): void {
+    const offers = [...store.getState().offers, offer].sort((a, b) => a.expiresAt - b.expiresAt);
+    store.setState({ offers });
+    if (!offer.wasRefused)
+      expiries.set(
+        offer,
+        runAfter(clock, UNDO_WINDOW_MS, () => giveUpOffer(offer)),
+      );
   }
 
   function removeOffer(offer: UndoOffer): void {
     expiries.get(offer)?.();
     expiries.delete(offer);
-    store.setState({ offers: [...expiries.keys()] });
+    store.setState(({ offers }) => ({ offers: offers.filter((other) => other !== offer) }));
   }
 
-  function expire(offer: UndoOffer): void {
+  function giveUpOffer(offer: UndoOffer): void {
     removeOffer(offer);
-    // A refused Undo stays for as long as the message that says why, which gives time to mend it.
-    if (offer.wasRefused && store.getState().message !== null) addOffer(offer, true);
-    else offer.onExpired?.();
+    offer.onGivenUp?.();
   }
 
   return {
@@ -91,11 +93,13 @@ export function createNoticeStore(clock: Clock): NoticeStore {
       }
     },
     dismiss: () => store.setState({ message: null }),
-    offerUndo: (undoable) => addOffer(undoable, false),
+    offerUndo: (undoable) =>
+      addOffer({ ...undoable, expiresAt: clock.now() + UNDO_WINDOW_MS, wasRefused: false }),
     async takeOffer(offer) {
-      if (!expiries.has(offer)) return;
+      if (!store.getState().offers.includes(offer)) return;
       removeOffer(offer);
-      if (!(await offer.undo())) addOffer(offer, true);
+      if (!(await offer.undo())) addOffer({ ...offer, wasRefused: true });
     },
+    giveUpOffer,
   };
 }

@@ -32,7 +32,7 @@ export function createOpenNote(
   const inTurn = pLimit(1);
   /** The text that the editor last stored or was given. */
   let savedBody = openedBody;
-  /** The text before the user began to delete from it, which Undo brings back. */
+  /** The text at its longest, which Undo brings back if the note is closed empty. */
   let fullBody = openedBody;
 
   /** Keystrokes that come during a save are all stored by the next one. */
@@ -47,7 +47,7 @@ export function createOpenNote(
   }
 
   function write(body: string): Promise<boolean> {
-    if (body.length >= store.getState().body.length && !isBlank(body)) fullBody = body;
+    if (body.length >= fullBody.length && !isBlank(body)) fullBody = body;
     store.setState({ body });
     return inTurn(saveNewest);
   }

@@ -33,7 +33,7 @@ export function createPhotoActions(
       notices.offerUndo({
         text: 'Removed: background photo',
         undo: () => show(name),
-        onExpired: () => photos.remove(name),
+        onGivenUp: () => photos.remove(name),
       });
     },
   };

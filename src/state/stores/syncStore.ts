@@ -1,19 +1,21 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { countWaiting } from '@/data/outbox';
-import { storageAdvice, StorageError } from '@/data/storageError';
+import { storageAdvice } from '@/data/storageError';
 import { findSyncState, type SyncState } from '@/data/syncState';
+import { RelayRefusal } from '@/domain/sync/relayProtocol';
 import { logError } from '@/logger/logError';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import { findKeys, joinGroup, leaveGroup } from '@/services/sync/membership';
 import { createSyncSchedule } from '@/services/sync/syncSchedule';
+import { RelayUnreachable } from '@/services/sync/relayClient';
 import { runRound } from '@/services/sync/round';
 import type { StoreContext } from './context';
 import type { Readable } from './readable';
 
 type RoundOutcome =
   | { name: 'receiving' | 'done' | 'relayAway' | 'relayFull' }
-  | { name: 'notStored'; advice: string };
+  | { name: 'stuckHere'; advice: string };
 
 export interface SyncStatus {
   /** Null while sync is off. */
@@ -81,13 +83,13 @@ export function createSyncStore({ services, db, notices, reloadStores }: StoreCo
     return reloadStores();
   }
 
-  function noteFailure(error: unknown): void {
+  function showFailure(error: unknown): void {
     logError('A round of sync did not finish.', error);
-    const isStorage = error instanceof StorageError;
+    const isRelay = error instanceof RelayUnreachable || error instanceof RelayRefusal;
     store.setState({
-      lastRound: isStorage
-        ? { name: 'notStored', advice: storageAdvice(error) }
-        : { name: 'relayAway' },
+      lastRound: isRelay
+        ? { name: 'relayAway' }
+        : { name: 'stuckHere', advice: storageAdvice(error) },
     });
     schedule.afterFailure();
   }
@@ -101,7 +103,7 @@ export function createSyncStore({ services, db, notices, reloadStores }: StoreCo
 
   function syncNow(): Promise<void> {
     return inTurn(async () => {
-      await exchange().then(schedule.afterSuccess, noteFailure);
+      await exchange().then(schedule.afterSuccess, showFailure);
       await refresh();
     });
   }

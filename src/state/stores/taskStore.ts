@@ -1,8 +1,15 @@
 import { createStore } from 'zustand';
 import { findLastBlockOf, matchLiveBlockToTask } from '@/data/blocks';
+import type { Work } from '@/data/database';
 import type { Sql } from '@/data/sql';
-import { updateById } from '@/data/table';
-import { appendTask, listDoneTasks, listOpenTasks, placeTask, tasksTable } from '@/data/tasks';
+import {
+  appendTask,
+  editTaskById,
+  listDoneTasks,
+  listOpenTasks,
+  placeTask,
+  saveTypedText,
+} from '@/data/tasks';
 import type { EndedBlock } from '@/domain/block/block';
 import { DELETED, editTask, type Task, type TaskText } from '@/domain/task/task';
 import { bindToDatabase } from './bindToDatabase';
@@ -28,7 +35,9 @@ export interface TaskStore extends Readable<TaskState> {
   reload(): Promise<void>;
   keepDraft(draft: string): void;
   add(title: string): Promise<boolean>;
-  edit(id: string, text: Partial<TaskText>): Promise<boolean>;
+  edit(id: string, changes: Partial<Task>): Promise<boolean>;
+  /** For the editor. Text that has arrived since `seen` is not lost. */
+  saveTyped(id: string, typed: TaskText, seen: TaskText): Promise<boolean>;
   move(id: string, position: number): Promise<boolean>;
   markDone(task: Task): Promise<boolean>;
   /** Opens a done task again, at the end of the list. */
@@ -51,15 +60,22 @@ export function createTaskStore(context: StoreContext): TaskStore {
     return done.reload();
   });
 
-  async function edit(id: string, changes: Partial<Task>, position?: number): Promise<boolean> {
+  /** For a change that the live block may have to follow. */
+  async function changeTask(work: Work<void>): Promise<boolean> {
     let hasChangedBlock = false;
     const saved = await change(async (sql) => {
-      await updateById(sql, tasksTable, id, (task) => editTask(task, changes, context.stamp()));
-      if (position !== undefined) await placeTask(sql, id, position, clock.now());
+      await work(sql);
       hasChangedBlock = await matchLiveBlockToTask(sql);
     });
     if (hasChangedBlock) await context.reloadStores();
     return saved;
+  }
+
+  function edit(id: string, changes: Partial<Task>, position?: number): Promise<boolean> {
+    return changeTask(async (sql) => {
+      await editTaskById(sql, id, changes, context.stamp());
+      if (position !== undefined) await placeTask(sql, id, position, clock.now());
+    });
   }
 
   async function takeOffList(
@@ -82,6 +98,14 @@ export function createTaskStore(context: StoreContext): TaskStore {
     keepDraft: (draft) => store.setState({ draft }),
     add: (title) => change((sql) => appendTask(sql, { id: newId(), title }, context.stamp())),
     edit,
+    async saveTyped(id, typed, seen) {
+      const saved = await changeTask((sql) =>
+        saveTypedText(sql, id, { typed, seen }, context.stamp()),
+      );
+      // It may have made a note.
+      if (saved) await context.reloadStores();
+      return saved;
+    },
     move: (id, position) => change((sql) => placeTask(sql, id, position, clock.now())),
     markDone: (task) => takeOffList(task, 'Done', { status: 'done' }, { status: 'open' }),
     putBack: (id) => edit(id, { status: 'open' }, Infinity),

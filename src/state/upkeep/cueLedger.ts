@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { forgetHeldCues, listHeldCues, noteHeldCues } from '@/data/heldCues';
+import { forgetHeldCues, listHeldCues, rememberHeldCues } from '@/data/heldCues';
 import type { Cue } from '@/domain/cue/cue';
 import type { CuePlan } from '@/domain/cuePlan/cuePlan';
 import { MINUTE_MS, type Instant } from '@/domain/time/time';
@@ -77,7 +77,7 @@ export function createCueLedger({ services, db, runUpkeep }: StoreContext): CueL
     for (const id of promisedFor.keys()) if (!wantedIds.has(id)) promisedFor.delete(id);
 
     const newIds = unsent.map((cue) => cue.id).filter((id) => !heldIds.includes(id));
-    if (newIds.length > 0) await db.write((sql) => noteHeldCues(sql, newIds));
+    if (newIds.length > 0) await db.write((sql) => rememberHeldCues(sql, newIds));
     const [cancelled, scheduled] = await Promise.all([
       Promise.allSettled(unwantedIds.map((id) => callSystem(() => cancel(id)))),
       Promise.allSettled(unsent.map((cue) => callSystem(() => schedule(cue)))),

@@ -1,6 +1,6 @@
 import { updateLiveBlock } from '@/data/blocks';
 import { countdownsTable } from '@/data/countdowns';
-import { noteHeldCues } from '@/data/heldCues';
+import { rememberHeldCues } from '@/data/heldCues';
 import { updateSetting } from '@/data/settings';
 import type { Sql } from '@/data/sql';
 import { updateById } from '@/data/table';
@@ -38,7 +38,7 @@ async function storeTap(sql: Sql, { text }: Arrival): Promise<void> {
   const tap = readTap(text);
   if (!tap) return;
   // So that they are cancelled if the app does not want them.
-  if (tap.answer === 'again') await noteHeldCues(sql, tap.cueIds);
+  if (tap.answer === 'again') await rememberHeldCues(sql, tap.cueIds);
   await updateLiveBlock(sql, (live) => blockAfterTap(live, tap));
   await updateSetting(sql, 'timeCue', (cue) => timeCueAfterTap(cue, tap), tap.at);
   await updateById(sql, countdownsTable, tap.subjectId, (named) => countdownAfterTap(named, tap));

@@ -47,7 +47,7 @@ export function createUpkeep(context: StoreContext, stores: Stores): Upkeep {
     );
 
     void mirror.update(plan, now);
-    cues.noteSounded().catch((error: unknown) => logError('A sounded cue was not noted.', error));
+    cues.markSounded().catch((error: unknown) => logError('A sounded cue was not marked.', error));
     announcePlannedEnd(live, now);
     if (live?.state === 'stopping' && !canUndo(live, now)) void block.endIfUndoExpired();
 

@@ -17,3 +17,7 @@ test('a blob of an earlier format opens', () => {
 test('a blob of a later format is told apart from a damaged one', () => {
   expect(() => openBlob(sealOf(1), blobOf(2))).toThrow(NewerFormatError);
 });
+
+test('a damaged first byte does not pass for a later format', () => {
+  expect(() => openBlob(sealOf(1), `z${blobOf(1).slice(1)}`)).toThrow(/invalid tag/);
+});

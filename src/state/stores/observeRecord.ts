@@ -3,12 +3,12 @@ import type { Sql } from '@/data/sql';
 import type { Unsubscribe } from '@/services/device/subscription';
 
 /** Reports a stored record now, and again whenever it has changed. */
-export type WatchRecord<T> = (id: string, listener: (record: T) => void) => Unsubscribe;
+export type ObserveRecord<T> = (id: string, listener: (record: T) => void) => Unsubscribe;
 
-export function watchRecord<T>(
+export function observeRecord<T>(
   db: Database,
   find: (sql: Sql, id: string) => Promise<T>,
-): WatchRecord<T> {
+): ObserveRecord<T> {
   return (id, listener) => {
     let reported: string | undefined;
 
