@@ -53,17 +53,15 @@ const sealedRecordSchema = z.object({ id: hex32Schema, blob: z.base64().min(1) }
 export type SealedRecord = z.infer<typeof sealedRecordSchema>;
 
 /** Its length is checked first, since checking the items of an oversized list takes seconds. */
-const batchSchema = z
-  .custom<unknown[]>(Array.isArray)
-  .check(z.maxLength(MAX_BATCH_RECORDS))
-  .pipe(z.array(sealedRecordSchema));
+const shortListSchema = z.custom<unknown[]>(Array.isArray).check(z.maxLength(MAX_BATCH_RECORDS));
 
 export const pullQuerySchema = z.object({
   cursor: z.preprocess((cursor) => cursor || null, cursorSchema),
 });
 
 export const pageSchema = z.object({
-  records: batchSchema,
+  // A device checks each blob as it opens it, so that one bad blob does not cost it the page.
+  records: shortListSchema.pipe(z.array(sealedRecordSchema.extend({ blob: z.string() }))),
   cursor: cursorSchema,
   hasMore: z.boolean(),
 });
@@ -72,9 +70,9 @@ export type Page = z.infer<typeof pageSchema>;
 
 export const pushSchema = z.object({
   cursor: cursorSchema.default(null),
-  records: batchSchema.refine(
-    (records) => new Set(records.map(({ id }) => id)).size === records.length,
-  ),
+  records: shortListSchema
+    .pipe(z.array(sealedRecordSchema))
+    .refine((records) => new Set(records.map(({ id }) => id)).size === records.length),
 });
 
 export type Push = z.infer<typeof pushSchema>;

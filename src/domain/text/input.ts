@@ -1,9 +1,9 @@
 /** What came of reading something the user typed: a value, or a line that says what to change. */
 export type Parsed<T> = { ok: true; value: T } | { ok: false; message: string };
 
-/** Counts code points, so that an emoji is not charged as two. */
+/** Leaves out the second half of each surrogate pair, so that an emoji does not count as two. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return text.replace(/[\uDC00-\uDFFF]/g, '').length;
 }
 
 export function fitsIn(limit: number, text: string): boolean {

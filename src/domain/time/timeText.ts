@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 import { secondsToHours } from 'date-fns/secondsToHours';
 import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { countText } from '../text/countText';
@@ -71,7 +72,7 @@ export function spellOutUnits(text: string): string {
 }
 
 export function timeOfDayText(at: Instant, hourCycle: HourCycle): string {
-  return format(at, hourCycle === 24 ? 'HH:mm' : 'h:mm a');
+  return lightFormat(at, hourCycle === 24 ? 'HH:mm' : 'h:mm a');
 }
 
 export function dayText(at: Instant, now: Instant): string {

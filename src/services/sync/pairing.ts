@@ -84,7 +84,9 @@ async function waitForMail(
 
 function makeKeyPair(randomBytes: RandomBytes): { privateKey: Uint8Array; publicKey: string } {
   const privateKey = randomBytes(32);
-  return { privateKey, publicKey: bytesToHex(x25519.getPublicKey(privateKey)) };
+  // The same key as `getPublicKey` gives, without the table that it takes 150 ms to build first.
+  const publicKey = x25519.scalarMult(privateKey, x25519.GuBytes);
+  return { privateKey, publicKey: bytesToHex(publicKey) };
 }
 
 function secretSeal(privateKey: Uint8Array, otherKey: string): Seal {
