@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,17 +16,16 @@ export { CannotOpen as ErrorBoundary } from '@/features/startup/CannotOpen';
 // A screen opened by a link has the tabs beneath it to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** Each part that is dragged has its own `GestureHandlerRootView`, so a launch need not load that library. */
 export default function AppLayout(): ReactElement {
   return (
-    <GestureHandlerRootView>
-      {/* Preloading opens and closes the keyboard, which can take the focus from the first field. */}
-      <KeyboardProvider preload={false}>
-        <AppearanceProvider>
-          <Screens />
-          <HardwareKeys />
-        </AppearanceProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    // Preloading opens and closes the keyboard, which can take the focus from the first field.
+    <KeyboardProvider preload={false}>
+      <AppearanceProvider>
+        <Screens />
+        <HardwareKeys />
+      </AppearanceProvider>
+    </KeyboardProvider>
   );
 }
 

@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '@/components/Tappable';
 import { column, corner } from '@/components/theme';
@@ -20,7 +21,7 @@ export function CountdownsSheet(): ReactElement {
 
   // While the form is open, a stray tap or swipe does not close the sheet on what was typed.
   return (
-    <View style={styles.scrim}>
+    <GestureHandlerRootView style={styles.scrim}>
       <Tappable
         aria-label="Close"
         aria-hidden
@@ -47,7 +48,7 @@ export function CountdownsSheet(): ReactElement {
           )}
         </BottomSheet>
       </View>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
@@ -17,7 +18,7 @@ export function NoticeBar({ rows }: { rows: BarRow[] }): ReactElement {
   const [height, setHeight] = useState(BAR_HEIGHT);
   const styles = useStyles();
   return (
-    <View style={{ height }}>
+    <GestureHandlerRootView style={{ height }}>
       <BottomSheet
         handleComponent={null}
         backgroundComponent={null}
@@ -33,7 +34,7 @@ export function NoticeBar({ rows }: { rows: BarRow[] }): ReactElement {
           ))}
         </BottomSheetView>
       </BottomSheet>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { space } from '@/components/theme';
 import { bodyPadding } from '@/features/screenFrame/Body';
@@ -28,17 +29,19 @@ export function TaskList({ addedCount = 0, onPutInFront, children }: TaskListPro
   }
 
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={styles.content}
-    >
-      {children}
-      <OpenTasks scrollRef={scrollRef} onPutInFront={onPutInFront} onListLayout={showAddedTask} />
-      <DoneTasks />
-    </Animated.ScrollView>
+    <GestureHandlerRootView>
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.content}
+      >
+        {children}
+        <OpenTasks scrollRef={scrollRef} onPutInFront={onPutInFront} onListLayout={showAddedTask} />
+        <DoneTasks />
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
   );
 }
 
