@@ -9,7 +9,7 @@ const APP_ID = 'app.leeway.timer';
 const config: ExpoConfig = {
   name: 'Leeway',
   slug: 'leeway',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'leeway',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
