@@ -1,3 +1,4 @@
+import { mergeNotes } from '@/domain/archive/merge';
 import { archiveOf, deviceWith, generatedArchive } from '../support/archives';
 import { createDevice } from '../support/device';
 import { launch, passTo } from '../support/headless';
@@ -85,6 +86,16 @@ describe('merging', () => {
     await importInto(phone, files);
 
     expect(phone.storage.rows('notes')).toMatchObject([{ body: 'Here' }, { body: 'Imported' }]);
+  });
+
+  test('does not make a copy again that was deleted on another device', async () => {
+    const here = aNote({ body: 'Here', edits: { here: 1 }, updatedAt: 3000 });
+    const imported = { ...here, body: 'Imported', edits: { there: 1 }, updatedAt: 2000 };
+    const deletedCopy = { ...mergeNotes(here, imported).copy, body: '' };
+
+    const { notes } = await merge({ notes: [here, deletedCopy] }, { notes: [imported] });
+
+    expect(notes.map(({ body }) => body).sort()).toEqual(['', 'Here']);
   });
 
   test('gives a task that was renamed here the first move that was typed elsewhere', async () => {
