@@ -6,6 +6,7 @@ import { createDevice } from '../support/device';
 const mockLoaded = [];
 jest.mock('@/registerApp', () => ({ registerApp: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('../support/fakes/expoNotifications'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-audio', () => {
   mockLoaded.push('expo-audio');
   return {};
