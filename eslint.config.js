@@ -36,6 +36,11 @@ const wholeLibraries = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/fi
   }),
 );
 
+const strayText = {
+  selector: 'JSXElement[openingElement.name.name!="Text"] > JSXText[value=/\\S|^ +$/]',
+  message: 'A phone draws text, even a space, only inside <Text>.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'ios', 'android'] },
   expo,
@@ -53,6 +58,7 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { paths: wholeLibraries }],
       // The one built-in of the `lib` in tsconfig.json that Hermes lacks.
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-syntax': ['error', strayText],
       'no-nested-ternary': 'error',
       'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
     },

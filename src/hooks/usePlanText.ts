@@ -19,6 +19,7 @@ export function usePlanText(block: LiveBlock): { shown: string; spoken: string }
   );
   const elapsed = elapsedSec(block, useTime(nextChange));
   if (block.state === 'runway') return { shown: 'Not started', spoken: 'Not started' };
+  if (block.state === 'stopping') return { shown: 'Stopped', spoken: 'Stopped' };
   return {
     shown: planText(elapsed, block.plannedSec, { showSeconds }),
     spoken: spellOutUnits(planText(elapsed, block.plannedSec, { showSeconds: false })),

@@ -27,8 +27,13 @@ export async function openPreview(browser: Browser, options: BrowserContextOptio
   return {
     page,
     errors,
-    tap: (name: string | RegExp, role: 'button' | 'tab' | 'switch' | 'radio' = 'button') =>
-      page.getByRole(role, { name, exact: true }).click(),
+    async tap(name: string | RegExp, role: 'button' | 'tab' | 'switch' | 'radio' = 'button') {
+      // Or the app could take it for the second half of a double tap.
+      await page.waitForTimeout(550);
+      await page.getByRole(role, { name, exact: true }).click();
+    },
+    /** A button of the strip under the app. */
+    control: (name: string) => page.getByRole('toolbar').getByText(name, { exact: true }).click(),
     field: (name: string) => page.getByRole('textbox', { name, exact: true }),
     see: (text: string | RegExp) =>
       page.getByText(text, { exact: true }).filter(shown).first().waitFor(),

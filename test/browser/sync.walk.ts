@@ -27,7 +27,7 @@ test('two devices pair with a code, and a task added on one appears on the other
   await a.field("What's one thing?").fill('Water the plants');
   await a.tap('Add task');
   await pushed;
-  await b.tap('+1 min');
+  await b.control('+1 min');
 
   await b.see('Water the plants');
   assert.deepEqual([...a.errors, ...b.errors], []);

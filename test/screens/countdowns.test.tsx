@@ -202,6 +202,14 @@ describe('saved timers', () => {
     expect(cues.pendingTimes()).toEqual(['10:01:00']);
   });
 
+  test('show that they are running', async () => {
+    await openSheet(['Tea']);
+
+    await tap('Start Tea, 1 minute');
+
+    expect(screen.getByLabelText('Start Tea, 1 minute')).toBeSelected();
+  });
+
   test('keep their order while the sheet is open', async () => {
     await openSheet(['Tea', 'Eggs']);
 

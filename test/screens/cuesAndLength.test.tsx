@@ -80,14 +80,17 @@ describe('"Cue me at"', () => {
     expect(cues.pendingTimes()).toContain('12:25:00');
   });
 
-  test('that was typed and not set keeps the sheet open, and says so', async () => {
-    await openSheetAt('10:05:00');
-    await type('Time for the cue', '12:25');
+  test.each(['12:25', 'noon'])(
+    '%s, typed and not set, keeps the sheet open and says so',
+    async (typed) => {
+      await openSheetAt('10:05:00');
+      await type('Time for the cue', typed);
 
-    await tap('Close');
+      await tap('Close');
 
-    expect(screen.getByText(/That cue is not set yet/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/That cue is not set yet/)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('a cue every 20 minutes', () => {
@@ -120,6 +123,23 @@ describe('"Length" at 10:10', () => {
     await enter('Minutes', '50');
 
     expect(screen.getByText('40 min left')).toBeOnTheScreen();
+  });
+
+  test('that is chosen and not applied is pointed out at Close', async () => {
+    await tap('45 minutes');
+
+    await tap('Close');
+
+    expect(screen.getByText(/applies once you tap Change length/)).toBeOnTheScreen();
+  });
+
+  test('is left as it was by a second Close', async () => {
+    await tap('45 minutes');
+
+    await tap('Close');
+    await tap('Close');
+
+    expect(screen.getByText('15 min left')).toBeOnTheScreen();
   });
 
   test('refuses 5, with the least that is possible', async () => {

@@ -24,8 +24,11 @@ test('a wide window has Tasks in a sidebar, beside every section', async () => {
   expect(screen.getByLabelText('Edit Email')).toBeOnTheScreen();
 });
 
-test('in a narrow split view, Tasks goes back behind its button', async () => {
-  await resizeWindow({ width: 507, height: 820 });
+test.each([
+  ['in a narrow split view', 507, 820],
+  ['on a phone on its side', 844, 390],
+])('%s, Tasks goes back behind its button', async (_, width, height) => {
+  await resizeWindow({ width, height });
 
   expect(screen.queryByLabelText('Edit Email')).toBeNull();
   expect(screen.getByLabelText('Tasks')).toBeOnTheScreen();

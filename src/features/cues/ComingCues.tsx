@@ -32,7 +32,7 @@ export function ComingCues({ block }: { block: LiveBlock }): ReactElement {
           {text}
         </Text>
       )}
-      {coming.length > 0 && <CuesOffLine centered />}
+      <CuesOffLine centered />
     </View>
   );
 }

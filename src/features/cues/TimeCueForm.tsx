@@ -8,7 +8,7 @@ import { TimeField } from '@/components/TimeField';
 import { HOUR_MS, nextStepAfter, type Instant } from '@/domain/time/time';
 import { parseNextTime } from '@/domain/time/timeOfDay';
 import { dayAndTimeText, remainingText } from '@/domain/time/timeText';
-import { useHoldOpen } from '@/features/screenFrame/useHoldOpen';
+import { useWarnBeforeLeaving } from '@/features/screenFrame/useHoldOpen';
 import { useApp } from '@/hooks/useApp';
 import { useMinute } from '@/hooks/useMinute';
 import { useTypedValue } from '@/hooks/useTypedValue';
@@ -20,7 +20,7 @@ export function TimeCueForm(): ReactElement {
   const now = useMinute();
   const time = useTypedValue((typed) => parseNextTime(typed, now, hourCycle));
   // Someone who typed a time and closed the sheet would count on a cue that never comes.
-  useHoldOpen(time.parsed.ok, 'That cue is not set yet. Tap Set cue, or empty the time.');
+  useWarnBeforeLeaving(time.field.value, 'That cue is not set yet.');
 
   function describe(at: Instant): string {
     const wait = remainingText(differenceInSeconds(at, now), { showSeconds: false });

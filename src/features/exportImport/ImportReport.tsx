@@ -21,7 +21,7 @@ export function ImportReport({
         <Card>
           <RowText
             label="Nothing was imported"
-            detail={`Pick ${MANIFEST_NAME} together with the other files. It holds their checksums.`}
+            detail={`Pick ${MANIFEST_NAME} together with the other files. Leeway needs it to check that they are unchanged.`}
           />
         </Card>
       )}

@@ -7,6 +7,7 @@ import { plannedEnd, workedSec } from '@/domain/block/blockTime';
 import { latestPossibleEnd, parseEndTime, type EndTimeContext } from '@/domain/block/endTime';
 import type { Instant } from '@/domain/time/time';
 import { dayAndTimeText, momentText, spanText, timeOfDayText } from '@/domain/time/timeText';
+import { useWarnBeforeLeaving } from '@/features/screenFrame/useHoldOpen';
 import { useApp } from '@/hooks/useApp';
 import { useTypedValue } from '@/hooks/useTypedValue';
 
@@ -28,6 +29,7 @@ export function EndTimeForm({
   const context = (): EndTimeContext => ({ startedAt, nextStartedAt, now: now(), hourCycle });
   const latestEnd = latestPossibleEnd(context());
   const endTime = useTypedValue((typed) => parseEndTime(typed, context()));
+  useWarnBeforeLeaving(endTime.field.value, 'That end time is not saved yet.');
 
   function describe(endedAt: Instant): string {
     return `${dayAndTimeText(endedAt, now(), hourCycle)} · worked ${spanText(workedSec(block, endedAt))}`;
@@ -56,9 +58,9 @@ export function EndTimeForm({
         example={Math.min(plannedEnd(block), latestEnd)}
         hint={endTime.parsed.ok ? describe(endTime.parsed.value) : 'A rough time is fine.'}
         onSubmitEditing={submit}
+        beside={<Button label="Use this time" onPress={submit} />}
         {...endTime.field}
       />
-      <Button label="Use this time" onPress={submit} />
       <Button label="Cancel" kind="plain" onPress={onCancel} />
     </>
   );

@@ -1,12 +1,14 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { PinnedText } from '@/components/PinnedText';
+import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
 import { BlockRing } from '@/features/running/BlockRing';
 import { PlanLine } from '@/features/running/PlanLine';
-import { LaunchpadLayout, launchpadStyles } from './LaunchpadLayout';
+import { LaunchpadLayout, mainButtonStyle } from './LaunchpadLayout';
+import { TaskAndRing } from './TaskAndRing';
 import { TaskCard } from './TaskCard';
 import { TasksButton } from './TasksButton';
 
@@ -27,21 +29,26 @@ export function BlockOnNow({ block }: { block: LiveBlock }): ReactElement {
           <Button
             label="Back to the timer"
             onPress={() => router.navigate('/block')}
-            style={launchpadStyles.mainButton}
+            style={mainButtonStyle}
           />
           <TasksButton />
         </>
       }
     >
-      <TaskCard heading={HEADINGS[block.state]} task={task} />
-      {isFocused && (
-        <View style={launchpadStyles.middle}>
-          <BlockRing block={block} />
-          <PinnedText>
-            <PlanLine block={block} />
-          </PinnedText>
-        </View>
-      )}
+      <TaskAndRing task={<TaskCard heading={HEADINGS[block.state]} task={task} />}>
+        {isFocused && (
+          <View style={styles.centred}>
+            <BlockRing block={block} />
+            <PinnedText>
+              <PlanLine block={block} />
+            </PinnedText>
+          </View>
+        )}
+      </TaskAndRing>
     </LaunchpadLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+});

@@ -13,6 +13,7 @@ import { useIsShort } from '@/hooks/useIsShort';
 import mark from '../../../assets/mark.png';
 import { LaunchpadLayout } from './LaunchpadLayout';
 import { TasksButton } from './TasksButton';
+import { TimeCueOnNow } from './TimeCueOnNow';
 
 /** The Launchpad while there is no open task. */
 export function FirstTask(): ReactElement {
@@ -28,6 +29,7 @@ export function FirstTask(): ReactElement {
   );
   return (
     <LaunchpadLayout buttons={hasDoneTasks ? <TasksButton /> : wayIn}>
+      <TimeCueOnNow />
       <View style={[styles.welcome, !isShort && styles.roomy]}>
         <Image source={mark} aria-hidden style={styles.mark} />
         <PinnedText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldMessage } from '@/components/FieldMessage';
 import { FittedRing } from '@/components/FittedRing';
@@ -13,8 +13,9 @@ import { useSetting } from '@/hooks/useSetting';
 import { useScreenShortcut } from '@/hooks/useShortcut';
 import { useTypedValue } from '@/hooks/useTypedValue';
 import { CurrentTask } from './CurrentTask';
-import { LaunchpadLayout, launchpadStyles } from './LaunchpadLayout';
+import { LaunchpadLayout, mainButtonStyle } from './LaunchpadLayout';
 import { MinutesInput } from './MinutesInput';
+import { TaskAndRing } from './TaskAndRing';
 import { TasksButton } from './TasksButton';
 
 const RING_SIZE = 250;
@@ -38,24 +39,27 @@ export function StartForm({ task }: { task: Task }): ReactElement {
       aboveButtons={<FieldMessage message={length.field.message} centered />}
       buttons={
         <>
-          <Button label="Start" icon="play" onPress={start} style={launchpadStyles.mainButton} />
+          <Button label="Start" icon="play" onPress={start} style={mainButtonStyle} />
           <TasksButton />
         </>
       }
     >
-      <CurrentTask task={task} />
-      <View style={launchpadStyles.middle}>
+      <TaskAndRing
+        task={<CurrentTask task={task} />}
+        choices={
+          <Wrap centered>
+            <LengthChip length={length} minutes={DOOR_LENGTH_MIN} label="Two minutes" />
+            <LengthChips length={length} />
+          </Wrap>
+        }
+      >
         <FittedRing
           fullSize={RING_SIZE}
           smallestSize={SMALLEST_RING_SIZE}
           ring={(size) => <Ring size={size} share={length.parsed.ok ? 1 : 0} />}
           inside={(size) => <MinutesInput ringSize={size} length={length} onSubmit={start} />}
         />
-        <Wrap centered>
-          <LengthChip length={length} minutes={DOOR_LENGTH_MIN} label="Two minutes" />
-          <LengthChips length={length} />
-        </Wrap>
-      </View>
+      </TaskAndRing>
     </LaunchpadLayout>
   );
 }

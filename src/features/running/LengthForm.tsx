@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { RowText } from '@/components/RowText';
 import type { Parsed } from '@/domain/text/input';
+import { useWarnBeforeLeaving } from '@/features/screenFrame/useHoldOpen';
 import { useTypedValue } from '@/hooks/useTypedValue';
 import { LengthChips } from './LengthChips';
 
@@ -27,6 +28,7 @@ export function LengthForm({
   onSubmit,
 }: LengthFormProps): ReactElement {
   const length = useTypedValue(parse);
+  useWarnBeforeLeaving(length.field.value, `That length applies once you tap ${action}.`);
 
   function submit(): void {
     const lengthMin = length.read();

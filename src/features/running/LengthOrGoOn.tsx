@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { LiveBlock } from '@/domain/block/block';
 import { plannedEnd, whenWorked } from '@/domain/block/blockTime';
 import { canChangeLength, canGoOn, parseNewLengthMin } from '@/domain/block/replanning';
 import { questionAt } from '@/domain/block/runningOver';
 import { parseLengthMin } from '@/domain/time/length';
 import { MINUTE_MS, type Instant } from '@/domain/time/time';
-import { timeOfDayText } from '@/domain/time/timeText';
+import { minutesText, timeOfDayText } from '@/domain/time/timeText';
 import { useApp } from '@/hooks/useApp';
 import { useMinute } from '@/hooks/useMinute';
 import { useTimeAt } from '@/hooks/useTimeAt';
@@ -17,18 +17,24 @@ export function LengthOrGoOn({ block }: { block: LiveBlock }): ReactElement | nu
   const app = useApp();
   const { clock, hourCycle } = app.services;
   const now = Math.max(useMinute(), useTimeAt(plannedEnd(block), questionAt(block)));
+  const [savedCount, setSavedCount] = useState(0);
   const until = (at: Instant): string => `Planned until ${timeOfDayText(at, hourCycle())}`;
 
   async function closeIfSaved(saving: Promise<boolean>): Promise<void> {
-    if (await saving) router.back();
+    if (await saving) setSavedCount(savedCount + 1);
   }
+
+  // Only once the form is empty again, or it would warn of a length that was not applied.
+  useEffect(() => {
+    if (savedCount > 0) router.back();
+  }, [savedCount]);
 
   if (canChangeLength(block, now)) {
     return (
       <LengthForm
-        key="length"
+        key={`length ${savedCount}`}
         title="Length"
-        detail="The whole of this block, counted from its start."
+        detail={`This block is ${minutesText(block.plannedSec)}, counted from its start.`}
         parse={(typed) => parseNewLengthMin(typed, block, clock.now())}
         describe={(lengthMin) => until(whenWorked(block, lengthMin * 60))}
         action="Change length"

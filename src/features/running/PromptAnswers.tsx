@@ -18,16 +18,19 @@ export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | n
   const isRepeating = useIsRepeating();
   const now = useTimeAt(plannedEnd(block), questionAt(block));
   const askForEnd = (): void => router.navigate(`/stopped-at/${block.id}`);
+  const prompt = promptFor(block, now);
+  const stoppedEarlier = <Chip label="I stopped earlier…" onPress={askForEnd} />;
 
   if (isRepeating) {
     return (
       <Answers>
         <Chip label="Silence" icon="volume-mute-outline" onPress={app.cues.silence} />
         {isOver(block, now) && <CueMe block={block} />}
+        {prompt === 'stoppedEarlier' && stoppedEarlier}
       </Answers>
     );
   }
-  switch (promptFor(block, now)) {
+  switch (prompt) {
     case 'question':
       return (
         <Answers to="Are you still working?">
@@ -53,11 +56,7 @@ export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | n
         </Answers>
       );
     case 'stoppedEarlier':
-      return (
-        <Answers>
-          <Chip label="I stopped earlier…" onPress={askForEnd} />
-        </Answers>
-      );
+      return <Answers>{stoppedEarlier}</Answers>;
     case null:
       return null;
   }

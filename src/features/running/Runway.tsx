@@ -7,16 +7,18 @@ import type { LiveBlock } from '@/domain/block/block';
 import { Body } from '@/features/screenFrame/Body';
 import { Footer } from '@/features/screenFrame/Footer';
 import { useApp } from '@/hooks/useApp';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useScreenShortcut } from '@/hooks/useShortcut';
 
 export function Runway({ block }: { block: LiveBlock }): ReactElement {
   const { ready, leaveRunway } = useApp().block;
+  const isShort = useIsShort();
   useScreenShortcut('start', ready);
   return (
     <>
       <Body style={styles.body}>
         {block.firstMove !== null && (
-          <Text variant="heading" centered numberOfLines={3}>
+          <Text variant="heading" centered numberOfLines={isShort ? 1 : 3}>
             {block.taskTitle}
           </Text>
         )}

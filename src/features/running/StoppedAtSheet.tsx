@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import type { Instant } from '@/domain/time/time';
 import { EndTimeForm } from '@/features/history/EndTimeForm';
 import { Body } from '@/features/screenFrame/Body';
@@ -13,15 +13,20 @@ export function StoppedAtSheet(): ReactElement {
   const { block, history } = useApp();
   const { id } = useLocalSearchParams<{ id: string }>();
   const placed = useRecord(history.observeBlock, id);
-  if (placed === null) return <CloseSheet />;
+  const [isLeaving, setIsLeaving] = useState(false);
+  if (placed === null || isLeaving) return <CloseSheet />;
 
   async function stopAt(endedAt: Instant): Promise<void> {
-    if (await block.stopAt(id, endedAt)) router.back();
+    setIsLeaving(await block.stopAt(id, endedAt));
   }
 
   return (
     <SheetFrame title="I stopped…">
-      <Body>{placed && <EndTimeForm {...placed} onSubmit={stopAt} onCancel={router.back} />}</Body>
+      <Body>
+        {placed && (
+          <EndTimeForm {...placed} onSubmit={stopAt} onCancel={() => setIsLeaving(true)} />
+        )}
+      </Body>
     </SheetFrame>
   );
 }

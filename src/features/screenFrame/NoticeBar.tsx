@@ -70,7 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: corner.lg,
     backgroundColor: colors.bar,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   action: {
     justifyContent: 'center',
     alignItems: 'center',

@@ -48,7 +48,7 @@ export function JoinProgress({ onDone, children }: JoinProgressProps): ReactNode
       );
     case 'shared':
       return (
-        <TitledCard title="Nearly there">
+        <TitledCard title="Confirmed on this device">
           <Text color="mutedText">
             The other device joins once you have tapped They match there too.
           </Text>

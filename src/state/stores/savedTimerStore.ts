@@ -84,7 +84,11 @@ export function createSavedTimerStore(
     async remove(timer) {
       if (!(await edit(timer.id, { deletedAt: clock.now() }))) return false;
       notices.withdraw(NO_ROOM_FOR_TIMER);
-      notices.offerUndo({ text: `Removed: ${timer.name}`, undo: () => putBack(timer) });
+      notices.offerUndo({
+        text: `Removed: ${timer.name}`,
+        undo: () => putBack(timer),
+        onGivenUp: () => notices.withdraw(NO_ROOM_FOR_TIMER),
+      });
       return true;
     },
   };

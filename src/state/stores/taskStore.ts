@@ -11,7 +11,7 @@ import {
   saveTypedText,
 } from '@/data/tasks';
 import type { EndedBlock } from '@/domain/block/block';
-import { DELETED, editTask, type Task, type TaskText } from '@/domain/task/task';
+import { DELETED, type Task, type TaskText } from '@/domain/task/task';
 import { bindToDatabase } from './bindToDatabase';
 import type { StoreContext } from './context';
 import { createPagedList, type PagedList } from './pagedList';

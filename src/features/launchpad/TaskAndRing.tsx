@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/components/theme';
+import { useIsPhoneOnItsSide } from '@/hooks/useIsWide';
+import { TimeCueOnNow } from './TimeCueOnNow';
+
+interface TaskAndRingProps {
+  task: ReactElement;
+  /** Under the ring, or under the task where the two stand side by side. */
+  choices?: ReactElement;
+  /** The ring. */
+  children: ReactNode;
+}
+
+export function TaskAndRing({ task, choices, children }: TaskAndRingProps): ReactElement {
+  const isSideBySide = useIsPhoneOnItsSide();
+  return (
+    <View style={[styles.both, isSideBySide && styles.sideBySide]}>
+      <View style={[styles.task, isSideBySide && styles.taskSide]}>
+        <TimeCueOnNow />
+        {task}
+        {isSideBySide && choices}
+      </View>
+      <View style={[styles.ring, isSideBySide && styles.ringSide]}>
+        {children}
+        {!isSideBySide && choices}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  both: { flexGrow: 1, gap: space.lg },
+  sideBySide: { flexDirection: 'row' },
+  taskSide: { flex: 2 },
+  ringSide: { flex: 1 },
+  task: { gap: space.sm },
+  // From the top and not centred, so that the chips stay put when the undo bar comes and goes.
+  ring: { flexGrow: 1, gap: space.sm },
+});
