@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/components/theme';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsPhoneOnItsSide } from '@/hooks/useIsWide';
 import { TimeCueOnNow } from './TimeCueOnNow';
 
@@ -14,14 +15,15 @@ interface TaskAndRingProps {
 
 export function TaskAndRing({ task, choices, children }: TaskAndRingProps): ReactElement {
   const isSideBySide = useIsPhoneOnItsSide();
+  const gap = useIsShort() ? space.md : space.xxl;
   return (
-    <View style={[styles.both, isSideBySide && styles.sideBySide]}>
+    <View style={[styles.both, { gap }, isSideBySide && styles.sideBySide]}>
       <View style={[styles.task, isSideBySide && styles.taskSide]}>
         <TimeCueOnNow />
         {task}
         {isSideBySide && choices}
       </View>
-      <View style={[styles.ring, isSideBySide && styles.ringSide]}>
+      <View style={[styles.ring, { gap }, isSideBySide && styles.ringSide]}>
         {children}
         {!isSideBySide && choices}
       </View>
@@ -30,11 +32,11 @@ export function TaskAndRing({ task, choices, children }: TaskAndRingProps): Reac
 }
 
 const styles = StyleSheet.create({
-  both: { flexGrow: 1, gap: space.lg },
+  both: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
   taskSide: { flex: 2 },
   ringSide: { flex: 1 },
   task: { gap: space.sm },
   // From the top and not centred, so that the chips stay put when the undo bar comes and goes.
-  ring: { flexGrow: 1, gap: space.sm },
+  ring: { flexGrow: 1 },
 });
