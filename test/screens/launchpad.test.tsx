@@ -21,6 +21,16 @@ test('a fresh install asks for one thing, and has no demo tasks', async () => {
   expect(storage.rows('tasks')).toEqual([]);
 });
 
+test('a fresh install has a running block after three taps: Return, a length and Start', async () => {
+  await openLeeway();
+
+  await enter("What's one thing?", 'Write the report');
+  await tap('15 minutes');
+  await tap('Start');
+
+  expect(screen.getByText('15 min left')).toBeOnTheScreen();
+});
+
 test('a fresh install says what the app is called', async () => {
   await openLeeway();
 
@@ -76,6 +86,12 @@ describe('after a block of 25 minutes that took 32,', () => {
     device = await openLeeway();
     await startFirstBlock(25);
     await stopAt('10:32:00');
+  });
+
+  test('one tap starts the next', async () => {
+    await tap('Start');
+
+    expect(screen.getByText('25 min left')).toBeOnTheScreen();
   });
 
   test('"Last time" opens that block', async () => {
