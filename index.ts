@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
 import { registerApp } from '@/registerApp';
-import { phoneExportFiles } from '@/services/archive/exportFiles';
+import { deleteCachedExports, phoneExportFiles } from '@/services/archive/exportFiles';
 import { createClock } from '@/services/device/clock';
 import { phoneCueConsent } from '@/services/cues/cueConsent';
 import { phoneCueTaps } from '@/services/cues/cueTaps';
@@ -23,6 +23,8 @@ const clock = createClock(Date.now, appForeground);
 const address = relayAddress(process.env.EXPO_PUBLIC_RELAY_URL, {
   isDevelopment: __DEV__,
 });
+
+deleteCachedExports();
 
 registerApp({
   ...createPlatformServices(clock),

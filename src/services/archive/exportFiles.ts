@@ -3,6 +3,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { logError } from '@/logger/logError';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -37,6 +38,10 @@ export interface ExportFiles {
 
 const JSON_TYPE = 'application/json';
 
+// Folders of the cache. expo-document-picker makes the second.
+const SHARED_COPIES = 'SharedExports';
+const PICKED_COPIES = 'DocumentPicker';
+
 export const phoneExportFiles: ExportFiles = {
   async pickFolder() {
     try {
@@ -59,6 +64,21 @@ export const phoneExportFiles: ExportFiles = {
     hex.encode(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))),
 };
 
+/**
+ * Copies of shared and picked files may hold text that has since been deleted. Call it at launch,
+ * since another app may still be reading a shared file when the share sheet closes.
+ */
+export function deleteCachedExports(): void {
+  try {
+    for (const name of [SHARED_COPIES, PICKED_COPIES]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  } catch (error) {
+    logError('The cached exports were not deleted.', error);
+  }
+}
+
 function saveAll(folder: Directory, files: FileToSave[]): SavedFile[] {
   return files.map(({ name, bytes }) => {
     const file = folder.createFile(name, JSON_TYPE);
@@ -69,7 +89,9 @@ function saveAll(folder: Directory, files: FileToSave[]): SavedFile[] {
 
 /** The share sheet takes only files in the app's own folders. */
 async function share(name: string, file: File): Promise<void> {
-  const copy = new File(Paths.cache, name);
+  const folder = new Directory(Paths.cache, SHARED_COPIES);
+  folder.create({ idempotent: true });
+  const copy = new File(folder, name);
   await file.copy(copy, { overwrite: true });
   await shareAsync(copy.uri, { mimeType: JSON_TYPE, UTI: 'public.json' });
 }

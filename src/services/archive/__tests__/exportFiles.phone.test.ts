@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { phoneExportFiles } from '../exportFiles';
+import { shareAsync } from 'expo-sharing';
+import { deleteCachedExports, phoneExportFiles } from '../exportFiles';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
 
@@ -20,3 +23,34 @@ test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
     expect(await phoneExportFiles.pickFolder()).toBeNull();
   },
 );
+
+describe('a shared file', () => {
+  let copy;
+
+  beforeEach(async () => {
+    pickDirectory.mockResolvedValue(Paths.document);
+    const picked = await phoneExportFiles.pickFolder();
+    const bytes = new TextEncoder().encode('{}');
+    const [saved] = picked.saveInNewFolder('Shared', [{ name: 'notes.json', bytes }]);
+    await saved.share();
+    copy = new File(shareAsync.mock.lastCall[0]);
+  });
+
+  afterEach(() => new Directory(Paths.document, 'Shared').delete());
+
+  test('is handed over as a copy', () => {
+    expect(copy.textSync()).toBe('{}');
+  });
+
+  test('leaves no copy after the next launch', () => {
+    deleteCachedExports();
+
+    expect(copy.exists).toBe(false);
+  });
+
+  test('stays in the picked folder', () => {
+    deleteCachedExports();
+
+    expect(new File(Paths.document, 'Shared', 'notes.json').exists).toBe(true);
+  });
+});
