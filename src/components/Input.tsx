@@ -11,7 +11,7 @@ export interface InputProps extends TextInputProps {
   as?: ComponentType<TextInputProps>;
 }
 
-/** The base of every text box. It tells the app when it is typed in, which holds shortcuts back. */
+/** The base of every text box. Keyboard shortcuts are off while it has the focus. */
 export function Input({ as: Box = TextInput, style, ...props }: InputProps): ReactElement {
   const { keyboard } = useApp();
   const id = useId();

@@ -63,11 +63,14 @@ export async function updateLiveBlock(
 }
 
 export async function deleteRunwayBlock(sql: Sql): Promise<void> {
-  // The first condition is the index's own, which spares SQLite a walk through all of History.
+  // `state <> 'ended'` looks redundant, but lets SQLite use the index of live blocks.
   await sql.runAsync("DELETE FROM blocks WHERE state <> 'ended' AND state = 'runway'", []);
 }
 
-/** A live block follows edits to its task, and a Runway goes with its task. True if that changed it. */
+/**
+ * Copies a task's edits into its live block, and deletes a Runway whose task is no longer open.
+ * True if either happened.
+ */
 export async function matchLiveBlockToTask(sql: Sql): Promise<boolean> {
   const live = await findLiveBlock(sql);
   const [task] = live ? await tasksTable.findByIds(sql, [live.taskId]) : [];

@@ -74,7 +74,7 @@ async function migrate(sql: Sql): Promise<void> {
 
   await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   if (applied === MIGRATIONS.length) return;
-  // Until then `secure_delete` was off, so the free space may hold deleted text.
+  // Before that migration `secure_delete` was off, so the free space may hold deleted text.
   if (applied > 0 && applied <= MIGRATIONS.indexOf(eraseDeleted)) await dropFreeSpace(sql);
   await transact(sql, async () => {
     for (const migration of MIGRATIONS.slice(applied)) await sql.execAsync(migration);

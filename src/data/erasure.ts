@@ -21,7 +21,10 @@ export async function emptyLogIfErased(sql: Sql): Promise<void> {
   }
 }
 
-/** Rewrites the file without its free space. It needs room for a copy, and the app opens without. */
+/**
+ * Rewrites the file without its free space. That needs room for a copy, so a failure is only
+ * logged.
+ */
 export async function dropFreeSpace(sql: Sql): Promise<void> {
   await sql
     .execAsync('VACUUM')

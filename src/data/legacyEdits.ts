@@ -1,8 +1,9 @@
 import type { Sql } from './sql';
 
 /**
- * An edit that waited to be sent at the update from format 1 conflicts with every other version.
- * Once the device has pulled all that it had not seen, any version that is left is its ancestor.
+ * Migration 009 gives unsent format 1 edits a count that conflicts with every other version. A full
+ * pull merges those conflicts, and this then marks each edit as later than the format 1 versions
+ * before it.
  */
 export async function completeUnsentCounts(sql: Sql): Promise<void> {
   for (const table of ['tasks', 'notes']) {

@@ -16,7 +16,10 @@ export async function findNote(sql: Sql, id: string): Promise<Note | null> {
   return note ?? null;
 }
 
-/** `replaces` is the text that the writer saw. Any other text that is stored by now is kept too. */
+/**
+ * `replaces` is the text that the editor last saw. If other text has been stored since, it is kept
+ * as a separate note.
+ */
 export async function writeNote(
   sql: Sql,
   { id, body, replaces }: { id: string; body: string; replaces: string },

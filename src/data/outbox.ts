@@ -5,7 +5,7 @@ import type { Sql, SqlValue } from './sql';
 export interface OutboxEntry {
   serial: number;
   id: string;
-  /** 1 once a full relay has refused this edit by itself. */
+  /** 1 once a full relay has refused this edit when it was sent alone. */
   foundNoRoom: 0 | 1;
 }
 

@@ -56,7 +56,7 @@ export async function appendTask(
   stamp: Stamp,
 ): Promise<void> {
   await tasksTable.save(sql, [createTask(fields, stamp)]);
-  // Its date alone puts it last, unless some clock has been wrong.
+  // A new task normally sorts last by `createdAt`. This puts it last even after a wrong clock.
   await placeTask(sql, fields.id, Infinity, stamp.now);
 }
 

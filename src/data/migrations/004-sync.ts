@@ -1,4 +1,4 @@
-/** Triggers make an edit and its mark one transaction, whichever code makes the edit. */
+/** Triggers that queue each edit in the outbox. Migration 008 drops them. */
 function queueChanges(table: string, condition = 'true'): string {
   const trigger = (event: string): string => `
     CREATE TRIGGER queue_${table}_${event} AFTER ${event} ON ${table}

@@ -11,7 +11,7 @@ export function bringBack<T extends StoredRecord>(deleted: T, imported: T, stamp
   return editCounted({ ...record, edits: highestCounts(deleted, imported) }, {}, stamp);
 }
 
-/** Takes the most recently used timers while there is room. A twin of a kept timer needs none. */
+/** Takes the most recently used timers while there is room, and skips any equal to a kept one. */
 export function fitTimers(
   incoming: SavedTimer[],
   kept: SavedTimer[],

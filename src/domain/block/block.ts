@@ -17,7 +17,10 @@ interface LiveBlockBase extends BlockBase {
   firstMove: string | null;
   /** The cue for the planned end, until "Cue me" replaces it. */
   cue: RepeatableCue | null;
-  /** The work done when the early buzz or a regular cue last came due. None up to here comes again. */
+  /**
+   * Seconds worked when the early buzz or a regular cue last came due. Those up to this point never
+   * sound again.
+   */
   cuedUpToSec: number;
   /** When the user last answered a prompt, and so was certainly still there. */
   answeredAt: Instant | null;

@@ -22,7 +22,7 @@ export const LEVEL_SOUNDS: Record<CueLevel, CueSound> = {
 
 /** A button on a cue's notification. */
 export type CueButton =
-  /** Ends the subject's repeats, and asks for one further cue, which is like this one otherwise. */
+  /** Ends the subject's repeats, and schedules `followUp` with this cue's other fields. */
   | { answer: 'again'; label: string; followUp: { id: string; afterMs: number; body: string } }
   /** Ends the subject's repeats. */
   | { answer: 'silence'; label: string }

@@ -42,7 +42,7 @@ export function NewCountdownForm({ onDone }: { onDone: () => void }): ReactEleme
     'This countdown has not started yet. Start it, or tap Cancel.',
   );
 
-  /** Start is always in sight, so whatever holds it back is brought into sight too. */
+  /** For the field that needs a change, which may be off screen when Start is tapped. */
   function scrollTo(y: number): void {
     scrollView.current?.scrollTo({ y });
   }

@@ -19,7 +19,7 @@ const HEADINGS: Record<LiveBlock['state'], string> = {
 };
 
 export function BlockOnNow({ block }: { block: LiveBlock }): ReactElement {
-  // Now lies beneath Running, where a second ring would double the cost of each tick.
+  // This tab stays mounted under Running, so its ring is drawn only while the tab is in front.
   const isFocused = useIsFocused();
   const task = { id: block.taskId, title: block.taskTitle, firstMove: block.firstMove };
   return (

@@ -16,7 +16,10 @@ interface EmptyingRingProps {
   size: number;
 }
 
-/** Steps with the digits, or with seconds hidden a point at a time. Once empty, it is not redrawn. */
+/**
+ * Glides on a short plan. Otherwise it steps each second, or by one point of its outline with
+ * seconds hidden. Once empty, it is not redrawn.
+ */
 export function EmptyingRing({ block, size }: EmptyingRingProps): ReactElement {
   const glides =
     !useReducedMotion() && block.state === 'running' && block.plannedSec <= GLIDES_UP_TO_SEC;

@@ -12,7 +12,7 @@ import { useIsRepeating } from '@/hooks/useIsRepeating';
 import { useTimeAt } from '@/hooks/useTimeAt';
 import { CueMe } from './CueMe';
 
-/** The first that applies of Silence, the question, the door and "Cue me". */
+/** The buttons above Stop: Silence while a cue repeats, and otherwise the answers to `promptFor`. */
 export function PromptAnswers({ block }: { block: LiveBlock }): ReactElement | null {
   const app = useApp();
   const isRepeating = useIsRepeating();

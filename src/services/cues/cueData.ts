@@ -7,7 +7,7 @@ export function toCueData(at: Instant, message: CueMessage): CueData {
   const { subjectId, openUrl, buttons, repeatNumber } = message;
   const stop = buttons.find((button) => button.answer === 'stop');
   const again = buttons.find((button) => button.answer === 'again');
-  // A further cue sounds at the ceiling, also when it answers a cue that sounded once.
+  // Only level 4 has a Silence button, so it tells whether the follow-up cue must repeat.
   const ceilingRepeats = buttons.some((button) => button.answer === 'silence');
   const repeats = { everyMs: REPEAT_MS, aheadMs: REPEATS_AHEAD_MIN * MINUTE_MS };
   return {

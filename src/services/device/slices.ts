@@ -1,4 +1,4 @@
-/** With the slowest single item on top of it, this stays within one frame. */
+/** Short enough that a slice and one slow item fit in a frame. */
 const SLICE_MS = 6;
 
 /** As `map`, but calls `pause` whenever it has held the screen for a while, whatever the items' sizes. */

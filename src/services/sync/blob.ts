@@ -35,7 +35,7 @@ export function openBlob(seal: Seal, blob: string): Uint8Array {
   const format = bytes[0] ?? 0;
   const nonce = bytes.subarray(1, 1 + NONCE_BYTES);
   const content = cipherFor({ ...seal, format }, nonce).decrypt(bytes.subarray(1 + NONCE_BYTES));
-  // Only now, when it is certain that one of the user's devices wrote that byte.
+  // Checked after decrypting, which proves that the format byte is genuine.
   if (format > seal.format) throw new NewerFormatError(format);
   return content;
 }

@@ -28,7 +28,10 @@ export async function pushAll(round: Round): Promise<PushResult> {
   let isRelayFull = false;
   let singleTriesLeft = SINGLE_TRIES;
 
-  /** Only the relay knows which records are new to it, and it still takes edits and deletions. */
+  /**
+   * A full relay refuses new records, but takes edits and deletions. The app cannot tell which is
+   * which, so it sends each alone.
+   */
   async function pushSingly(batch: Outgoing[]): Promise<void> {
     for (const outgoing of batch
       .filter(({ entry }) => !entry.foundNoRoom)

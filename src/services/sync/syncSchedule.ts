@@ -30,7 +30,7 @@ export function createSyncSchedule(clock: Clock, startRound: () => void): SyncSc
   return {
     afterChange() {
       if (failures > 0 || isChangeWaiting) return;
-      // A single change goes out at once, while steady typing goes out a few times a minute.
+      // A single change goes out soon, while steady typing goes out a few times a minute.
       const sinceLastMs = Math.abs(clock.now() - lastChangeRoundAt);
       const delayMs = Math.max(AFTER_CHANGE_MS, BETWEEN_CHANGE_ROUNDS_MS - sinceLastMs);
       isChangeWaiting = true;

@@ -109,7 +109,7 @@ export function createCueStore(
   return {
     ...store,
     async changeCeiling(cueCeiling) {
-      // Android lets the user turn off each sound by itself.
+      // Android has a channel for each sound, and the new level's may be turned off.
       if (await settings.change({ cueCeiling })) await consent.refresh();
     },
     cueAgain: () =>

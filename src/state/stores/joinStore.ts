@@ -56,7 +56,7 @@ export function createJoinStore({ services }: StoreContext, sync: SyncStore): Jo
       store.setState({ step });
     }
 
-    /** Drawn before the work on keys that follows, which cannot be split. */
+    /** Draws the waiting screen first, because the work on keys holds the screen. */
     async function showWaiting(): Promise<void> {
       show({ name: 'waiting' });
       await yieldToScreen();
