@@ -20,8 +20,8 @@ export function PrivacySheet(): ReactElement {
         </TitledCard>
         <TitledCard title="What others may see">
           <Text>
-            The name of a running task or a countdown shows in notifications, on the lock screen and
-            on a paired watch.
+            The name of a running task or a countdown shows in notifications and on the lock screen.
+            A paired watch shows those, your current task and your saved timers.
           </Text>
           <Text>
             Dictation and Siri belong to your device’s maker, and follow their privacy terms. A link
@@ -45,7 +45,7 @@ export function PrivacySheet(): ReactElement {
           <Text>
             Sync is off until you turn it on. Everything is then encrypted on your device before it
             leaves. The relay that passes it on cannot read it, and nobody can recover it without
-            your twelve words.
+            your twelve words or one of your synced devices.
           </Text>
           <Text>
             The relay does see your network address, how many records you have, their sizes and when
