@@ -9,16 +9,16 @@ import { hex32Schema, RelayRefusal } from '../src/domain/sync/relayProtocol';
 /** This machine and the private ranges: where a proxy runs, and where no internet caller is. */
 const LOCAL_PROXIES = 'loopback,uniquelocal';
 
-export function hashOf(token: string): string {
+export function hashToken(token: string): string {
   return createHash('sha256').update(token, 'hex').digest('hex');
 }
 
-export function tokenHashOf(request: FastifyRequest): string {
+export function bearerTokenHash(request: FastifyRequest): string {
   const token = hex32Schema.safeParse(
     /^Bearer (.*)$/i.exec(request.headers.authorization ?? '')?.[1],
   );
   if (!token.success) throw new RelayRefusal('unauthorized');
-  return hashOf(token.data);
+  return hashToken(token.data);
 }
 
 /** Returns a test of whether an address is among `proxies`, a list with commas. */

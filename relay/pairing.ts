@@ -9,7 +9,7 @@ import {
   type Mailbox,
 } from '../src/domain/sync/relayProtocol';
 import { MINUTE_MS } from '../src/domain/time/time';
-import { hashOf } from './caller';
+import { hashToken } from './caller';
 import { limitRate, type RelayContext } from './rates';
 
 const MAX_WRONG_CODES = 5;
@@ -29,7 +29,7 @@ export async function offerCode(
   const ticket = newTicket();
   const offer = {
     hostKeyHash,
-    hostTicketHash: hashOf(ticket),
+    hostTicketHash: hashToken(ticket),
     expiresAt: context.now() + CODE_LIFE_MS,
   };
   for (;;) {
@@ -95,7 +95,7 @@ async function admit(
   if (pairing.closed || pairing.expiresAt <= now()) throw new RelayRefusal('expiredCode');
   const ticket = newTicket();
   // A code entered in its last second still leaves time to compare the digits.
-  const guest = { guestKey, guestTicketHash: hashOf(ticket), expiresAt: now() + CODE_LIFE_MS };
+  const guest = { guestKey, guestTicketHash: hashToken(ticket), expiresAt: now() + CODE_LIFE_MS };
   if (!(await store.pairings.admit(code, guest))) throw new RelayRefusal('usedCode');
   return { hostKeyHash: pairing.hostKeyHash, ticket };
 }

@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import * as protocol from '../src/domain/sync/relayProtocol';
 import { limitJsonValues } from './body';
-import { addressOf, proxyMatcher, tokenHashOf } from './caller';
+import { addressOf, proxyMatcher, bearerTokenHash } from './caller';
 import { offerCode, redeemCode, visitMailbox } from './pairing';
 import { limitRate, type RelayContext } from './rates';
 import { pull, push } from './records';
@@ -37,7 +37,7 @@ export function createRelay(context: RelayContext, options: RelayOptions = {}): 
   limitJsonValues(server);
 
   async function groupIdOf(request: FastifyRequest): Promise<string> {
-    const groupId = tokenHashOf(request);
+    const groupId = bearerTokenHash(request);
     await limitRate(context, 'requestsByGroup', groupId);
     return groupId;
   }
@@ -77,7 +77,7 @@ export function createRelay(context: RelayContext, options: RelayOptions = {}): 
   });
 
   server.post('/pair/mailbox', (request) =>
-    visitMailbox(context, tokenHashOf(request), protocol.mailSchema.parse(request.body)),
+    visitMailbox(context, bearerTokenHash(request), protocol.mailSchema.parse(request.body)),
   );
 
   server.setErrorHandler((error: FastifyError, request, reply) => {

@@ -1,1 +1,1 @@
-export { MovingSheet as default } from '@/features/settings/MovingSheet';
+export { FromAnotherDeviceSheet as default } from '@/features/settings/FromAnotherDeviceSheet';

@@ -93,14 +93,17 @@ export async function findLastBlockOf(sql: Sql, taskId: string): Promise<EndedBl
   return last ?? null;
 }
 
-export interface PlacedBlock {
+export interface BlockWithNextStart {
   block: Block;
   /** When the block after it started, if there is one. */
   nextStartedAt: Instant | null;
 }
 
 /** Null for a block that is unknown or was removed. */
-export async function findPlacedBlock(sql: Sql, id: string): Promise<PlacedBlock | null> {
+export async function findBlockWithNextStart(
+  sql: Sql,
+  id: string,
+): Promise<BlockWithNextStart | null> {
   const [block] = await blocksTable.select(sql, 'WHERE id = ? AND deletedAt IS NULL', [id]);
   if (!block) return null;
   const [next] = await endedBlocksTable.select(

@@ -12,7 +12,7 @@ import { listSavedTimers } from './savedTimers';
 import type { Sql } from './sql';
 import { SYNCED, type SyncedType } from './syncedTypes';
 
-interface Meeting {
+interface VersionPair {
   incoming: StoredRecord;
   stored: StoredRecord | undefined;
 }
@@ -33,13 +33,13 @@ export async function mergePulled(
   records: StoredRecord[],
 ): Promise<void> {
   const { table } = SYNCED[type];
-  const results = (await meetStored(sql, type, records)).map((meeting) => {
-    const { record, copy } = merge(type, meeting);
+  const results = (await pairWithStored(sql, type, records)).map((pair) => {
+    const { record, copy } = merge(type, pair);
     // A deletion of format 1 still has its text on the relay, and so is sent again without it.
     return {
       record,
       copy,
-      isOnRelay: isSameVersion(table.eraseIfDeleted(record), meeting.incoming),
+      isOnRelay: isSameVersion(table.eraseIfDeleted(record), pair.incoming),
     };
   });
 
@@ -61,12 +61,12 @@ export async function mergeImported(
     type === 'savedTimers'
       ? fitTimers(records as SavedTimer[], await listSavedTimers(sql))
       : { taken: records, leftOut: [] };
-  const meetings = await meetStored(
+  const pairs = await pairWithStored(
     sql,
     type,
     taken.filter((record) => !table.isDeleted(record)),
   );
-  const results = meetings.map(({ incoming, stored }) => {
+  const results = pairs.map(({ incoming, stored }) => {
     if (stored && table.isDeleted(stored))
       return { stored, record: bringBack(stored, incoming, stamp) };
     return { stored, ...merge(type, { incoming, stored }) };
@@ -84,7 +84,11 @@ export async function mergeImported(
   };
 }
 
-async function meetStored(sql: Sql, type: SyncedType, records: StoredRecord[]): Promise<Meeting[]> {
+async function pairWithStored(
+  sql: Sql,
+  type: SyncedType,
+  records: StoredRecord[],
+): Promise<VersionPair[]> {
   const found = await SYNCED[type].table.findByIds(
     sql,
     records.map(({ id }) => id),
@@ -93,7 +97,7 @@ async function meetStored(sql: Sql, type: SyncedType, records: StoredRecord[]): 
   return records.map((incoming) => ({ incoming, stored: byId.get(incoming.id) }));
 }
 
-function merge(type: SyncedType, { incoming, stored }: Meeting): Merged<StoredRecord> {
+function merge(type: SyncedType, { incoming, stored }: VersionPair): Merged<StoredRecord> {
   return stored ? SYNCED[type].merge(stored, incoming) : { record: incoming };
 }
 

@@ -65,7 +65,7 @@ export const SYNCED: Record<SyncedType, RecordKind> = {
   },
 };
 
-export interface TypedRecord {
+export interface RecordWithType {
   type: SyncedType;
   record: StoredRecord;
 }

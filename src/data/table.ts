@@ -88,7 +88,7 @@ function parseColumn(json: string): unknown {
 }
 
 /** Replaces a stored record with what `change` makes of it. An unknown id changes nothing. */
-export async function updateById<T>(
+export async function replaceById<T>(
   sql: Sql,
   table: Table<T>,
   id: string,
@@ -105,5 +105,5 @@ export function editById<T extends StoredRecord>(
   changes: Partial<T>,
   now: Instant,
 ): Promise<void> {
-  return updateById(sql, table, id, (record) => editRecord(record, changes, now));
+  return replaceById(sql, table, id, (record) => editRecord(record, changes, now));
 }

@@ -15,7 +15,7 @@ import type { Instant } from '@/domain/time/time';
 import { addCopies } from './notes';
 import type { Sql } from './sql';
 import { defineSyncedTable } from './syncedTable';
-import { updateById } from './table';
+import { replaceById } from './table';
 
 export const tasksTable = defineSyncedTable<Task>({
   name: 'tasks',
@@ -66,7 +66,7 @@ export function editTaskById(
   changes: Partial<Task>,
   stamp: Stamp,
 ): Promise<void> {
-  return updateById(sql, tasksTable, id, (task) => editTask(task, changes, stamp));
+  return replaceById(sql, tasksTable, id, (task) => editTask(task, changes, stamp));
 }
 
 export async function saveTypedText(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hashOf } from '../../relay/caller';
+import { hashToken } from '../../relay/caller';
 import { onBothStores, onPostgres } from './onBothStores';
 import { randomHex, sealedRecords } from './samples';
 
@@ -20,7 +20,7 @@ onBothStores((relay) => {
 
   /** Sets the group's counts with an empty push, and returns its cursor. */
   async function setGroup(counts) {
-    const group = await relay.store.records.findGroup(hashOf(token));
+    const group = await relay.store.records.findGroup(hashToken(token));
     const next = { ...group, pushId: randomUUID(), pushNumber: group.pushNumber + 1, ...counts };
     await relay.store.records.commitPush(group.pushId, next, []);
     return next.pushId;
@@ -80,7 +80,7 @@ onBothStores((relay) => {
   test("the group's id, which the relay stores, is no token", async () => {
     await push(null, sealedRecords(1));
 
-    expect((await pull('', { token: hashOf(token) })).records).toEqual([]);
+    expect((await pull('', { token: hashToken(token) })).records).toEqual([]);
   });
 
   test('a request with no token gets 401', async () => {
@@ -152,7 +152,7 @@ onBothStores((relay) => {
 
     await use(cursor);
 
-    expect((await relay.store.records.findGroup(hashOf(token))).lastUsedOn).toBe('2027-06-30');
+    expect((await relay.store.records.findGroup(hashToken(token))).lastUsedOn).toBe('2027-06-30');
   });
 
   describe('after 11,000 pushes', () => {
@@ -256,7 +256,7 @@ onPostgres((relay) => {
       INSERT INTO pushes SELECT id, gen_random_uuid(), generate_series(2, 109999) FROM groups;
       UPDATE groups SET push_number = number, push_id = pushes.id FROM pushes WHERE number = 109999`);
 
-    await push((await relay.store.records.findGroup(hashOf(token))).pushId);
+    await push((await relay.store.records.findGroup(hashToken(token))).pushId);
 
     expect((await relay.schema.query('SELECT FROM pushes')).rowCount).toBe(10_001);
   });

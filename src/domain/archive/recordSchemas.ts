@@ -4,7 +4,12 @@
 import { z } from 'zod';
 import type { EndedBlock } from '../block/block';
 import { ENDINGS } from '../block/ending';
-import { MAX_LENGTH_SEC, MAX_NAME_LENGTH, type SavedTimer, type Timer } from '../countdown/timer';
+import {
+  MAX_COUNTDOWN_SEC,
+  MAX_NAME_LENGTH,
+  type SavedTimer,
+  type Timer,
+} from '../countdown/timer';
 import { CUE_SOUNDS } from '../cue/cue';
 import { MAX_NOTE_LENGTH, type Note } from '../note/note';
 import { isSettingAmong, type SettingName, type SettingRecord } from '../settings/settings';
@@ -16,7 +21,7 @@ import {
   type TaskOrder,
 } from '../task/task';
 import { fitsIn } from '../text/input';
-import { MAX_LENGTH_MIN } from '../time/length';
+import { MAX_BLOCK_MIN } from '../time/length';
 import type { Instant } from '../time/time';
 
 export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
@@ -53,7 +58,7 @@ export const endedBlockSchema = z.object({
   plannedSec: z
     .int()
     .min(60)
-    .max(MAX_LENGTH_MIN * 60),
+    .max(MAX_BLOCK_MIN * 60),
   startedAt: instantSchema,
   undoGaps: z.array(z.object({ from: instantSchema, lengthMs: z.int().min(0) })),
   updatedAt: instantSchema,
@@ -66,7 +71,7 @@ export const endedBlockSchema = z.object({
 
 export const timerSchema = z.object({
   name: textUpTo(MAX_NAME_LENGTH).min(1),
-  lengthSec: z.int().min(1).max(MAX_LENGTH_SEC),
+  lengthSec: z.int().min(1).max(MAX_COUNTDOWN_SEC),
   sound: z.enum(CUE_SOUNDS),
 }) satisfies z.ZodType<Timer>;
 

@@ -8,7 +8,7 @@ export const MAX_SAVED_TIMERS = 12;
 export const NO_ROOM_FOR_TIMER = `You can keep ${MAX_SAVED_TIMERS} timers. Remove one first.`;
 
 export const MAX_NAME_LENGTH = 60;
-export const MAX_LENGTH_SEC = 24 * 60 * 60;
+export const MAX_COUNTDOWN_SEC = 24 * 60 * 60;
 
 /** What a countdown is started from, and what a saved timer keeps. */
 export interface Timer {
@@ -42,7 +42,7 @@ export function parseTimerLength(typed: TypedLength): Parsed<number> {
   }
   const lengthSec = hours * 3600 + minutes * 60 + seconds;
   if (lengthSec < 1) return { ok: false, message: 'Choose a length of at least one second.' };
-  if (lengthSec > MAX_LENGTH_SEC)
+  if (lengthSec > MAX_COUNTDOWN_SEC)
     return { ok: false, message: 'Choose a length of 24 hours or less.' };
   return { ok: true, value: lengthSec };
 }

@@ -16,7 +16,7 @@ export interface RepeatableCue {
   isFinished: boolean;
 }
 
-export function isRepeatableCue(value: unknown): boolean {
+export function isValidStoredCue(value: unknown): boolean {
   const { at } = Object(value) as Partial<RepeatableCue>;
   return typeof at === 'number' && isValid(at);
 }

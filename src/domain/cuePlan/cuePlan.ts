@@ -27,7 +27,7 @@ export interface CuePlan {
 /** Every cue that there is, worked out from what is stored. */
 export function planCues(sources: CueSources, now: Instant): CuePlan {
   const { live, countdowns, settings, selfTestAt, hourCycle } = sources;
-  // Where two cues share an instant, the one further down this list gives way.
+  // A repeat is dropped if a cue before it in this order has the same instant.
   const byPriority = [
     ...blockCues(live, settings, now),
     ...timeOfDayCues(settings, hourCycle, now),

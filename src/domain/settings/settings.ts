@@ -1,5 +1,5 @@
 import { CUE_LEVELS } from '../cue/cue';
-import { isRepeatableCue, type RepeatableCue } from '../cue/repeatableCue';
+import { isValidStoredCue, type RepeatableCue } from '../cue/repeatableCue';
 import type { StoredRecord } from '../record/record';
 
 export const RING_AGAIN_CHOICES_MIN = [1, 3, 5, 10, 15] as const;
@@ -39,7 +39,7 @@ const SETTINGS = {
   bgPhotoName: remembered<string>((name) => typeof name === 'string'),
   lastLengthMin: remembered<number>(Number.isInteger),
   /** "Cue me at", which belongs to no block. */
-  timeCue: remembered<RepeatableCue>(isRepeatableCue),
+  timeCue: remembered<RepeatableCue>(isValidStoredCue),
 };
 
 export type SettingName = keyof typeof SETTINGS;

@@ -15,14 +15,16 @@ export function ComingCues({ block }: { block: LiveBlock }): ReactElement {
   const app = useApp();
   const settings = useStore(app.settings);
   const hourCycle = app.services.hourCycle();
-  const comingAt = useCallback(
+  const cuesAfter = useCallback(
     (now: Instant) => {
       const sources = { live: block, settings, hourCycle, countdowns: [], selfTestAt: null };
       return planCues(sources, now).coming.filter((cue) => !isRepeat(cue));
     },
     [block, settings, hourCycle],
   );
-  const coming = comingAt(useTime(useCallback((now) => comingAt(now)[0]?.at ?? null, [comingAt])));
+  const coming = cuesAfter(
+    useTime(useCallback((now) => cuesAfter(now)[0]?.at ?? null, [cuesAfter])),
+  );
   const text = comingCuesText(coming, settings.regularCueMin, hourCycle);
 
   return (

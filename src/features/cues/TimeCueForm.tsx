@@ -8,7 +8,7 @@ import { TimeField } from '@/components/TimeField';
 import { HOUR_MS, nextStepAfter, type Instant } from '@/domain/time/time';
 import { parseNextTime } from '@/domain/time/timeOfDay';
 import { dayAndTimeText, remainingText } from '@/domain/time/timeText';
-import { useWarnBeforeLeaving } from '@/features/screenFrame/useHoldOpen';
+import { useWarnBeforeLeaving } from '@/features/screenFrame/useWarnBeforeLeaving';
 import { useApp } from '@/hooks/useApp';
 import { useMinute } from '@/hooks/useMinute';
 import { useTypedValue } from '@/hooks/useTypedValue';

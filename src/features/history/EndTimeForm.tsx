@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { TimeField } from '@/components/TimeField';
-import type { PlacedBlock } from '@/data/blocks';
+import type { BlockWithNextStart } from '@/data/blocks';
 import { plannedEnd, workedSec } from '@/domain/block/blockTime';
 import { latestPossibleEnd, parseEndTime, type EndTimeContext } from '@/domain/block/endTime';
 import type { Instant } from '@/domain/time/time';
 import { dayAndTimeText, momentText, spanText, timeOfDayText } from '@/domain/time/timeText';
-import { useWarnBeforeLeaving } from '@/features/screenFrame/useHoldOpen';
+import { useWarnBeforeLeaving } from '@/features/screenFrame/useWarnBeforeLeaving';
 import { useApp } from '@/hooks/useApp';
 import { useTypedValue } from '@/hooks/useTypedValue';
 
-interface EndTimeFormProps extends PlacedBlock {
+interface EndTimeFormProps extends BlockWithNextStart {
   onSubmit: (endedAt: Instant) => unknown;
   onCancel: () => void;
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
-import type { PlacedBlock } from '@/data/blocks';
+import type { BlockWithNextStart } from '@/data/blocks';
 import type { EndedBlock } from '@/domain/block/block';
 import { ENDING_LABELS, ENDING_MEANINGS } from '@/domain/block/ending';
 import type { Instant } from '@/domain/time/time';
@@ -19,16 +19,19 @@ import { EndTimeForm } from './EndTimeForm';
 
 export function OutcomeSheet(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const placed = useRecord(useApp().history.observeBlock, id);
-  if (placed === null) return <CloseSheet />;
+  const found = useRecord(useApp().history.observeBlock, id);
+  if (found === null) return <CloseSheet />;
   return (
     <SheetFrame title="Block">
-      <Body>{placed?.block.state === 'ended' && <Outcome {...placed} block={placed.block} />}</Body>
+      <Body>{found?.block.state === 'ended' && <Outcome {...found} block={found.block} />}</Body>
     </SheetFrame>
   );
 }
 
-function Outcome({ block, nextStartedAt }: PlacedBlock & { block: EndedBlock }): ReactElement {
+function Outcome({
+  block,
+  nextStartedAt,
+}: BlockWithNextStart & { block: EndedBlock }): ReactElement {
   const { history, services } = useApp();
   const [isChangingEnd, setIsChangingEnd] = useState(false);
   const today = useToday();

@@ -13,7 +13,7 @@ import { useIsShort } from '@/hooks/useIsShort';
 import mark from '../../../assets/mark.png';
 import { LaunchpadLayout } from './LaunchpadLayout';
 import { TasksButton } from './TasksButton';
-import { TimeCueOnNow } from './TimeCueOnNow';
+import { LaunchpadTimeCue } from './LaunchpadTimeCue';
 
 /** The Launchpad while there is no open task. */
 export function FirstTask(): ReactElement {
@@ -29,7 +29,7 @@ export function FirstTask(): ReactElement {
   );
   return (
     <LaunchpadLayout buttons={hasDoneTasks ? <TasksButton /> : wayIn}>
-      <TimeCueOnNow />
+      <LaunchpadTimeCue />
       <View style={[styles.welcome, !isShort && styles.roomy]}>
         <Image source={mark} aria-hidden style={styles.mark} />
         <PinnedText>

@@ -4,7 +4,7 @@ import { CountdownsButton } from '@/features/countdowns/CountdownsButton';
 import { BareTabFrame } from '@/features/screenFrame/TabFrame';
 import { useApp } from '@/hooks/useApp';
 import { useLiveBlock } from '@/hooks/useLiveBlock';
-import { BlockOnNow } from './BlockOnNow';
+import { LaunchpadBlock } from './LaunchpadBlock';
 import { FirstTask } from './FirstTask';
 import { StartForm } from './StartForm';
 
@@ -19,6 +19,6 @@ export function LaunchpadScreen(): ReactElement {
 function Content(): ReactElement {
   const task = useStore(useApp().tasks, (state) => state.open[0]);
   const live = useLiveBlock();
-  if (live) return <BlockOnNow block={live} />;
+  if (live) return <LaunchpadBlock block={live} />;
   return task ? <StartForm task={task} /> : <FirstTask />;
 }

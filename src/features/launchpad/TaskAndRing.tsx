@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/components/theme';
 import { useIsShort } from '@/hooks/useIsShort';
-import { useIsPhoneOnItsSide } from '@/hooks/useIsWide';
-import { TimeCueOnNow } from './TimeCueOnNow';
+import { useIsPhoneOnItsSide } from '@/hooks/useIsPhoneOnItsSide';
+import { LaunchpadTimeCue } from './LaunchpadTimeCue';
 
 interface TaskAndRingProps {
   task: ReactElement;
@@ -19,7 +19,7 @@ export function TaskAndRing({ task, choices, children }: TaskAndRingProps): Reac
   return (
     <View style={[styles.both, { gap }, isSideBySide && styles.sideBySide]}>
       <View style={[styles.task, isSideBySide && styles.taskSide]}>
-        <TimeCueOnNow />
+        <LaunchpadTimeCue />
         {task}
         {isSideBySide && choices}
       </View>

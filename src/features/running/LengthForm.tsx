@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { RowText } from '@/components/RowText';
 import type { Parsed } from '@/domain/text/input';
-import { useWarnBeforeLeaving } from '@/features/screenFrame/useHoldOpen';
+import { useWarnBeforeLeaving } from '@/features/screenFrame/useWarnBeforeLeaving';
 import { useTypedValue } from '@/hooks/useTypedValue';
 import { LengthChips } from './LengthChips';
 

@@ -12,9 +12,9 @@ import { useRecord } from '@/hooks/useRecord';
 export function StoppedAtSheet(): ReactElement {
   const { block, history } = useApp();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const placed = useRecord(history.observeBlock, id);
+  const found = useRecord(history.observeBlock, id);
   const [isLeaving, setIsLeaving] = useState(false);
-  if (placed === null || isLeaving) return <CloseSheet />;
+  if (found === null || isLeaving) return <CloseSheet />;
 
   async function stopAt(endedAt: Instant): Promise<void> {
     setIsLeaving(await block.stopAt(id, endedAt));
@@ -23,9 +23,7 @@ export function StoppedAtSheet(): ReactElement {
   return (
     <SheetFrame title="I stopped…">
       <Body>
-        {placed && (
-          <EndTimeForm {...placed} onSubmit={stopAt} onCancel={() => setIsLeaving(true)} />
-        )}
+        {found && <EndTimeForm {...found} onSubmit={stopAt} onCancel={() => setIsLeaving(true)} />}
       </Body>
     </SheetFrame>
   );

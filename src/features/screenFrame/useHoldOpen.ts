@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useApp } from '@/hooks/useApp';
 
 /** Keeps a sheet open on what would be lost with it, and gives `reason` to a user who tries to leave. */
@@ -7,16 +7,4 @@ export function useHoldOpen(isHeld: boolean, reason: string): void {
   const { notices } = useApp();
   usePreventRemove(isHeld, () => notices.tell(reason));
   useEffect(() => () => notices.withdraw(reason), [notices, reason, isHeld]);
-}
-
-/** For a form that is filled in and not sent. The first try at leaving says so, and the second leaves. */
-export function useWarnBeforeLeaving(typed: string, warning: string): void {
-  const { notices } = useApp();
-  const [warnedAbout, setWarnedAbout] = useState('');
-  const message = `${warning} Close again to leave without it.`;
-  usePreventRemove(typed.trim() !== '' && typed !== warnedAbout, () => {
-    notices.tell(message);
-    setWarnedAbout(typed);
-  });
-  useEffect(() => () => notices.withdraw(message), [notices, message, typed]);
 }

@@ -3,7 +3,7 @@ import { MANIFEST_NAME } from '@/domain/archive/exportFormat';
 import { logError } from '@/logger/logError';
 import type { ExportFiles, PickedFile } from './exportFiles';
 import { importFile, type ImportContext, type ImportedFile } from './importFile';
-import { readFile, readListedFiles, Rejection, type ReadFile } from './readFile';
+import { readFile, readListedFiles, Rejection, type ParsedFile } from './readFile';
 
 const CHANGED = `It does not match its checksum in ${MANIFEST_NAME}. It was changed, or is from another export.`;
 
@@ -23,7 +23,7 @@ export async function importArchive(
   context: ImportContext,
 ): Promise<ImportResult> {
   const listed: { name: string; sha256: string }[] = [];
-  const files: ReadFile[] = [];
+  const files: ParsedFile[] = [];
   const imported: ImportedFile[] = [];
   const rejected: ImportResult['rejected'] = [];
 

@@ -6,7 +6,7 @@ import { SECOND_MS } from '@/domain/time/time';
 import { sleep, type Clock } from '../device/clock';
 import { inBatches, type ReportProgress } from './batches';
 import type { FileKind } from './contents';
-import { readRecords, type ReadFile } from './readFile';
+import { readRecords, type ParsedFile } from './readFile';
 
 export interface ImportContext {
   db: Database;
@@ -24,7 +24,7 @@ class InterruptedByUser extends Error {}
 
 /** Checks every record of a file, and then stores them all in one transaction. */
 export async function importFile(
-  file: ReadFile,
+  file: ParsedFile,
   { lists, noun }: FileKind,
   context: ImportContext,
 ): Promise<ImportedFile> {

@@ -25,7 +25,7 @@ const NOT_AN_EXPORT = 'It is not part of a Leeway export.';
 /** Why a file cannot be imported, in words for the user. */
 export class Rejection extends Error {}
 
-export interface ReadFile {
+export interface ParsedFile {
   name: string;
   sha256: string;
   content: FileContent;
@@ -37,7 +37,7 @@ export async function readFile(
   picked: PickedFile,
   sha256: ExportFiles['sha256'],
   report: ReportProgress,
-): Promise<ReadFile> {
+): Promise<ParsedFile> {
   if (picked.size > MAX_FILE_BYTES) throw new Rejection(`It is larger than ${MAX_FILE_MB} MB.`);
   const bytes = await picked.read();
   if (String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04') {
@@ -56,12 +56,12 @@ export async function readFile(
   return { name: picked.name, sha256: await sha256(bytes), content: head.data, fileKind };
 }
 
-export function readListedFiles(manifest: ReadFile): { name: string; sha256: string }[] {
+export function readListedFiles(manifest: ParsedFile): { name: string; sha256: string }[] {
   return validate(manifestSchema.shape.files, manifest.content.files, ['files']);
 }
 
 export function readRecords(
-  file: ReadFile,
+  file: ParsedFile,
   { key, codec }: RecordList,
   report: ReportProgress,
 ): Promise<StoredRecord[]> {

@@ -1,6 +1,6 @@
 import { mergePulled } from '@/data/merging';
 import type { Sql } from '@/data/sql';
-import type { TypedRecord } from '@/data/syncedTypes';
+import type { RecordWithType } from '@/data/syncedTypes';
 import type { SealedRecord } from '@/domain/sync/relayProtocol';
 import { logError } from '@/logger/logError';
 import { mapInSlices } from '../device/slices';
@@ -13,7 +13,7 @@ export async function pullAll(round: Round): Promise<void> {
   let { cursor, newestFormatSeen } = await readProgress(round);
 
   /** One record that cannot be read must not hold up the others. */
-  function openOrSkip(sealed: SealedRecord): TypedRecord[] {
+  function openOrSkip(sealed: SealedRecord): RecordWithType[] {
     try {
       return [openRecord(sealed, keys)];
     } catch (error) {
@@ -34,7 +34,7 @@ export async function pullAll(round: Round): Promise<void> {
   }
 }
 
-async function mergePage(sql: Sql, pulled: TypedRecord[]): Promise<void> {
+async function mergePage(sql: Sql, pulled: RecordWithType[]): Promise<void> {
   for (const type of new Set(pulled.map((item) => item.type))) {
     const records = pulled.filter((item) => item.type === type).map(({ record }) => record);
     await mergePulled(sql, type, records);

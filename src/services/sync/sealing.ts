@@ -2,7 +2,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { SYNCED, SYNCED_TYPES, type TypedRecord } from '@/data/syncedTypes';
+import { SYNCED, SYNCED_TYPES, type RecordWithType } from '@/data/syncedTypes';
 import type { SealedRecord } from '@/domain/sync/relayProtocol';
 import { openBlob, sealBlob, type RandomBytes, type Seal } from './blob';
 import type { SyncKeys } from './keys';
@@ -16,7 +16,7 @@ const contentSchema = z.object({
 });
 
 export function sealRecord(
-  content: TypedRecord,
+  content: RecordWithType,
   keys: SyncKeys,
   randomBytes: RandomBytes,
 ): SealedRecord {
@@ -30,7 +30,7 @@ export function sealRecord(
 }
 
 /** Throws for a blob that does not decrypt or validate. */
-export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): TypedRecord {
+export function openRecord({ id, blob }: SealedRecord, keys: SyncKeys): RecordWithType {
   const text = new TextDecoder().decode(openBlob(sealFor(id, keys), blob));
   const { type, record } = contentSchema.parse(JSON.parse(text));
   return { type, record: SYNCED[type].schema.parse(record) };

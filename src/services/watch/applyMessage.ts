@@ -2,7 +2,7 @@ import { blocksTable, findLiveBlock } from '@/data/blocks';
 import { countdownsTable } from '@/data/countdowns';
 import { unqueue } from '@/data/outbox';
 import type { Sql } from '@/data/sql';
-import { updateById } from '@/data/table';
+import { replaceById } from '@/data/table';
 import { claimWatchCommand } from '@/data/watchCommands';
 import { dismissCountdown, startCountdown } from '@/domain/countdown/countdown';
 import type { Instant } from '@/domain/time/time';
@@ -30,7 +30,7 @@ async function apply(sql: Sql, command: WatchCommand): Promise<void> {
         startCountdown(command.countdownId, command.timer, command.at),
       ]);
     case 'dismissCountdown':
-      return updateById(sql, countdownsTable, command.countdownId, (countdown) =>
+      return replaceById(sql, countdownsTable, command.countdownId, (countdown) =>
         dismissCountdown(countdown, command.at),
       );
     default: {

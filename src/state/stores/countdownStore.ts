@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { countdownsTable, listActiveCountdowns } from '@/data/countdowns';
-import { updateById } from '@/data/table';
+import { replaceById } from '@/data/table';
 import {
   dismissCountdown,
   ringAgain,
@@ -41,7 +41,7 @@ export function createCountdownStore(
   });
 
   function update(id: string, rule: (countdown: Countdown) => Countdown): Promise<boolean> {
-    return change((sql) => updateById(sql, countdownsTable, id, rule));
+    return change((sql) => replaceById(sql, countdownsTable, id, rule));
   }
 
   function again(id: string): Promise<boolean> {

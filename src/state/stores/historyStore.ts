@@ -1,4 +1,9 @@
-import { endedBlocksTable, findPlacedBlock, listHistory, type PlacedBlock } from '@/data/blocks';
+import {
+  endedBlocksTable,
+  findBlockWithNextStart,
+  listHistory,
+  type BlockWithNextStart,
+} from '@/data/blocks';
 import { editById } from '@/data/table';
 import type { EndedBlock } from '@/domain/block/block';
 import { changeEnd } from '@/domain/block/blockLife';
@@ -11,7 +16,7 @@ import { observeRecord, type ObserveRecord } from './observeRecord';
 
 export interface HistoryStore extends PagedList<EndedBlock> {
   /** Any block, live or ended, whether or not its page is loaded. */
-  observeBlock: ObserveRecord<PlacedBlock | null>;
+  observeBlock: ObserveRecord<BlockWithNextStart | null>;
   /** Loads pages until every block from `day` on is there. */
   loadBackTo(day: Instant): Promise<void>;
   changeEnd(id: string, endedAt: Instant): Promise<boolean>;
@@ -59,7 +64,7 @@ export function createHistoryStore(
   return {
     ...list,
     reload,
-    observeBlock: observeRecord(db, findPlacedBlock),
+    observeBlock: observeRecord(db, findBlockWithNextStart),
     async loadBackTo(day) {
       while (mayLackBlocksOf(day)) await list.loadMore();
     },

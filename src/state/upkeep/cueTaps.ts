@@ -3,7 +3,7 @@ import { countdownsTable } from '@/data/countdowns';
 import { rememberHeldCues } from '@/data/heldCues';
 import { updateSetting } from '@/data/settings';
 import type { Sql } from '@/data/sql';
-import { updateById } from '@/data/table';
+import { replaceById } from '@/data/table';
 import {
   blockAfterTap,
   countdownAfterTap,
@@ -41,7 +41,7 @@ async function storeTap(sql: Sql, { text }: Arrival): Promise<void> {
   if (tap.answer === 'again') await rememberHeldCues(sql, tap.cueIds);
   await updateLiveBlock(sql, (live) => blockAfterTap(live, tap));
   await updateSetting(sql, 'timeCue', (cue) => timeCueAfterTap(cue, tap), tap.at);
-  await updateById(sql, countdownsTable, tap.subjectId, (named) => countdownAfterTap(named, tap));
+  await replaceById(sql, countdownsTable, tap.subjectId, (named) => countdownAfterTap(named, tap));
 }
 
 /** One that cannot be read is dropped, or it would hold up every tap after it. */

@@ -18,7 +18,7 @@ const HEADINGS: Record<LiveBlock['state'], string> = {
   stopping: 'Stopped',
 };
 
-export function BlockOnNow({ block }: { block: LiveBlock }): ReactElement {
+export function LaunchpadBlock({ block }: { block: LiveBlock }): ReactElement {
   // This tab stays mounted under Running, so its ring is drawn only while the tab is in front.
   const isFocused = useIsFocused();
   const task = { id: block.taskId, title: block.taskTitle, firstMove: block.firstMove };

@@ -3,7 +3,7 @@ import { PinnedText } from '@/components/PinnedText';
 import { CuesOffLine } from '@/features/cues/CuesOffLine';
 import { TimeCueRow } from '@/features/cues/TimeCueRow';
 
-export function TimeCueOnNow(): ReactElement {
+export function LaunchpadTimeCue(): ReactElement {
   return (
     <PinnedText>
       <TimeCueRow>

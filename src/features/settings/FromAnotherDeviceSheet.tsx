@@ -4,7 +4,7 @@ import { Body } from '@/features/screenFrame/Body';
 import { SheetFrame } from '@/features/screenFrame/SheetFrame';
 import { DataLinks } from './DataLinks';
 
-export function MovingSheet(): ReactElement {
+export function FromAnotherDeviceSheet(): ReactElement {
   return (
     <SheetFrame title="From another device">
       <Body>
