@@ -13,25 +13,13 @@ import {
 } from '@/domain/cuePlan/cueTap';
 import type { Arrival } from '@/services/device/inbox';
 import { logError } from '@/logger/logError';
-import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
+import type { Unsubscribe } from '@/services/device/subscription';
 import type { StoreContext } from '../stores/context';
-import { drainInbox } from './drainInbox';
+import { followInbox } from './followInbox';
 
-/** Stores what was tapped on cues' notifications: now, on arrival, and on each return to the app. */
-export async function startCueTaps(context: StoreContext): Promise<Unsubscribe> {
-  const { cueTaps, foreground } = context.services;
-
-  function receive(): Promise<void> {
-    return drainInbox(context, cueTaps.inbox, storeTap, context.reloadStores);
-  }
-
-  // Before the first look, so that no tap arrives unnoticed during it.
-  const stop = unsubscribeAll([
-    cueTaps.onArrival(() => void receive()),
-    foreground.subscribe(() => void receive()),
-  ]);
-  await receive();
-  return stop;
+/** Stores what was tapped on cues' notifications. */
+export function startCueTaps(context: StoreContext): Promise<Unsubscribe> {
+  return followInbox(context, context.services.cueTaps, storeTap, context.reloadStores);
 }
 
 async function storeTap(sql: Sql, { text }: Arrival): Promise<void> {

@@ -6,17 +6,15 @@ import { MAX_NOTE_LENGTH } from '@/domain/note/note';
 import { MAX_TITLE_LENGTH } from '@/domain/task/task';
 import type { Arrival } from '@/services/device/inbox';
 import type { Unsubscribe } from '@/services/device/subscription';
-import { drainInbox } from './drainInbox';
+import { followInbox } from './followInbox';
 import type { StoreContext } from '../stores/context';
 import type { Stores } from '../stores/allStores';
 
-/** Turns what was said to the voice assistant into tasks, at launch and on each return to the app. */
-export async function startVoiceEntry(
+/** Turns what was said to the voice assistant into tasks. */
+export function startVoiceEntry(
   context: StoreContext,
   { notes, tasks }: Stores,
 ): Promise<Unsubscribe> {
-  const { foreground, voiceInbox } = context.services;
-
   async function addTask(sql: Sql, { id, text }: Arrival): Promise<void> {
     const spoken = toOneLine(text);
     const [alreadyAdded] = await tasksTable.findByIds(sql, [id]);
@@ -33,10 +31,7 @@ export async function startVoiceEntry(
     }
   }
 
-  function receive(): Promise<void> {
-    return drainInbox(context, voiceInbox, addTask, () => tasks.reload().then(notes.reload));
-  }
-
-  await receive();
-  return foreground.subscribe(() => void receive());
+  return followInbox(context, { inbox: context.services.voiceInbox }, addTask, () =>
+    tasks.reload().then(notes.reload),
+  );
 }

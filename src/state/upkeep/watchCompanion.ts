@@ -3,7 +3,7 @@ import { toWatchSnapshot } from '@/domain/watch/watchSnapshot';
 import { unsubscribeAll, type Unsubscribe } from '@/services/device/subscription';
 import { applyWatchMessage } from '@/services/watch/applyMessage';
 import type { WatchLink } from '@/services/watch/watchLink';
-import { drainInbox } from './drainInbox';
+import { followInbox } from './followInbox';
 import type { StoreContext } from '../stores/context';
 import type { Stores } from '../stores/allStores';
 
@@ -13,7 +13,7 @@ export async function startWatchCompanion(
   stores: Stores,
   watch: WatchLink,
 ): Promise<Unsubscribe> {
-  const { clock, foreground } = context.services;
+  const { clock } = context.services;
   const { block, countdowns, history, savedTimers, settings, tasks } = stores;
   let lastCommandId = await context.db.read(lastWatchCommandId);
   let published = '';
@@ -41,22 +41,15 @@ export async function startWatchCompanion(
     publish();
   }
 
-  function receive(): Promise<void> {
-    return drainInbox(
-      context,
-      watch.inbox,
-      (sql, { text }) => applyWatchMessage(sql, text, clock.now()),
-      showAndConfirm,
-    );
-  }
-
-  // Before the first look, so that no message arrives unnoticed during it.
-  const stopListening = watch.onArrival(() => void receive());
-  await receive();
+  const stopListening = await followInbox(
+    context,
+    watch,
+    (sql, { text }) => applyWatchMessage(sql, text, clock.now()),
+    showAndConfirm,
+  );
   publish();
   return unsubscribeAll([
     stopListening,
-    foreground.subscribe(() => void receive()),
     ...[block, countdowns, savedTimers, settings, tasks].map((store) => store.subscribe(publish)),
   ]);
 }
