@@ -33,7 +33,7 @@ const KINDS = {
   async task({ tasks }) {
     await tasks.add(SECRET);
     const task = tasks.getState().open.at(-1);
-    await tasks.edit(task.id, { firstMove: SECRET });
+    await tasks.saveTyped(task.id, { title: SECRET, firstMove: SECRET }, task);
     return () => tasks.remove(task);
   },
   async 'long note'({ notes }) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createMemoryStore } from '../../dev/relay/memoryStore';
 import { archiveOf, generatedArchive } from '../support/archives';
 import { aNote, aTask } from '../support/samples';
+import { retypeTask } from '../support/taskEditor';
 import { createNetwork, eventually, losingPushReplies, syncInTurn, tampering } from './network';
 
 const laundry = aTask({ title: 'Laundry', createdAt: 1, updatedAt: 1 });
@@ -15,7 +16,7 @@ beforeEach(async () => {
   [a, b] = await network.addPair({ tasks: [laundry] });
 });
 
-const rename = (phone, title) => phone.app.tasks.edit(laundry.id, { title, firstMove: null });
+const rename = (phone, title) => retypeTask(phone, laundry.id, { title, firstMove: null });
 
 /** Runs `event` just as the phone's next push leaves. */
 function duringNextPush(phone, event) {

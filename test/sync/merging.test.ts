@@ -1,5 +1,6 @@
 import { archiveOf } from '../support/archives';
 import { anEndedBlock, aNote, aTask } from '../support/samples';
+import { retypeTask } from '../support/taskEditor';
 import { createNetwork, eventually, offline, syncInTurn } from './network';
 
 const [laundry, email] = [
@@ -28,7 +29,7 @@ async function addThird(clockAheadMs) {
 
 test('a task deleted while the other device is offline stays deleted on both', async () => {
   const away = await addThird(-60_000);
-  await away.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+  await retypeTask(away, laundry.id, { title: 'Laundry today', firstMove: null });
   await a.app.tasks.remove(laundry);
 
   await syncInTurn(a, away, a);
@@ -39,7 +40,7 @@ test('a task deleted while the other device is offline stays deleted on both', a
 test('a task edited after it was deleted elsewhere comes back, as the later change', async () => {
   const away = await addThird(60_000);
   await a.app.tasks.remove(laundry);
-  await away.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+  await retypeTask(away, laundry.id, { title: 'Laundry today', firstMove: null });
 
   await syncInTurn(a, away, a);
 
@@ -47,9 +48,9 @@ test('a task edited after it was deleted elsewhere comes back, as the later chan
 });
 
 test('a first move typed on one device survives a rename on the other', async () => {
-  await a.app.tasks.edit(laundry.id, { title: 'Laundry', firstMove: 'Find the basket' });
+  await retypeTask(a, laundry.id, { title: 'Laundry', firstMove: 'Find the basket' });
   const later = await addThird(60_000);
-  await later.app.tasks.edit(laundry.id, { title: 'Washing', firstMove: null });
+  await retypeTask(later, laundry.id, { title: 'Washing', firstMove: null });
 
   await syncInTurn(a, later, a);
 
@@ -101,11 +102,11 @@ test('the order of tasks syncs, and a task that it does not name goes at its end
 });
 
 test('an edit from a device whose clock is a day behind is not lost', async () => {
-  await a.app.tasks.edit(laundry.id, { title: 'Laundry today', firstMove: null });
+  await retypeTask(a, laundry.id, { title: 'Laundry today', firstMove: null });
   await a.sync();
   const slow = await addThird(-86_400_000);
 
-  await slow.app.tasks.edit(laundry.id, { title: 'Laundry tomorrow', firstMove: null });
+  await retypeTask(slow, laundry.id, { title: 'Laundry tomorrow', firstMove: null });
   await syncInTurn(slow, a);
 
   expect(a.titles()[0]).toBe('Laundry tomorrow');
@@ -113,10 +114,10 @@ test('an edit from a device whose clock is a day behind is not lost', async () =
 
 test('two edits with the same time end the same way on both devices', async () => {
   const fast = await addThird(86_400_000);
-  await fast.app.tasks.edit(laundry.id, { title: 'From tomorrow', firstMove: null });
+  await retypeTask(fast, laundry.id, { title: 'From tomorrow', firstMove: null });
   await syncInTurn(fast, a, b);
-  await a.app.tasks.edit(laundry.id, { title: 'On A', firstMove: null });
-  await b.app.tasks.edit(laundry.id, { title: 'On B', firstMove: null });
+  await retypeTask(a, laundry.id, { title: 'On A', firstMove: null });
+  await retypeTask(b, laundry.id, { title: 'On B', firstMove: null });
 
   await syncInTurn(a, b, a);
 
@@ -230,7 +231,7 @@ describe('a note', () => {
 
 describe('a first move that is saved from an editor that was open during a pull', () => {
   async function saveAfter(changeElsewhere) {
-    await b.app.tasks.edit(laundry.id, changeElsewhere);
+    await retypeTask(b, laundry.id, changeElsewhere);
     await syncInTurn(b, a);
     await a.app.tasks.saveTyped(laundry.id, { title: 'Laundry', firstMove: 'Mine' }, laundry);
   }

@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { createMemoryStore } from '../../dev/relay/memoryStore';
 import { archiveOf } from '../support/archives';
 import { aNote, aTask } from '../support/samples';
+import { retypeTask } from '../support/taskEditor';
 import { importInto, textOf } from '../support/transfers';
 import { createNetwork, losingPushReplies, offline, syncInTurn } from './network';
 
@@ -21,7 +22,7 @@ const EDITS = {
   deleteNote: (step) => step.pick < 2 && editNote(step, () => ''),
   renameTask: (step) => editTask(step, { title: step.word }),
   typeFirstMove: (step) => editTask(step, { firstMove: step.word }),
-  deleteTask: (step) => step.pick < 2 && editTask(step, { status: 'archived' }),
+  deleteTask: (step) => step.pick < 2 && deleteTask(step),
 };
 
 const OTHER_ACTIONS = {
@@ -67,7 +68,12 @@ function editNote({ phone, pick, story }, change) {
 
 function editTask({ phone, pick, story }, changes) {
   const { id } = tasks[pick % 3];
-  return story.follow(phone, 'tasks', id, () => phone.app.tasks.edit(id, changes));
+  return story.follow(phone, 'tasks', id, () => retypeTask(phone, id, changes));
+}
+
+function deleteTask({ phone, pick, story }) {
+  const task = tasks[pick % 3];
+  return story.follow(phone, 'tasks', task.id, () => phone.app.tasks.remove(task));
 }
 
 /** What the users have done, as far as the rules care. */

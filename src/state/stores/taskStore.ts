@@ -1,6 +1,5 @@
 import { createStore } from 'zustand';
 import { findLastBlockOf, matchLiveBlockToTask } from '@/data/blocks';
-import type { Work } from '@/data/database';
 import type { Sql } from '@/data/sql';
 import {
   appendTask,
@@ -35,7 +34,6 @@ export interface TaskStore extends Readable<TaskState> {
   reload(): Promise<void>;
   keepDraft(draft: string): void;
   add(title: string): Promise<boolean>;
-  edit(id: string, changes: Partial<Task>): Promise<boolean>;
   /** For the editor. Text that has arrived since `seen` is not lost. */
   saveTyped(id: string, typed: TaskText, seen: TaskText): Promise<boolean>;
   move(id: string, position: number): Promise<boolean>;
@@ -60,22 +58,15 @@ export function createTaskStore(context: StoreContext): TaskStore {
     return done.reload();
   });
 
-  /** For a change that the live block may have to follow. */
-  async function changeTask(work: Work<void>): Promise<boolean> {
+  async function edit(id: string, changes: Partial<Task>, position?: number): Promise<boolean> {
     let hasChangedBlock = false;
     const saved = await change(async (sql) => {
-      await work(sql);
+      await editTaskById(sql, id, changes, context.stamp());
+      if (position !== undefined) await placeTask(sql, id, position, clock.now());
       hasChangedBlock = await matchLiveBlockToTask(sql);
     });
     if (hasChangedBlock) await context.reloadStores();
     return saved;
-  }
-
-  function edit(id: string, changes: Partial<Task>, position?: number): Promise<boolean> {
-    return changeTask(async (sql) => {
-      await editTaskById(sql, id, changes, context.stamp());
-      if (position !== undefined) await placeTask(sql, id, position, clock.now());
-    });
   }
 
   async function takeOffList(
@@ -97,15 +88,12 @@ export function createTaskStore(context: StoreContext): TaskStore {
     reload,
     keepDraft: (draft) => store.setState({ draft }),
     add: (title) => change((sql) => appendTask(sql, { id: newId(), title }, context.stamp())),
-    edit,
-    async saveTyped(id, typed, seen) {
-      const saved = await changeTask((sql) =>
-        saveTypedText(sql, id, { typed, seen }, context.stamp()),
-      );
-      // It may have made a note.
-      if (saved) await context.reloadStores();
-      return saved;
-    },
+    // It reloads every store, since it may have made a note.
+    saveTyped: (id, typed, seen) =>
+      context.save(async (sql) => {
+        await saveTypedText(sql, id, { typed, seen }, context.stamp());
+        await matchLiveBlockToTask(sql);
+      }, context.reloadStores),
     move: (id, position) => change((sql) => placeTask(sql, id, position, clock.now())),
     markDone: (task) => takeOffList(task, 'Done', { status: 'done' }, { status: 'open' }),
     putBack: (id) => edit(id, { status: 'open' }, Infinity),
