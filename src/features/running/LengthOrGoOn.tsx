@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { LiveBlock } from '@/domain/block/block';
 import { plannedEnd, whenWorked } from '@/domain/block/blockTime';
 import { canChangeLength, canGoOn, parseNewLengthMin } from '@/domain/block/replanning';
@@ -7,6 +6,7 @@ import { questionAt } from '@/domain/block/runningOver';
 import { parseLengthMin } from '@/domain/time/length';
 import { MINUTE_MS, type Instant } from '@/domain/time/time';
 import { minutesText, timeOfDayText } from '@/domain/time/timeText';
+import { CloseSheet } from '@/features/screenFrame/CloseSheet';
 import { useApp } from '@/hooks/useApp';
 import { useMinute } from '@/hooks/useMinute';
 import { useTimeAt } from '@/hooks/useTimeAt';
@@ -17,28 +17,20 @@ export function LengthOrGoOn({ block }: { block: LiveBlock }): ReactElement | nu
   const app = useApp();
   const { clock, hourCycle } = app.services;
   const now = Math.max(useMinute(), useTimeAt(plannedEnd(block), questionAt(block)));
-  const [savedCount, setSavedCount] = useState(0);
+  const [isSaved, setIsSaved] = useState(false);
   const until = (at: Instant): string => `Planned until ${timeOfDayText(at, hourCycle())}`;
 
-  async function closeIfSaved(saving: Promise<boolean>): Promise<void> {
-    if (await saving) setSavedCount(savedCount + 1);
-  }
-
-  // Only once the form is empty again, or it would warn of a length that was not applied.
-  useEffect(() => {
-    if (savedCount > 0) router.back();
-  }, [savedCount]);
-
+  if (isSaved) return <CloseSheet />;
   if (canChangeLength(block, now)) {
     return (
       <LengthForm
-        key={`length ${savedCount}`}
+        key="length"
         title="Length"
         detail={`This block is ${minutesText(block.plannedSec)}, counted from its start.`}
         parse={(typed) => parseNewLengthMin(typed, block, clock.now())}
         describe={(lengthMin) => until(whenWorked(block, lengthMin * 60))}
         action="Change length"
-        onSubmit={(lengthMin) => closeIfSaved(app.block.changeLength(lengthMin))}
+        onSubmit={(lengthMin) => app.block.changeLength(lengthMin).then(setIsSaved)}
       />
     );
   }
@@ -51,7 +43,7 @@ export function LengthOrGoOn({ block }: { block: LiveBlock }): ReactElement | nu
       parse={parseLengthMin}
       describe={(lengthMin) => until(now + lengthMin * MINUTE_MS)}
       action="Go on"
-      onSubmit={(lengthMin) => closeIfSaved(app.block.goOn(lengthMin))}
+      onSubmit={(lengthMin) => app.block.goOn(lengthMin).then(setIsSaved)}
     />
   );
 }

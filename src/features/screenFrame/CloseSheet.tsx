@@ -4,7 +4,7 @@ function goBack(): void {
   router.back();
 }
 
-/** Stands where a sheet's subject has gone, deleted here or on another device, and closes it. */
+/** Closes its sheet. It stands in for a form that is finished, or for a subject that has gone. */
 export function CloseSheet(): null {
   useFocusEffect(goBack);
   return null;
