@@ -5,7 +5,7 @@ import { isSameVersion, looksTheSame, type Merged } from '@/domain/archive/merge
 import type { SavedTimer } from '@/domain/countdown/timer';
 import type { Note } from '@/domain/note/note';
 import type { Stamp } from '@/domain/record/editCounts';
-import type { StoredRecord } from '@/domain/record/record';
+import { mapById, type StoredRecord } from '@/domain/record/record';
 import { matchLiveBlockToTask } from './blocks';
 import { addCopies } from './notes';
 import { listSavedTimers } from './savedTimers';
@@ -93,7 +93,7 @@ async function pairWithStored(
     sql,
     records.map(({ id }) => id),
   );
-  const byId = new Map(found.map((record) => [record.id, record]));
+  const byId = mapById(found);
   return records.map((incoming) => ({ incoming, stored: byId.get(incoming.id) }));
 }
 

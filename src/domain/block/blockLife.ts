@@ -34,6 +34,10 @@ export function enterRunway({ id, task, plannedSec }: BlockPlan, now: Instant): 
   };
 }
 
+export function taskOf(block: LiveBlock): BlockPlan['task'] {
+  return { id: block.taskId, title: block.taskTitle, firstMove: block.firstMove };
+}
+
 export function beginRunning(block: LiveBlock, now: Instant): LiveBlock {
   if (block.state !== 'runway') return block;
   return {

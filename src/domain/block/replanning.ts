@@ -5,7 +5,7 @@ import type { Parsed } from '../text/input';
 import { parseLengthMin } from '../time/length';
 import { MINUTE_MS, type Instant } from '../time/time';
 import type { EndedBlock, LiveBlock } from './block';
-import { endBlock, startBlock } from './blockLife';
+import { endBlock, startBlock, taskOf } from './blockLife';
 import { countsFrom, plannedEnd } from './blockTime';
 import { isOver, mayBeForgotten } from './runningOver';
 
@@ -42,8 +42,7 @@ export function goOn(
   next: { id: string; plannedSec: number },
   now: Instant,
 ): [EndedBlock, LiveBlock] {
-  const task = { id: block.taskId, title: block.taskTitle, firstMove: block.firstMove };
-  return [endBlock(block, now, now), startBlock({ ...next, task }, now)];
+  return [endBlock(block, now, now), startBlock({ ...next, task: taskOf(block) }, now)];
 }
 
 function leastLengthMin(block: LiveBlock, now: Instant): number {

@@ -18,3 +18,7 @@ export function editRecord<T extends StoredRecord>(
 ): T {
   return { ...record, ...changes, updatedAt: nextUpdatedAt(record.updatedAt, now) };
 }
+
+export function mapById<T extends StoredRecord>(records: T[]): Map<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { PinnedText } from '@/components/PinnedText';
 import { space } from '@/components/theme';
 import type { LiveBlock } from '@/domain/block/block';
+import { taskOf } from '@/domain/block/blockLife';
 import { BlockRing } from '@/features/running/BlockRing';
 import { PlanLine } from '@/features/running/PlanLine';
 import { LaunchpadLayout, mainButtonStyle } from './LaunchpadLayout';
@@ -21,7 +22,6 @@ const HEADINGS: Record<LiveBlock['state'], string> = {
 export function LaunchpadBlock({ block }: { block: LiveBlock }): ReactElement {
   // This tab stays mounted under Running, so its ring is drawn only while the tab is in front.
   const isFocused = useIsFocused();
-  const task = { id: block.taskId, title: block.taskTitle, firstMove: block.firstMove };
   return (
     <LaunchpadLayout
       buttons={
@@ -35,7 +35,7 @@ export function LaunchpadBlock({ block }: { block: LiveBlock }): ReactElement {
         </>
       }
     >
-      <TaskAndRing task={<TaskCard heading={HEADINGS[block.state]} task={task} />}>
+      <TaskAndRing task={<TaskCard heading={HEADINGS[block.state]} task={taskOf(block)} />}>
         {isFocused && (
           <View style={styles.centred}>
             <BlockRing block={block} />

@@ -8,6 +8,7 @@ import {
   MAX_FILE_BYTES,
   MAX_FILE_MB,
 } from '@/domain/archive/exportFormat';
+import { mapById } from '@/domain/record/record';
 import { countText } from '@/domain/text/countText';
 import type { Instant } from '@/domain/time/time';
 import { logError } from '@/logger/logError';
@@ -115,7 +116,7 @@ async function exportList(
         unreadCount += ids.length;
         return [];
       });
-    const byId = new Map(found.map((record) => [record.id, record]));
+    const byId = mapById(found);
     const texts = await mapInSlices(
       ids.flatMap((id) => byId.get(id) ?? []),
       (record) => {

@@ -59,25 +59,28 @@ export function createClock(now: () => Instant, foreground: Foreground): Clock {
 
 /** Calls `action` once, as soon as the app is on screen at or after `at`. */
 export function runAt(clock: Clock, at: Instant, action: (now: Instant) => void): Unsubscribe {
-  let hasRun = false;
-  return clock.follow((now) => {
-    if (hasRun) return null;
-    if (now < at) return at;
-    hasRun = true;
-    action(now);
-    return null;
-  });
+  return runOnceOutside(clock, -Infinity, at, action);
 }
 
 /** As `runAt`, but a clock that is set back ends the wait, which could otherwise last for years. */
 export function runAfter(clock: Clock, delayMs: number, action: () => void): Unsubscribe {
   const from = clock.now();
+  return runOnceOutside(clock, from, from + delayMs, action);
+}
+
+/** Waits while the time is between `from` and `until`. */
+function runOnceOutside(
+  clock: Clock,
+  from: Instant,
+  until: Instant,
+  action: (now: Instant) => void,
+): Unsubscribe {
   let hasRun = false;
   return clock.follow((now) => {
     if (hasRun) return null;
-    if (from <= now && now < from + delayMs) return from + delayMs;
+    if (from <= now && now < until) return until;
     hasRun = true;
-    action();
+    action(now);
     return null;
   });
 }

@@ -1,5 +1,6 @@
 import { listEntries, markNoRoom, removeEntries, type OutboxEntry } from '@/data/outbox';
 import { SYNCED, SYNCED_TYPES, type SyncedType } from '@/data/syncedTypes';
+import { mapById } from '@/domain/record/record';
 import {
   blobBytes,
   MAX_BATCH_RECORDS,
@@ -86,7 +87,7 @@ async function seal(round: Round, type: SyncedType, entries: OutboxEntry[]): Pro
       entries.map(({ id }) => id),
     ),
   );
-  const byId = new Map(records.map((record) => [record.id, record]));
+  const byId = mapById(records);
   const sealed = await mapInSlices(
     entries,
     (entry) => {
