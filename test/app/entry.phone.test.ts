@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
@@ -18,7 +19,10 @@ jest.mock('expo-widgets', () => {
 jest.mock('../../modules/block-notification', () => ({ blockNotification: () => ({}) }));
 jest.mock('../../modules/watch-session', () => ({ watchSession: () => ({}) }));
 
+const pickedCopy = new File(Paths.cache, 'DocumentPicker', 'notes.json');
+
 beforeAll(() => {
+  pickedCopy.create({ intermediates: true });
   process.env.EXPO_PUBLIC_RELAY_URL = 'https://relay.example.org';
   jest.requireActual('../../index');
 });
@@ -38,4 +42,8 @@ test('only Android cancels the cues that an earlier version gave to expo-notific
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(
     Platform.OS === 'ios' ? 0 : 1,
   );
+});
+
+test('a launch deletes the copies of files that were picked for an import', () => {
+  expect(pickedCopy.exists).toBe(false);
 });
